@@ -1,0 +1,9 @@
+/** One press of the action button or launcher shortcut, recorded while the app was not running. */
+export interface Press {
+  id: string;
+  pressedAt: number;
+  /** Every position that the shortcut was given, unjudged, in order of arrival. */
+  fixes: { lat: number; lng: number; accuracyM: number; takenAt: number }[];
+  /** `pending` while the shortcut is still looking, or if it was stopped before it finished. */
+  search: 'pending' | 'finished' | 'denied';
+}
