@@ -1,0 +1,6 @@
+import type { Privacy } from './contract';
+
+/** A browser does not back up a site's storage. */
+export const privacy: Privacy = {
+  excludeFromBackup: async () => {},
+};

@@ -1,0 +1,18 @@
+export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Reminder {
+  id: string;
+  at: number;
+  title: string;
+  body: string;
+}
+
+/** Local notifications at set times. */
+export interface Reminders {
+  permission(): Promise<ReminderPermission>;
+  requestPermission(): Promise<ReminderPermission>;
+  /** Cancels every waiting reminder and schedules these. */
+  replaceAll(reminders: readonly Reminder[]): Promise<void>;
+  /** Calls `listener` when the driver taps a reminder. Returns the way to stop listening. */
+  onOpened(listener: () => void): () => void;
+}
