@@ -65,3 +65,9 @@ export const PLAN_LIMITS = {
   periods: { min: 0, max: 100 },
   caps: { min: 0, max: 50 },
 } as const;
+
+/** A plan without its identity. */
+export function planContentOf(plan: PlanContent): PlanContent {
+  const { name, freeMinutes, freeKind, firstBlock, rounding, hasUnsupported, unsupportedNote, periods, caps } = plan;
+  return { name, freeMinutes, freeKind, firstBlock, rounding, hasUnsupported, unsupportedNote, periods, caps };
+}

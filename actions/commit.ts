@@ -1,0 +1,53 @@
+import type { AppState } from '@/domain/appState';
+import { saveAppState } from '@/storage/appState';
+import type { Sql } from '@/storage/database';
+import { getActiveRecord, listHistory } from '@/storage/sessions';
+
+import type { Runtime, Snapshot } from './runtime';
+import { refreshSurfaces } from './surfaces';
+
+export async function loadSessions(sql: Sql): Promise<Pick<Snapshot, 'active' | 'lastEnded'>> {
+  return { active: await getActiveRecord(sql), lastEnded: (await listHistory(sql, undefined, 1))[0] ?? null };
+}
+
+/** Keeps the old object when nothing in it changed, so that screens showing it are not drawn again. */
+const keepIfSame = <Value>(old: Value, next: Value): Value =>
+  JSON.stringify(old) === JSON.stringify(next) ? old : next;
+
+/** Writes in one transaction, then brings the screens, the reminders and the widgets in line with the result. */
+export async function commit<Result>(
+  runtime: Runtime,
+  work: (sql: Sql) => Promise<Result>,
+  changes?: 'historyVersion' | 'plansVersion',
+): Promise<Result> {
+  const { result, active, lastEnded } = await runtime.db.transaction(async (sql) => ({
+    result: await work(sql),
+    ...(await loadSessions(sql)),
+  }));
+  const before = runtime.state.get();
+  const sameSession = active && active.session.id === before.active?.session.id ? before.active : null;
+  runtime.state.update({
+    active: active && keepIfSame(sameSession, { ...active, plan: keepIfSame(sameSession?.plan ?? null, active.plan) }),
+    lastEnded: keepIfSame(before.lastEnded, lastEnded),
+    ...(!sameSession && { placeToRestore: null }),
+    ...(changes && { [changes]: before[changes] + 1 }),
+  });
+  if (runtime.state.get().active !== before.active) refreshSurfaces(runtime);
+  return result;
+}
+
+/** Commits a change to one session, which History must hear of if that session has ended. */
+export const commitToSession = <Result>(
+  runtime: Runtime,
+  id: string,
+  work: (sql: Sql) => Promise<Result>,
+): Promise<Result> =>
+  commit(runtime, work, runtime.state.get().active?.session.id === id ? undefined : 'historyVersion');
+
+export const changeAppState = (runtime: Runtime, change: (state: AppState) => Partial<AppState>): Promise<void> =>
+  runtime.appStateQueue(async () => {
+    const before = runtime.state.get().appState;
+    const appState = { ...before, ...change(before) };
+    await saveAppState(runtime.device.keyValues, appState);
+    runtime.state.update({ appState });
+  });

@@ -1,0 +1,54 @@
+import { missingPlace } from '@/domain/fixes';
+import { loadAppState } from '@/storage/appState';
+import { prepareDatabase } from '@/storage/database';
+import { createQueue } from '@/utils/queue';
+import { createStore } from '@/utils/store';
+
+import { checkAdRemoval } from './ads';
+import { loadSessions } from './commit';
+import { savePlace } from './locate';
+import { sweepPhotos } from './photos';
+import { takeInPresses } from './presses';
+import { type Device, inBackground, type Runtime, type Snapshot } from './runtime';
+import { refreshSurfaces } from './surfaces';
+
+/** Catches up with what happened while the app was not in front. */
+export async function resume(runtime: Runtime): Promise<void> {
+  // A press that cannot be taken in now stays in the inbox for the next time.
+  await takeInPresses(runtime).catch((error: unknown) => console.warn(error));
+  refreshSurfaces(runtime);
+  inBackground(checkAdRemoval(runtime));
+}
+
+/** Opens the records. Rejects only if they cannot be read, so a full disk still lets the driver find the car. */
+export async function launch(device: Device): Promise<Runtime> {
+  const [db, appState] = await Promise.all([device.connect().then(prepareDatabase), loadAppState(device.keyValues)]);
+  const sessions = await db.use(loadSessions);
+  const state = createStore<Snapshot>({
+    ...sessions,
+    appState,
+    search: null,
+    placeToRestore: null,
+    waitingPress: null,
+    historyVersion: 0,
+    plansVersion: 0,
+  });
+  const runtime: Runtime = {
+    device,
+    db,
+    state,
+    surfaceQueue: createQueue(),
+    appStateQueue: createQueue(),
+    askedToNotify: false,
+  };
+
+  // The app was killed while locating. The driver has moved on since, so it does not look again.
+  if (sessions.active?.session.locationStatus === 'pending') {
+    inBackground(savePlace(runtime, sessions.active.session.id, missingPlace('interrupted')));
+  }
+  await resume(runtime);
+  inBackground(device.privacy.excludeFromBackup());
+  inBackground(device.captures.discardAll());
+  inBackground(sweepPhotos(runtime));
+  return runtime;
+}

@@ -1,0 +1,70 @@
+import { type Fix, improves, missingPlace, placeFromFix, STILL_AT_CAR_MS } from '@/domain/fixes';
+import type { Press } from '@/domain/press';
+import { newSession, PENDING_PLACE, type Place } from '@/domain/sessions';
+import { isPressTaken, markPressTaken } from '@/storage/presses';
+import { getActiveRecord, insertSession } from '@/storage/sessions';
+import { SECOND_MS } from '@/utils/jst';
+
+import { commit } from './commit';
+import { cancelSearch, labelled, locate } from './locate';
+import { closeActive, countCompleted } from './parking';
+import { inBackground, type Runtime } from './runtime';
+
+/** A press this close to the start of the active session is the same act of parking. */
+const DOUBLE_PRESS_MS = 5 * SECOND_MS;
+
+/** Pending means that the driver is still at the car, so the app may look for itself. */
+function placeOfPress(press: Press, now: number): Place {
+  const best = press.fixes.reduce<Fix | null>((held, fix) => (improves(fix, held, press.pressedAt) ? fix : held), null);
+  if (best) return placeFromFix(best);
+  if (Math.abs(now - press.pressedAt) <= STILL_AT_CAR_MS) return PENDING_PLACE;
+  return missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
+}
+
+type Answer = 'replace' | 'ignore';
+
+/** Records the press as taken in the transaction that acts on it, so a file that outlives a crash does nothing more. */
+async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<'started' | 'dropped' | 'waiting'> {
+  const place = labelled(runtime, placeOfPress(press, Date.now()));
+  const session = { ...newSession(runtime.device.newId(), Math.round(press.pressedAt), 'shortcut'), ...place };
+  if (answer === 'replace') cancelSearch(runtime);
+  let ended = false;
+  const outcome = await commit(
+    runtime,
+    async (sql) => {
+      if (await isPressTaken(sql, press.id)) return 'dropped';
+      const active = await getActiveRecord(sql);
+      const repeat = active && Math.abs(press.pressedAt - active.session.startedAt) <= DOUBLE_PRESS_MS;
+      if (active && !repeat && !answer) return 'waiting';
+      await markPressTaken(sql, press.id);
+      if (repeat || answer === 'ignore') return 'dropped';
+      ended = await closeActive(sql, session.startedAt);
+      await insertSession(sql, session);
+      return 'started';
+    },
+    answer === 'replace' ? 'historyVersion' : undefined,
+  );
+  if (outcome === 'started' && place.locationStatus === 'pending') {
+    inBackground(locate(runtime, session.id, press.pressedAt));
+  }
+  if (ended) await countCompleted(runtime);
+  if (outcome !== 'waiting') await runtime.device.pressInbox.remove(press.id).catch(() => undefined);
+  return outcome;
+}
+
+/** Takes in the shortcut's presses, oldest first, as far as the first that needs the driver's answer. */
+export async function takeInPresses(runtime: Runtime): Promise<void> {
+  for (const press of await runtime.device.pressInbox.list()) {
+    if ((await takeIn(runtime, press)) !== 'waiting') continue;
+    if (runtime.state.get().waitingPress?.id !== press.id) runtime.state.update({ waitingPress: press });
+    return;
+  }
+}
+
+export async function answerPress(runtime: Runtime, asked: Press, answer: Answer): Promise<void> {
+  // The shortcut may have added its position since the question was put.
+  const press = (await runtime.device.pressInbox.list()).find(({ id }) => id === asked.id) ?? asked;
+  await takeIn(runtime, press, answer);
+  runtime.state.update({ waitingPress: null });
+  await takeInPresses(runtime);
+}

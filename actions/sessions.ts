@@ -1,0 +1,49 @@
+import { finalEstimate, type Memo, memoError, type Session, type Times, timesError } from '@/domain/sessions';
+import { photosOf } from '@/storage/photos';
+import { getRecord, removeSession, updateSession } from '@/storage/sessions';
+
+import { commitToSession } from './commit';
+import { cancelSearch } from './locate';
+import { removeFiles } from './photos';
+import type { Runtime } from './runtime';
+
+/** Changes a session's times. An ended one is priced again from the plan that was frozen with it. */
+export const changeTimes = (
+  runtime: Runtime,
+  id: string,
+  change: Partial<Times>,
+  source: Extract<Session['startSource'], 'manual' | 'ticketScan'>,
+): Promise<void> =>
+  commitToSession(runtime, id, async (sql) => {
+    const record = await getRecord(sql, id);
+    if (!record) return;
+    const error = timesError(record.session, change, Date.now());
+    if (error) throw new RangeError(error);
+    const { startedAt, endedAt } = { ...record.session, ...change };
+    await updateSession(sql, id, {
+      ...change,
+      ...(change.startedAt !== undefined && { startSource: source }),
+      ...(endedAt !== null && finalEstimate(record.plan, startedAt, endedAt)),
+    });
+  });
+
+export async function saveMemo(runtime: Runtime, id: string, field: keyof Memo, text: string): Promise<void> {
+  const error = memoError(field, text);
+  if (error) throw new RangeError(error);
+  // SQLite's bindings end a string at a NUL, which would cut off what follows it.
+  await commitToSession(runtime, id, (sql) => updateSession(sql, id, { [field]: text.replaceAll('\0', '') }));
+}
+
+/** Deletes a session with its photos. An active one is discarded, and does not count as completed. */
+export async function deleteSession(runtime: Runtime, id: string): Promise<void> {
+  if (runtime.state.get().active?.session.id === id) cancelSearch(runtime);
+  const photos = await commitToSession(runtime, id, async (sql) => {
+    const held = await photosOf(sql, id);
+    await removeSession(sql, id);
+    return held;
+  });
+  await removeFiles(
+    runtime,
+    photos.map(({ filePath }) => filePath),
+  );
+}

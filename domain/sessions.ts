@@ -1,0 +1,131 @@
+import { formatCount } from '@/utils/format';
+import type { LatLng } from '@/utils/geo';
+import { DAY_MS } from '@/utils/jst';
+import { countCharacters } from '@/utils/typed';
+
+import { describeNoAmount } from './fees/describe';
+import { feeAt } from './fees/estimate';
+import type { PlanContent } from './fees/rules';
+
+/** Why there is no pin, or why it is rough. */
+export type LocationProblem = 'denied' | 'servicesOff' | 'approximate' | 'noFix' | 'interrupted';
+
+/** Where the car is, and how that is known. */
+export interface Place {
+  lat: number | null;
+  lng: number | null;
+  /** Null for a pin set by hand. */
+  accuracyM: number | null;
+  locationStatus: 'pending' | 'ok' | 'unavailable' | 'denied';
+  locationProblem: LocationProblem | null;
+  pinByHand: boolean;
+  addressLabel: string | null;
+}
+
+export interface FinalEstimate {
+  finalEstimateYen: number | null;
+  finalEstimateReason: string | null;
+}
+
+export interface Memo {
+  floor: string;
+  bay: string;
+  note: string;
+}
+
+export interface Session extends Place, Memo, FinalEstimate {
+  id: string;
+  startedAt: number;
+  endedAt: number | null;
+  startSource: 'tap' | 'shortcut' | 'ticketScan' | 'manual';
+  feePlanId: string | null;
+  /** The plan as it stood at End. Later edits to the plan, or its deletion, leave this alone. */
+  frozenPlan: PlanContent | null;
+}
+
+export interface Photo {
+  id: string;
+  sessionId: string;
+  /** Relative to the private photo folder, whose own path changes when iOS updates the app. */
+  filePath: string;
+  createdAt: number;
+}
+
+export interface SessionRecord {
+  session: Session;
+  /** The attached plan while the session is active, and the frozen one after. */
+  plan: PlanContent | null;
+  photos: Photo[];
+}
+
+export interface HistoryEntry extends FinalEstimate {
+  id: string;
+  startedAt: number;
+  endedAt: number;
+  addressLabel: string | null;
+  planName: string | null;
+}
+
+export const FLOORS = ['B3', 'B2', 'B1', '1F', '2F', '3F', '4F', '5F', '6F', '7F', '8F', '屋上'] as const;
+const MEMO_LIMITS: Record<keyof Memo, number> = { floor: 10, bay: 20, note: 20_000 };
+
+export const PENDING_PLACE: Place = {
+  lat: null,
+  lng: null,
+  accuracyM: null,
+  locationStatus: 'pending',
+  locationProblem: null,
+  pinByHand: false,
+  addressLabel: null,
+};
+
+export const newSession = (id: string, startedAt: number, startSource: Session['startSource']): Session => ({
+  id,
+  startedAt,
+  endedAt: null,
+  startSource,
+  ...PENDING_PLACE,
+  floor: '',
+  bay: '',
+  note: '',
+  feePlanId: null,
+  frozenPlan: null,
+  finalEstimateYen: null,
+  finalEstimateReason: null,
+});
+
+export const pinOf = ({ lat, lng }: Place): LatLng | null => (lat === null || lng === null ? null : { lat, lng });
+
+export const placeOf = (from: Place): Place => {
+  const { lat, lng, accuracyM, locationStatus, locationProblem, pinByHand, addressLabel } = from;
+  return { lat, lng, accuracyM, locationStatus, locationProblem, pinByHand, addressLabel };
+};
+
+/** `3F C-12`, or empty. */
+export const spotOf = ({ floor, bay }: Memo): string => `${floor} ${bay.normalize('NFKC').trim()}`.trim();
+
+export function finalEstimate(plan: PlanContent | null, startedAt: number, endedAt: number): FinalEstimate {
+  const fee = feeAt(plan, startedAt, endedAt);
+  return 'yen' in fee
+    ? { finalEstimateYen: fee.yen, finalEstimateReason: null }
+    : { finalEstimateYen: null, finalEstimateReason: describeNoAmount(fee) };
+}
+
+export function memoError(field: keyof Memo, text: string): string | undefined {
+  const limit = MEMO_LIMITS[field];
+  return countCharacters(text) > limit ? `${formatCount(limit)}文字以内で入力してください` : undefined;
+}
+
+export type Times = Pick<Session, 'startedAt' | 'endedAt'>;
+
+/** Why a session's times cannot be changed as given. */
+export function timesError(times: Times, change: Partial<Times>, now: number): string | undefined {
+  const { startedAt, endedAt } = { ...times, ...change };
+  if (Math.max(change.startedAt ?? now, change.endedAt ?? now) > now) return '未来の時刻は指定できません';
+  if (startedAt < Date.UTC(2000, 0)) return '2000年より前の日付は指定できません';
+  if (endedAt !== null && startedAt > endedAt) return '開始時刻は終了時刻より前にしてください';
+  return undefined;
+}
+
+/** Whether a new start lies so far back that a misread or mistyped date is the likelier cause. */
+export const isLongAgo = (startedAt: number, reference: number): boolean => reference - startedAt > 7 * DAY_MS;

@@ -1,0 +1,5 @@
+import type { LatLng } from '@/utils/geo';
+
+export interface AddressLabeler {
+  label(place: LatLng): string;
+}

@@ -1,0 +1,84 @@
+/**
+ * Entry n takes the database from version n to n + 1.
+ * A released entry is never edited: add another, and a fixture for it under tests/storage/fixtures/.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE feePlans (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    freeMinutes INTEGER NOT NULL,
+    freeKind TEXT NOT NULL,
+    firstBlockMinutes INTEGER,
+    firstBlockYen INTEGER,
+    rounding TEXT NOT NULL,
+    hasUnsupported INTEGER NOT NULL,
+    unsupportedNote TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    isDraft INTEGER NOT NULL CHECK (isDraft = 0)
+  );
+  CREATE INDEX feePlansByUpdate ON feePlans (updatedAt, id);
+
+  CREATE TABLE ratePeriods (
+    id TEXT PRIMARY KEY NOT NULL,
+    planId TEXT NOT NULL REFERENCES feePlans (id) ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    dayType TEXT NOT NULL,
+    startMin INTEGER NOT NULL,
+    endMin INTEGER NOT NULL,
+    unitMinutes INTEGER NOT NULL CHECK (unitMinutes > 0),
+    unitYen INTEGER NOT NULL CHECK (unitYen >= 0)
+  );
+  CREATE INDEX ratePeriodsByPlan ON ratePeriods (planId, position);
+
+  CREATE TABLE caps (
+    id TEXT PRIMARY KEY NOT NULL,
+    planId TEXT NOT NULL REFERENCES feePlans (id) ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    amountYen INTEGER NOT NULL CHECK (amountYen >= 0),
+    dayType TEXT NOT NULL,
+    repeats INTEGER NOT NULL,
+    hours INTEGER CHECK (hours > 0),
+    windowStartMin INTEGER,
+    windowEndMin INTEGER
+  );
+  CREATE INDEX capsByPlan ON caps (planId, position);
+
+  CREATE TABLE sessions (
+    id TEXT PRIMARY KEY NOT NULL,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER CHECK (endedAt >= startedAt),
+    startSource TEXT NOT NULL,
+    lat REAL,
+    lng REAL,
+    accuracyM REAL,
+    locationStatus TEXT NOT NULL,
+    locationProblem TEXT,
+    pinByHand INTEGER NOT NULL,
+    addressLabel TEXT,
+    floor TEXT NOT NULL,
+    bay TEXT NOT NULL,
+    note TEXT NOT NULL,
+    feePlanId TEXT REFERENCES feePlans (id) ON DELETE SET NULL,
+    frozenPlan TEXT,
+    finalEstimateYen INTEGER,
+    finalEstimateReason TEXT
+  );
+  CREATE UNIQUE INDEX oneActiveSession ON sessions ((endedAt IS NULL)) WHERE endedAt IS NULL;
+  CREATE INDEX sessionsByStart ON sessions (startedAt, id) WHERE endedAt IS NOT NULL;
+  CREATE INDEX sessionsByPlan ON sessions (feePlanId);
+  CREATE INDEX sessionsByPlace ON sessions (lat, lng, accuracyM, startedAt, feePlanId) WHERE feePlanId IS NOT NULL;
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY NOT NULL,
+    sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    filePath TEXT NOT NULL UNIQUE,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX photosBySession ON photos (sessionId, createdAt);
+
+  CREATE TABLE takenPresses (id TEXT PRIMARY KEY NOT NULL);
+  `,
+];
