@@ -4,4 +4,5 @@ import type { PressInbox } from './contract';
 export const pressInbox: PressInbox = {
   list: async () => [],
   remove: async () => {},
+  onChange: () => () => {},
 };

@@ -11,7 +11,7 @@ export interface Reminder {
 export interface Reminders {
   permission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
-  /** Cancels every waiting reminder and schedules these. */
+  /** Cancels every waiting reminder and schedules these, if permitted. Make one call at a time. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
   /** Calls `listener` when the driver taps a reminder. Returns the way to stop listening. */
   onOpened(listener: () => void): () => void;
