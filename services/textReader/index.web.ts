@@ -6,6 +6,8 @@ import type { ReadOptions, TextReader } from './contract';
 /** Written by `npm run reader-files`. */
 const WORKER_URL = `${process.env.EXPO_BASE_URL ?? ''}/reader/worker.js`;
 
+const MOST_PIXELS = 64e6;
+
 /** A loaded worker with nothing to do. Each reading has a worker to itself, so that cancelling can simply end it. */
 let idle: Worker | undefined;
 
@@ -16,6 +18,21 @@ function startWorker(): Worker {
     worker.terminate();
   });
   return worker;
+}
+
+function rest(worker: Worker) {
+  idle?.terminate();
+  idle = worker;
+}
+
+/** An image element learns its size from the file's header, without decoding the pixels. */
+function checkSize(imageUri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const image = new Image();
+    image.onload = () => (image.width * image.height > MOST_PIXELS ? reject(new ReaderError('tooLarge')) : resolve());
+    image.onerror = () => reject(new ReaderError('notAPicture'));
+    image.src = imageUri;
+  });
 }
 
 function ask(worker: Worker, imageUri: string, { signal, onProgress }: ReadOptions): Promise<TextLine[]> {
@@ -40,13 +57,13 @@ export const textReader: TextReader = {
   },
 
   async read(imageUri, options = {}) {
+    await checkSize(imageUri);
     if (options.signal?.aborted) throw new ReaderError('cancelled');
     const worker = idle ?? startWorker();
     idle = undefined;
     try {
       const lines = await ask(worker, imageUri, options);
-      (idle as Worker | undefined)?.terminate();
-      idle = worker;
+      rest(worker);
       return lines;
     } catch (error) {
       worker.terminate();

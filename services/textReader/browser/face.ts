@@ -1,0 +1,52 @@
+import type { Edges } from './edges';
+import { boundsOf, connectedPixels, enclose, gapBetween, heightOf, overlapOf, type Rect, widthOf } from './raster';
+
+/** The board or slip that the writing is on, which tells unreadable writing from the street behind it. */
+export interface Face {
+  isAmidWriting(box: Rect): boolean;
+  covers(box: Rect): boolean;
+  /** Near enough to be a band of another colour along its rim. */
+  adjoins(box: Rect): boolean;
+}
+
+const CELL = 4;
+
+/** Spreads over the smooth ground around clear writing, as far as the nearest edges. */
+export function findFace({ width, height, strength, floor }: Edges, clearWriting: Rect[]): Face {
+  const columns = Math.ceil(width / CELL);
+  const cellAt = (x: number, y: number) => Math.floor(y / CELL) * columns + Math.floor(x / CELL);
+  const smooth = new Uint8Array(columns * Math.ceil(height / CELL)).fill(1);
+  for (let i = 0; i < strength.length; i++) if (strength[i]! > floor) smooth[cellAt(i % width, i / width)] = 0;
+
+  const seeds = new Set(
+    clearWriting.flatMap((box) => [box.top - 6, box.bottom + 6].map((y) => cellAt((box.left + box.right) / 2, y))),
+  );
+  const cells = connectedPixels(smooth, columns).flatMap((area) => (area.some((cell) => seeds.has(cell)) ? area : []));
+  const spread = boundsOf(cells, columns);
+  const whole = enclose([
+    ...clearWriting,
+    { left: spread.left * CELL, right: spread.right * CELL, top: spread.top * CELL, bottom: spread.bottom * CELL },
+  ]);
+
+  const written = enclose(clearWriting);
+
+  return {
+    isAmidWriting: (box) =>
+      -gapBetween(box, written) > 0.6 * widthOf(box) && overlapOf(box, written) > 0.9 * heightOf(box),
+    covers({ left, right, top, bottom }) {
+      const middle = cellAt((left + right) / 2, (top + bottom) / 2);
+      const flanked = (line: number[]) => line.some((cell) => cell <= middle) && line.some((cell) => cell >= middle);
+      const across = cells.filter((cell) => Math.floor(cell / columns) === Math.floor(middle / columns));
+      return flanked(across) && flanked(cells.filter((cell) => cell % columns === middle % columns));
+    },
+    adjoins({ left, right, top, bottom }) {
+      const [sideways, upright] = [0.15 * widthOf(whole), 0.3 * heightOf(whole)];
+      return (
+        right > whole.left - sideways &&
+        left < whole.right + sideways &&
+        bottom > whole.top - upright &&
+        top < whole.bottom + upright
+      );
+    },
+  };
+}

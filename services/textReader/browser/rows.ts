@@ -1,0 +1,101 @@
+import { chainUp, SMALLEST_WRITING } from './chains';
+import type { Edges } from './edges';
+import type { Mark } from './marks';
+import { boundsOf, clamp, gapBetween, heightOf, overlapOf, quantile, type Rect, samePaint, widthOf } from './raster';
+import { sharpestSlope } from './slope';
+
+/** A run of writing. Its `top` and `bottom` hold at x = 0, and fall by `slope` for each pixel to the right. */
+export interface Row extends Rect {
+  slope: number;
+  marks: Mark[];
+}
+
+/** How much of `inner`'s height falls inside `outer`, from 0 to 1. */
+function shareInside(inner: Row, outer: Row): number {
+  const shift = (inner.slope - outer.slope) * clamp((outer.left + outer.right) / 2, inner.left, inner.right);
+  return overlapOf({ ...inner, top: inner.top + shift, bottom: inner.bottom + shift }, outer) / heightOf(inner);
+}
+
+/** The rows that belong in this one: the holes in its characters, and words that run into it with no space. */
+function piecesOf(row: Row, rows: Row[]): Row[] {
+  const pieces = rows.filter((other) => {
+    if (other === row || heightOf(other) > heightOf(row) || gapBetween(row, other) > 0.25 * heightOf(other))
+      return false;
+    const isWord = heightOf(other) > 0.4 * heightOf(row);
+    const isDetail =
+      other.left >= row.left && other.right <= row.right && other.marks.filter((mark) => mark.intricate).length < 2;
+    return (isWord || isDetail) && shareInside(other, row) > 0.7;
+  });
+  const reachesOut = (piece: Row) =>
+    piece.left < row.left - heightOf(piece) || piece.right > row.right + heightOf(piece);
+  const isStacked = (piece: Row) =>
+    pieces.some((other) => reachesOut(other) && gapBetween(piece, other) < 0 && shareInside(piece, other) < 0.3);
+  return pieces.filter((piece) => !(reachesOut(piece) && isStacked(piece)));
+}
+
+const tallestOf = (marks: Mark[]) => marks.reduce((a, b) => (heightOf(b) > heightOf(a) ? b : a));
+const lengthOf = (row: Row) => widthOf(row) / heightOf(row);
+
+function toRow(edges: Edges, marks: Mark[], expectedSlope: number, leeway: number): Row {
+  const pixels = marks.flatMap((mark) => mark.pixels);
+  const slope = sharpestSlope(edges, pixels, expectedSlope, leeway);
+  return { ...boundsOf(pixels, edges.width, slope), slope, marks };
+}
+
+function mend(edges: Edges, found: Row[]): Row[] {
+  const rows: Row[] = [];
+  let waiting = found.toSorted((a, b) => heightOf(b) - heightOf(a));
+  for (let row = waiting.shift(); row; row = waiting.shift()) {
+    // A heap of foliage is not to swallow the writing that its box happens to cover.
+    const isOneLine = heightOf(tallestOf(row.marks)) > 0.55 * heightOf(row) && row.marks.length < 12 * lengthOf(row);
+    const pieces = isOneLine ? piecesOf(row, waiting) : [];
+    waiting = waiting.filter((other) => !pieces.includes(other));
+    if (pieces.length === 0) rows.push(row);
+    else
+      waiting.unshift(
+        toRow(
+          edges,
+          [row, ...pieces].flatMap((piece) => piece.marks),
+          row.slope,
+          0.1,
+        ),
+      );
+  }
+  return rows;
+}
+
+/** A short row says little about its own slope, so it leans on the rows near it on the same ground. */
+function steady(edges: Edges, row: Row, rows: Row[]): Row {
+  const { ground, left, top } = tallestOf(row.marks);
+  let [sum, total] = [0, 0];
+  for (const other of rows) {
+    const mark = tallestOf(other.marks);
+    if (!samePaint(ground, mark.ground)) continue;
+    const weight =
+      Math.min(12, lengthOf(other)) ** 2 / (1 + (Math.hypot((mark.left - left) / 3, mark.top - top) / 120) ** 2);
+    sum += weight * other.slope;
+    total += weight;
+  }
+  return toRow(edges, row.marks, sum / total, 0.035);
+}
+
+/** Gathers marks into rows of writing, each with a slope of its own, since rows converge in perspective. */
+export function findRows(edges: Edges, marks: Mark[]): Row[] {
+  const tilt = sharpestSlope(
+    edges,
+    marks.flatMap((mark) => (mark.intricate ? mark.pixels : [])),
+    0,
+    0.3,
+  );
+  const chains = chainUp(marks, edges.width, tilt)
+    .filter((chain) => heightOf(tallestOf(chain)) >= SMALLEST_WRITING)
+    .filter((chain) => chain.length >= 3 || chain.some((mark) => mark.intricate));
+  const rows = mend(
+    edges,
+    chains.map((chain) => toRow(edges, chain, tilt, 0.12)),
+  );
+  const middleOf = (row: Row) => row.top + (row.slope * (row.left + row.right)) / 2;
+  return rows
+    .map((row) => (lengthOf(row) < 7 ? steady(edges, row, rows) : row))
+    .sort((a, b) => middleOf(a) - middleOf(b));
+}

@@ -1,0 +1,178 @@
+import {
+  blankPlane,
+  boundsOf,
+  clamp,
+  type Colour,
+  colourGap,
+  connectedPixels,
+  heightOf,
+  type Plane,
+  quantile,
+  type Rect,
+  samePaint,
+  sample,
+  widthOf,
+} from './raster';
+import type { Row } from './rows';
+
+/** A row cut out of the picture, levelled and brought to one height, as ink from 0 to 1 whatever its colours. */
+export interface Strip {
+  ink: Plane;
+  /** Runs of columns that hold ink, left to right: characters, their parts, or a few that touch. */
+  glyphs: Rect[];
+  ground: Colour;
+  /** How uneven the ground is, against the ink's contrast. Near 0 on a sign; high in foliage. */
+  clutter: number;
+  /** The share of its width that intricate outlines span. */
+  intricacy: number;
+  /** Where a character's outline was seen in the picture but no ink is left for it: columns of the strip. */
+  holes: number[];
+  /** The box in the picture around a part of the strip. */
+  locate(part: Rect): Rect;
+}
+
+const WRITING_HEIGHT = 48;
+const MARGIN = 14;
+const HEIGHT = WRITING_HEIGHT + 2 * MARGIN;
+const ROWS_ABOVE = [3, 5, 7, 10, 13].map((away) => MARGIN - away);
+const ROWS_BELOW = ROWS_ABOVE.map((y) => HEIGHT - 1 - y);
+const GROUND_STEP = 4;
+
+function cutOut(planes: Plane[], row: Row) {
+  const step = heightOf(row) / WRITING_HEIGHT;
+  const width = Math.ceil(widthOf(row) / step) + 2 * MARGIN;
+  const toX = (x: number, y: number) => row.left + (x - MARGIN) * step - (y - HEIGHT / 2) * step * upright;
+  const toY = (x: number, y: number) => row.top + (y - MARGIN) * step + row.slope * toX(x, y);
+  const upright = row.slope / (1 + row.slope ** 2);
+  const offsets = step > 1.5 ? [0.25, 0.75] : [0.5];
+  const cuts = planes.map(() => blankPlane(width, HEIGHT));
+  for (const dy of offsets) {
+    for (const dx of offsets) {
+      for (let i = 0; i < width * HEIGHT; i++) {
+        const [x, y] = [(i % width) + dx, Math.floor(i / width) + dy];
+        const [fromX, fromY] = [toX(x, y), toY(x, y)];
+        for (let n = 0; n < cuts.length; n++)
+          cuts[n]!.values[i]! += sample(planes[n]!, fromX, fromY) / offsets.length ** 2;
+      }
+    }
+  }
+  const locate = ({ left, right, top, bottom }: Rect): Rect => ({
+    left: toX(left, HEIGHT / 2),
+    right: toX(right, HEIGHT / 2),
+    top: Math.min(toY(left, top), toY(right, top)),
+    bottom: Math.max(toY(left, bottom), toY(right, bottom)),
+  });
+  const letters = row.marks.filter(
+    (mark) => heightOf(mark) > 0.45 * heightOf(row) && widthOf(mark) > 0.15 * heightOf(mark),
+  );
+  const spans = letters.map((mark) => [mark.left, mark.right].map((x) => (x - row.left) / step + MARGIN));
+  return { cuts, locate, spans };
+}
+
+/** The colour of some rows of the margin, column by column. It follows glare and changes of panel. */
+function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
+  const smoothed = cuts.map(({ width, values }) => {
+    const columns = Array.from({ length: Math.ceil(width / GROUND_STEP) }, (_, step) =>
+      quantile(
+        rows.map((y) => values[y * width + step * GROUND_STEP]!),
+        0.5,
+      ),
+    );
+    return columns.map((_, step) => quantile(columns.slice(Math.max(0, step - 4), step + 5), 0.5));
+  });
+  return smoothed[0]!.map((_, step) => smoothed.map((plane) => plane[step]!));
+}
+
+/** The ground shades from the colour above the writing to the colour below it, unless one of them is a rule or a rim. */
+function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
+  const [above, below] = [colourAlong(cuts, ROWS_ABOVE), colourAlong(cuts, ROWS_BELOW)];
+  const contrast = blankPlane(cuts[0]!.width, HEIGHT);
+  const { width, values } = contrast;
+  for (let x = 0; x < width; x++) {
+    let [top, bottom] = [above[Math.floor(x / GROUND_STEP)]!, below[Math.floor(x / GROUND_STEP)]!];
+    if (!samePaint(top, bottom)) top = bottom = colourGap(top, ground) < colourGap(bottom, ground) ? top : bottom;
+    cuts.forEach((cut, n) => {
+      for (let y = 0; y < HEIGHT; y++) {
+        values[y * width + x]! += (cut.values[y * width + x]! - top[n]! - ((bottom[n]! - top[n]!) * y) / HEIGHT) ** 2;
+      }
+    });
+  }
+  return { ...contrast, values: values.map(Math.sqrt) };
+}
+
+/** Blanks underlines and the rules between cells, which may touch the writing. */
+function eraseRules({ width, values }: Plane, threshold: number) {
+  const inked = Uint8Array.from(values, (value) => Number(value > threshold));
+  for (let y = 0; y < HEIGHT; y++) {
+    if (Math.abs(y - HEIGHT / 2) < 0.3 * WRITING_HEIGHT) continue;
+    for (const run of connectedPixels(inked.subarray(y * width, (y + 1) * width), width)) {
+      if (run.length > 2 * WRITING_HEIGHT) for (const x of run) values[y * width + x] = 0;
+    }
+  }
+  for (let x = 0; x < width; x++) {
+    let length = 0;
+    for (let i = x; i < inked.length; i += width) length += inked[i]!;
+    if (length < WRITING_HEIGHT + MARGIN) continue;
+    for (let y = 0; y < HEIGHT; y++) values.fill(0, y * width + Math.max(0, x - 2), y * width + Math.min(width, x + 3));
+  }
+}
+
+/** Blanks borders and the rows above and below, where they reach into the strip. */
+function eraseIntruders({ width, values }: Plane, threshold: number) {
+  const inBand = (i: number) => i >= (MARGIN - 2) * width && i < (HEIGHT - MARGIN + 2) * width;
+  const inked = Uint8Array.from(values, (value) => Number(value > threshold));
+  for (const blob of connectedPixels(inked, width)) {
+    const { left, right, top, bottom } = boundsOf(blob, width);
+    const isRule = (top < MARGIN - 7 || bottom > HEIGHT - MARGIN + 7) && right - left < 12;
+    const isBorder = (left === 0 || right === width) && right - left < MARGIN;
+    if (isRule || isBorder || blob.filter(inBand).length < 0.4 * blob.length) for (const i of blob) values[i] = 0;
+  }
+  for (let i = 0; i < values.length; i++) if (!inBand(i)) values[i] = 0;
+}
+
+/** Scales each glyph by its own contrast, so that red, black and glare-washed characters come out alike. */
+function evenOut({ width, values }: Plane, peak: number): Rect[] {
+  const columnPeaks = new Float32Array(width);
+  values.forEach((value, i) => (columnPeaks[i % width] = Math.max(columnPeaks[i % width]!, value)));
+  const inked = Uint8Array.from(columnPeaks, (value) => Number(value > 0.28 * peak));
+  const full = new Float32Array(width).fill(peak);
+  const glyphs = connectedPixels(inked, width).map((columns) => {
+    const own = Math.max(0.5 * peak, ...columns.map((x) => columnPeaks[x]!));
+    const pixels: number[] = [];
+    for (const x of columns) {
+      full[x] = own;
+      for (let i = x; i < values.length; i += width) if (values[i]! > 0.45 * own) pixels.push(i);
+    }
+    return boundsOf(pixels, width);
+  });
+  values.forEach((value, i) => (values[i] = clamp(value / full[i % width]!, 0, 1)));
+  return glyphs.filter((glyph) => widthOf(glyph) > 0);
+}
+
+export function toStrip(planes: Plane[], row: Row): Strip {
+  const { cuts, locate, spans } = cutOut(planes, row);
+  const letters = row.marks.filter((mark) => heightOf(mark) > 0.3 * heightOf(row));
+  const ground = planes.map((_, n) =>
+    quantile(
+      letters.map((mark) => mark.ground[n]!),
+      0.5,
+    ),
+  );
+  const ink = contrastWithGround(cuts, ground);
+  const rowsOf = (from: number, to: number) => ink.values.subarray(from * ink.width, to * ink.width);
+  const peak = Math.max(1, quantile(rowsOf(MARGIN, HEIGHT - MARGIN), 0.97));
+  const stray = Math.min(...[MARGIN - 7, HEIGHT - MARGIN + 4].map((y) => quantile(rowsOf(y, y + 3), 0.8)));
+  eraseRules(ink, 0.28 * peak);
+  eraseIntruders(ink, 0.28 * peak);
+  const glyphs = evenOut(ink, peak);
+  const holes = spans.flatMap(([left = 0, right = 0]) => {
+    const inked = glyphs.reduce(
+      (sum, glyph) => sum + Math.max(0, Math.min(right, glyph.right) - Math.max(left, glyph.left)),
+      0,
+    );
+    return inked < 0.4 * (right - left) ? [(left + right) / 2] : [];
+  });
+  const intricate = row.marks.filter((mark) => mark.winding > 1.15 && heightOf(mark) > 0.4 * heightOf(row));
+  const intricacy = intricate.reduce((sum, mark) => sum + widthOf(mark), 0) / widthOf(row);
+  return { ink, glyphs, ground, holes, intricacy, clutter: stray / peak, locate };
+}
