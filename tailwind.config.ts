@@ -11,6 +11,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's typings declare no export
   presets: [require('nativewind/preset')],
   theme: {
+    // Spacing is in px so that, as on a phone, a larger text size enlarges only the text.
+    spacing: Object.fromEntries(Array.from({ length: 161 }, (_, halves) => [halves / 2, `${halves * 2}px`])),
     extend: {
       colors: { ...BRAND, ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--${name})`])) },
       fontFamily: { text: [FONTS.text], heavy: [FONTS.heavy] },

@@ -13,11 +13,13 @@ import { inBackground, type Runtime } from './runtime';
 /** A press this close to the start of the active session is the same act of parking. */
 const DOUBLE_PRESS_MS = 5 * SECOND_MS;
 
+const isRecent = (press: Press): boolean => Math.abs(Date.now() - press.pressedAt) <= STILL_AT_CAR_MS;
+
 /** Pending means that the driver is still at the car, so the app may look for itself. */
-function placeOfPress(press: Press, now: number): Place {
+function placeOfPress(runtime: Runtime, press: Press): Place {
   const best = press.fixes.reduce<Fix | null>((held, fix) => (improves(fix, held, press.pressedAt) ? fix : held), null);
   if (best) return placeFromFix(best);
-  if (Math.abs(now - press.pressedAt) <= STILL_AT_CAR_MS) return PENDING_PLACE;
+  if (isRecent(press) && runtime.device.lifecycle.isInForeground()) return PENDING_PLACE;
   return missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
 }
 
@@ -25,7 +27,7 @@ type Answer = 'replace' | 'ignore';
 
 /** Records the press as taken in the transaction that acts on it, so a file that outlives a crash does nothing more. */
 async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<'started' | 'dropped' | 'waiting'> {
-  const place = labelled(runtime, placeOfPress(press, Date.now()));
+  const place = labelled(runtime, placeOfPress(runtime, press));
   const session = { ...newSession(runtime.device.newId(), Math.round(press.pressedAt), 'shortcut'), ...place };
   if (answer === 'replace') cancelSearch(runtime);
   let ended = false;
@@ -55,6 +57,8 @@ async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<
 /** Takes in the shortcut's presses, oldest first, as far as the first that needs the driver's answer. */
 export async function takeInPresses(runtime: Runtime): Promise<void> {
   for (const press of await runtime.device.pressInbox.list()) {
+    // With the app in the background, only the shortcut can find the position, so it is left to finish.
+    if (press.search === 'pending' && isRecent(press) && !runtime.device.lifecycle.isInForeground()) return;
     if ((await takeIn(runtime, press)) !== 'waiting') continue;
     if (runtime.state.get().waitingPress?.id !== press.id) runtime.state.update({ waitingPress: press });
     return;

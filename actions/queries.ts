@@ -1,6 +1,6 @@
 import type { FeePlan } from '@/domain/fees/rules';
 import type { HistoryEntry, SessionRecord } from '@/domain/sessions';
-import { listPlans, planLastUsedNear } from '@/storage/plans';
+import { getPlan, listPlans, planLastUsedNear } from '@/storage/plans';
 import { getRecord, listHistory } from '@/storage/sessions';
 import type { LatLng } from '@/utils/geo';
 
@@ -19,6 +19,8 @@ export const loadPlansPage: PageLoader<FeePlan> = ({ db }, after, limit) =>
 
 export const loadRecord = ({ db }: Runtime, id: string): Promise<SessionRecord | null> =>
   db.use((sql) => getRecord(sql, id));
+
+export const loadPlan = ({ db }: Runtime, id: string): Promise<FeePlan | null> => db.use((sql) => getPlan(sql, id));
 
 export const findNearbyPlan = ({ db }: Runtime, pin: LatLng): Promise<FeePlan | null> =>
   db.use((sql) => planLastUsedNear(sql, pin, NEARBY_M));

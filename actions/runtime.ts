@@ -25,6 +25,8 @@ import type { Store } from '@/utils/store';
 export interface Device {
   connect(): Promise<Sql>;
   newId(): string;
+  /** True on Android, where the lock screen's estimate is a notification and needs that permission. */
+  glancesNotify: boolean;
   keyValues: KeyValues;
   photoFiles: PhotoFiles;
   addressLabeler: AddressLabeler;

@@ -14,15 +14,16 @@ const parkedCar = ({ session, plan }: SessionRecord): ParkedCar => ({
 });
 
 async function refreshReminders(runtime: Runtime): Promise<void> {
-  const { reminders } = runtime.device;
+  const { reminders, lifecycle, glancesNotify } = runtime.device;
   const permission = await reminders.permission();
   const { active, appState, search } = runtime.state.get();
   const lead = appState.reminderLeadMin;
   const due =
     active?.plan && lead !== null ? capReminders(active.plan, active.session.startedAt, Date.now(), lead) : [];
   await reminders.replaceAll(permission === 'granted' ? due : []);
+  const needed = due.length > 0 || (glancesNotify && active !== null && active.session.locationStatus !== 'pending');
   // Android's prompt sends the app to the background, which would end a search for the car's position.
-  if (due.length > 0 && permission === 'undetermined' && !runtime.askedToNotify && !search) {
+  if (needed && permission === 'undetermined' && !runtime.askedToNotify && !search && lifecycle.isInForeground()) {
     inBackground(askToNotify(runtime));
   }
 }
@@ -46,5 +47,4 @@ export async function askToNotify(runtime: Runtime): Promise<void> {
 /** Gives the widget a picture of the native map, drawn for `record`. */
 export function keepMapSnapshot(runtime: Runtime, record: SessionRecord, pngBase64: string): void {
   inBackground(runtime.surfaceQueue(() => runtime.device.glances.keepMapSnapshot(parkedCar(record), pngBase64)));
-  refreshSurfaces(runtime);
 }

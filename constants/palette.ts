@@ -55,3 +55,8 @@ export const DARK: Palette = {
 };
 
 export const FONTS = { text: 'NotoSansJP_500Medium', heavy: 'NotoSansJP_800ExtraBold' } as const;
+
+export const SHADOWS = {
+  soft: { boxShadow: '0px 2px 10px rgba(15, 23, 42, 0.06)' },
+  raised: { boxShadow: '0px 8px 24px rgba(15, 23, 42, 0.16)' },
+} as const;

@@ -14,3 +14,16 @@ export const DAY_TYPE_LABELS = {
   monToSat: '月〜土',
   sundayHoliday: '日祝',
 } as const;
+
+export const ELAPSED = '経過時間';
+export const SAVE_FAILED = '保存できませんでした';
+export const SAVE_FAILED_ADVICE = '端末の空き容量を確認して、もう一度お試しください。';
+
+/** Why there is no pin, or a rough one, and what to do about it. */
+export const LOCATION_PROBLEMS = {
+  denied: '位置情報の利用が許可されていません。設定で許可してから、再取得してください。',
+  servicesOff: '端末の位置情報サービスがオフです。オンにしてから、再取得してください。',
+  approximate: 'おおよその位置だけが許可されています。設定で「正確な位置情報」をオンにしてください。',
+  noFix: '電波が届きませんでした。屋内や地下では取得できないことがあります。',
+  interrupted: '取得の途中で中断されました。車のそばで再取得してください。',
+} as const;

@@ -1,4 +1,5 @@
 /** Which positions may be saved as the car. */
+import { formatDistance } from '@/utils/format';
 import { isOnEarth, type LatLng } from '@/utils/geo';
 import { SECOND_MS } from '@/utils/jst';
 
@@ -53,3 +54,6 @@ export const missingPlace = (locationProblem: LocationProblem): Place => ({
 });
 
 export const isRough = ({ accuracyM }: Place): boolean => accuracyM !== null && accuracyM > ROUGH_ACCURACY_M;
+
+export const describeAccuracy = ({ accuracyM }: Place): string =>
+  accuracyM === null ? '手動で設定' : `誤差 約${formatDistance(Math.max(1, accuracyM))}`;

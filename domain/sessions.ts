@@ -94,7 +94,8 @@ export const newSession = (id: string, startedAt: number, startSource: Session['
   finalEstimateReason: null,
 });
 
-export const pinOf = ({ lat, lng }: Place): LatLng | null => (lat === null || lng === null ? null : { lat, lng });
+export const pinOf = ({ lat, lng }: Pick<Place, 'lat' | 'lng'>): LatLng | null =>
+  lat === null || lng === null ? null : { lat, lng };
 
 export const placeOf = (from: Place): Place => {
   const { lat, lng, accuracyM, locationStatus, locationProblem, pinByHand, addressLabel } = from;

@@ -33,6 +33,13 @@ export interface Lookahead {
 
 export type Estimate = { yen: number; next: FeeStep | null } | NoAmount;
 
+/** What in the rules themselves keeps them from giving an amount for any stay. */
+export function whyNoAmount(rules: FeeRules): NoAmount | null {
+  if (rules.hasUnsupported) return { reason: 'unsupported' };
+  const gapMin = firstGap(rules.periods);
+  return gapMin === null ? null : { reason: 'gap', gapMin };
+}
+
 /** The amount owed at `now` and the increases that follow it. */
 export function feeOutlook(
   rules: FeeRules | null,
@@ -41,9 +48,8 @@ export function feeOutlook(
   ahead: Lookahead,
 ): FeeOutlook | NoAmount {
   if (!rules) return { reason: 'noPlan' };
-  if (rules.hasUnsupported) return { reason: 'unsupported' };
-  const gapMin = firstGap(rules.periods);
-  if (gapMin !== null) return { reason: 'gap', gapMin };
+  const flaw = whyNoAmount(rules);
+  if (flaw) return flaw;
   const elapsed = Math.max(0, now - startedAt);
   if (elapsed > LONGEST_STAY_MS) return { reason: 'tooLong' };
 

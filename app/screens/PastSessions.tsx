@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { loadHistoryPage } from '@/actions/queries';
+import { EntryCard } from '@/components/session/EntryCard';
+import { AdBanner } from '@/components/shell/AdBanner';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageFrame } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { useSnapshot } from '@/context/runtime';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useRoutes } from '@/hooks/useRoutes';
+
+export function PastSessions(): ReactElement {
+  const routes = useRoutes();
+  const version = useSnapshot(({ historyVersion }) => historyVersion);
+  const entries = usePagedList(loadHistoryPage, version);
+  return (
+    <PageFrame tab title="履歴">
+      <PagedList
+        list={entries}
+        renderItem={(entry) => <EntryCard entry={entry} />}
+        empty={
+          <EmptyState icon="time" title="履歴はまだありません" text="駐車を終了すると、ここに残ります。">
+            <ActionButton label="ホームで駐車を記録" onPress={() => routes.navigate('Tabs', { screen: 'ParkHere' })} />
+          </EmptyState>
+        }
+      />
+      <AdBanner slot="history" />
+    </PageFrame>
+  );
+}

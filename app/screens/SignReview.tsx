@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+
+import { PlanFields } from '@/components/plans/PlanFields';
+import { ReviewFrame, type ReviewProps, WhenRead } from '@/components/scan/ReviewFrame';
+import { SignFindings, UnusedLines } from '@/components/scan/SignFindings';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import type { LineRefs } from '@/domain/signs/draft';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import type { PictureText } from '@/hooks/usePictureText';
+import { usePlanForm } from '@/hooks/usePlanForm';
+import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
+import { useSignDraft } from '@/hooks/useSignDraft';
+
+function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; attach: boolean }): ReactElement {
+  const routes = useRoutes();
+  const painted = useAfterPaint();
+  const sign = useSignDraft(text.lines);
+  const { draft, open } = sign;
+  const editor = usePlanForm(sign.form, { edited: sign.edited, attach });
+  const [pointed, setPointed] = useState<{ lines: LineRefs; during: unknown } | null>(null);
+  const point = (lines: LineRefs): void => setPointed({ lines, during: open[0] });
+  const lit = pointed && pointed.during === open[0] ? pointed.lines : (open[0]?.lines ?? []);
+  const ready = attach ? '保存して計算を始める' : 'プランを保存';
+  const retake = (
+    <ActionButton
+      look="outline"
+      icon="camera"
+      label="撮り直す"
+      onPress={() => routes.replace('Capture', { purpose: 'sign', attach })}
+    />
+  );
+
+  return (
+    <ReviewFrame
+      {...review}
+      lit={lit.map((index) => text.lines[index])}
+      footer={
+        <ActionButton
+          label={open.length > 0 ? `質問があと${open.length}件あります` : ready}
+          disabled={open.length > 0}
+          onPress={editor.save}
+        />
+      }
+    >
+      {review.uri && !draft.plan && (
+        <Notice
+          look="warn"
+          icon="alert-circle"
+          title="料金を読み取れませんでした"
+          text={`${text.problem ?? draft.questions[0]?.text ?? ''}\n撮り直すか、下の欄に入力してください。`.trim()}
+        >
+          {retake}
+        </Notice>
+      )}
+      <SignFindings sign={sign} rules={editor.reading.rules} onPoint={point} />
+      {painted && (
+        <>
+          <PlanFields
+            editor={editor}
+            onChange={sign.setForm}
+            onTouch={(part) => point(sign.linesOf(part))}
+            capRemarks={new Map(draft.remarks.map(({ cap, text: remark }) => [cap, remark]))}
+          />
+          <UnusedLines lines={text.lines} sign={sign} onPoint={point} />
+          {draft.plan && retake}
+        </>
+      )}
+    </ReviewFrame>
+  );
+}
+
+export function SignReview({ route }: ScreenProps<'SignReview'>): ReactElement {
+  const { uri, attach } = route.params;
+  const review = { title: '看板の内容を確認', uri };
+  return <WhenRead {...review}>{(text) => <Draft {...review} text={text} attach={attach} />}</WhenRead>;
+}

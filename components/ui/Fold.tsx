@@ -1,0 +1,32 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+interface Props {
+  label: string;
+  /** Opens it, for when what is inside has a value or an error that the driver must see. */
+  needed?: boolean;
+  children: ReactNode;
+}
+
+export function Fold({ label, needed = false, children }: Props): ReactElement {
+  const [state, setState] = useState({ open: needed, needed });
+  if (needed !== state.needed) setState({ open: state.open || needed, needed });
+  return (
+    <>
+      <Tappable
+        aria-expanded={state.open}
+        onPress={() => setState({ ...state, open: !state.open })}
+        className="min-h-12 flex-row items-center justify-between gap-2"
+      >
+        <Txt heavy className="shrink">
+          {label}
+        </Txt>
+        <Icon name={state.open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Tappable>
+      {state.open && children}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { addEventListener, getInitialURL } from 'expo-linking';
+import { useEffect, useEffectEvent } from 'react';
+
+import { resume } from '@/actions/launch';
+import { answerPress, takeInPresses } from '@/actions/presses';
+import { inBackground } from '@/actions/runtime';
+import { PARK_LINK, SESSION_LINK } from '@/constants/links';
+import type { StackRoutes } from '@/constants/routes';
+import { PARK_HERE } from '@/constants/wording';
+import { useDialogs } from '@/context/dialogs';
+import { useRuntime, useSnapshot } from '@/context/runtime';
+import type { Press } from '@/domain/press';
+import { formatMoment } from '@/utils/format';
+
+import { retrying } from './useAttempt';
+import { usePark } from './usePark';
+
+/** Answers what reaches the app from outside its screens: coming to the front, links, reminders and shortcut presses. */
+export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>): void {
+  const runtime = useRuntime();
+  const dialogs = useDialogs();
+  const park = usePark();
+  const waitingPress = useSnapshot((state) => state.waitingPress);
+  const shortcutSessionId = useSnapshot(
+    ({ active }) => active?.session.startSource === 'shortcut' && active.session.id,
+  );
+
+  const showSession = useEffectEvent(() => {
+    if (runtime.state.get().active && navigation.isReady())
+      navigation.navigate('ActiveSession', undefined, { pop: true });
+  });
+
+  // Any app or page can open a link, so a link never changes a session without the driver's word.
+  const follow = useEffectEvent(async (url: string | null) => {
+    if (url === SESSION_LINK) showSession();
+    if (url !== PARK_LINK) return;
+    // With a session active, parking asks its own question.
+    const wanted =
+      runtime.state.get().active ??
+      (await dialogs.confirm({ icon: 'car-sport', title: '駐車を記録しますか？', action: PARK_HERE }));
+    if (wanted && (await park())) showSession();
+  });
+
+  const askAbout = useEffectEvent(async (press: Press) => {
+    const when = formatMoment(press.pressedAt, Date.now());
+    const answer = await dialogs.ask({
+      icon: 'flash',
+      title: `${when}にショートカットが押されました`,
+      message: `駐車中の記録を${when}で終了して、そこから新しく記録しますか？`,
+      choices: [
+        { id: 'replace', label: '終了して新しく駐車' },
+        { id: 'ignore', label: 'いまの記録を続ける' },
+      ],
+      cancel: null,
+    });
+    await retrying(dialogs, () => answerPress(runtime, press, answer ?? 'ignore'));
+  });
+
+  useEffect(() => {
+    const { lifecycle, reminders, pressInbox } = runtime.device;
+    const links = addEventListener('url', ({ url }) => void follow(url));
+    inBackground(getInitialURL().then((url) => follow(url)));
+    const stops = [
+      () => links.remove(),
+      reminders.onOpened(() => showSession()),
+      pressInbox.onChange(() => inBackground(takeInPresses(runtime))),
+      lifecycle.subscribe(() => {
+        if (!lifecycle.isInForeground()) return;
+        inBackground(resume(runtime));
+        if (navigation.getCurrentRoute()?.name === 'ParkHere') showSession();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [runtime, navigation]);
+
+  useEffect(() => {
+    if (shortcutSessionId) showSession();
+  }, [shortcutSessionId]);
+
+  useEffect(() => {
+    if (waitingPress) void askAbout(waitingPress);
+  }, [waitingPress]);
+}

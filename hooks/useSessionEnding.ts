@@ -1,0 +1,45 @@
+import { claimInterstitial } from '@/actions/ads';
+import { endParking } from '@/actions/parking';
+import { deleteSession } from '@/actions/sessions';
+import { DISCLAIMER } from '@/constants/wording';
+import { useDialogs } from '@/context/dialogs';
+import { useRuntime } from '@/context/runtime';
+import { finalEstimate, type SessionRecord } from '@/domain/sessions';
+import { formatDuration, formatYen } from '@/utils/format';
+
+import { useAttempt } from './useAttempt';
+import { useRoutes } from './useRoutes';
+
+/** The two ways out of a session, each behind its question. */
+export function useSessionEnding({ session, plan }: SessionRecord): Record<'end' | 'remove', () => Promise<void>> {
+  const runtime = useRuntime();
+  const dialogs = useDialogs();
+  const routes = useRoutes();
+  const attempt = useAttempt();
+  const isActive = session.endedAt === null;
+
+  return {
+    async end() {
+      const { finalEstimateYen: yen } = finalEstimate(plan, session.startedAt, Date.now());
+      const fee = yen === null ? '' : `・${formatYen(yen)}\n${DISCLAIMER}`;
+      const message = `${formatDuration(Date.now() - session.startedAt)}${fee}`;
+      if (!(await dialogs.confirm({ icon: 'flag', title: '駐車を終了しますか？', message, action: '終了する' })))
+        return;
+      const endedAt = Date.now();
+      if (!(await attempt(() => endParking(runtime, endedAt)))) return;
+      routes.popTo('Tabs', { screen: 'ParkHere' });
+      const ad = await claimInterstitial(runtime).catch(() => null);
+      if (ad) routes.navigate('Interstitial', ad);
+    },
+    async remove() {
+      const sure = await dialogs.confirm({
+        icon: 'trash',
+        title: isActive ? 'この記録を破棄しますか？' : 'この履歴を削除しますか？',
+        message: `${isActive ? '履歴には残りません。' : ''}メモと写真も削除され、元に戻せません。`,
+        action: isActive ? '破棄する' : '削除する',
+        danger: true,
+      });
+      if (sure && (await attempt(() => deleteSession(runtime, session.id)))) routes.goBack();
+    },
+  };
+}

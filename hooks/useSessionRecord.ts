@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+
+import { loadRecord } from '@/actions/queries';
+import { useRuntime, useSnapshot } from '@/context/runtime';
+import type { SessionRecord } from '@/domain/sessions';
+
+import { useLoaded } from './useLoaded';
+
+export const useActiveRecord = (): SessionRecord | null => useSnapshot(({ active }) => active);
+
+/** A session, active or ended, kept up to date. Null while it loads and once it is deleted. */
+export function useSessionRecord(id: string): SessionRecord | null {
+  const runtime = useRuntime();
+  const active = useSnapshot((state) => (state.active?.session.id === id ? state.active : null));
+  const version = useSnapshot(({ historyVersion }) => historyVersion);
+  const load = useCallback(() => loadRecord(runtime, id), [runtime, id]);
+  const stored = useLoaded(active ? null : load, version);
+  return active ?? stored ?? null;
+}
