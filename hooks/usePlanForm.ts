@@ -57,7 +57,7 @@ export function usePlanForm(form: PlanForm, { edited, id, attach }: Options): Pl
       const { plan, errors } = reading;
       if (!plan) {
         setRefusal({ count: refusal.count + 1, field: errors.name ? 'name' : (Object.keys(errors)[0] ?? '') });
-        return toast('赤い字の項目を確認してください');
+        return toast('入力内容を確認してください');
       }
       if (!(await attempt(() => savePlan(runtime, plan, { id, attach })))) return;
       release();

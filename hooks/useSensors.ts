@@ -70,6 +70,9 @@ export function useHeading(wanted: boolean): number | null {
   const { compass } = useRuntime().device;
   const watching = useVisible() && wanted;
   const [heading, setHeading] = useState<number | null>(null);
-  useEffect(() => (watching ? oncePerSecond<number | null>(compass.watch, setHeading) : undefined), [compass, watching]);
+  useEffect(
+    () => (watching ? oncePerSecond<number | null>(compass.watch, setHeading) : undefined),
+    [compass, watching],
+  );
   return heading;
 }

@@ -24,11 +24,14 @@ export function formatDay(ms: number): string {
 /** `2027年1月6日（水）`. */
 export const formatDate = (ms: number): string => `${jstFields(ms).year}年${formatDay(ms)}`;
 
-/** `1/6 14:30`. */
-export function formatDayClock(ms: number): string {
+/** `1/6`. */
+export function formatMonthDay(ms: number): string {
   const { month, day } = jstFields(ms);
-  return `${month}/${day} ${formatClock(ms)}`;
+  return `${month}/${day}`;
 }
+
+/** `1/6 14:30`. */
+export const formatDayClock = (ms: number): string => `${formatMonthDay(ms)} ${formatClock(ms)}`;
 
 /** A moment as seen from `now`: `14:30`, `明日 8:00` or `1/9 8:00`. */
 export function formatMoment(ms: number, now: number): string {

@@ -33,7 +33,10 @@ function Session({ record }: { record: SessionRecord }): ReactElement {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > mapHeight)}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          // A browser reports a covered screen as having no size and no offset.
+          if (layoutMeasurement.height > 0) setScrolled(contentOffset.y > mapHeight);
+        }}
         className="flex-1"
       >
         <View style={{ height: inset.top + mapHeight + inset.bottom }} className="bg-ground">

@@ -52,7 +52,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
       <ScrollView contentContainerClassName="grow">
         <View className="flex-row items-center gap-3 px-4 py-3">
           <RoundButton look="dark" icon="close" label="閉じる" onPress={() => navigation.goBack()} />
-          <Txt role="heading" size="title" heavy tone="white" className="flex-1">
+          <Txt role="heading" size="barTitle" heavy tone="white" className="flex-1">
             {title}
           </Txt>
           {reads && <Pill look="gold" label="ベータ" />}

@@ -48,7 +48,7 @@ export function FeePlans(): ReactElement {
         empty={
           <EmptyState
             icon="pricetags"
-            title="駐車場の料金を登録しましょう"
+            title="駐車場の料金を登録"
             text="登録しておくと、駐車中の料金と次に上がる時刻がわかります。"
           >
             {ways}

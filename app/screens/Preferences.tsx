@@ -14,7 +14,7 @@ import { useRuntime, useSnapshot } from '@/context/runtime';
 import { useAdRemoval } from '@/hooks/useAdRemoval';
 import { useAttempt } from '@/hooks/useAttempt';
 
-const LEADS = [[null, 'オフ'] as const, ...[5, 10, 15, 30, 60].map((minutes) => [minutes, `${minutes}分前`] as const)];
+const LEADS = [[null, 'オフ'] as const, ...[5, 10, 30, 60].map((minutes) => [minutes, `${minutes}分前`] as const)];
 const NOTICES = [ESTIMATE_NOTICE, PRIVACY_NOTICE, Platform.OS === 'web' ? BROWSER_NOTICE : LOCK_SCREEN_NOTICE];
 
 export function Preferences(): ReactElement {

@@ -21,7 +21,7 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
   const [pointed, setPointed] = useState<{ lines: LineRefs; during: unknown } | null>(null);
   const point = (lines: LineRefs): void => setPointed({ lines, during: open[0] });
   const lit = pointed && pointed.during === open[0] ? pointed.lines : (open[0]?.lines ?? []);
-  const ready = attach ? '保存して計算を始める' : 'プランを保存';
+  const ready = attach ? '保存して計算' : 'プランを保存';
   const retake = (
     <ActionButton
       look="outline"
@@ -37,7 +37,7 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
       lit={lit.map((index) => text.lines[index])}
       footer={
         <ActionButton
-          label={open.length > 0 ? `質問があと${open.length}件あります` : ready}
+          label={open.length > 0 ? `質問があと${open.length}件` : ready}
           disabled={open.length > 0}
           onPress={editor.save}
         />
@@ -72,6 +72,6 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
 
 export function SignReview({ route }: ScreenProps<'SignReview'>): ReactElement {
   const { uri, attach } = route.params;
-  const review = { title: '看板の内容を確認', uri };
+  const review = { title: '看板を確認', uri };
   return <WhenRead {...review}>{(text) => <Draft {...review} text={text} attach={attach} />}</WhenRead>;
 }

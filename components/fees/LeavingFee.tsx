@@ -22,9 +22,9 @@ const RANGES = [
   [24, '24時間'],
 ] as const;
 const NUDGES = [
-  [-30, '30分前'],
-  [30, '30分後'],
-  [180, '3時間後'],
+  [-30, '−30分'],
+  [30, '＋30分'],
+  [180, '＋3時間'],
 ] as const;
 
 /** The coming steps, and the fee for a leaving time picked on them. */

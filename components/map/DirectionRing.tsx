@@ -25,7 +25,7 @@ function Arrow({ bearing, heading }: Pointing): ReactElement {
     <Animated.View role="img" aria-label="車の方向を指す矢印" style={[StyleSheet.absoluteFill, turned]}>
       <Svg viewBox="0 0 100 100" width="100%" height="100%">
         <Path
-          d="M50 2 63 29 50 23 37 29Z"
+          d="M50 2 61 21 50 17 39 21Z"
           fill={palette.action}
           stroke={palette.action}
           strokeWidth={2}

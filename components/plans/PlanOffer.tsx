@@ -27,7 +27,7 @@ export function PlanOffer({ session }: { session: Session }): ReactElement {
           {describeNoAmount({ reason: 'noPlan' })}
         </Txt>
         <Txt size="small" tone="muted">
-          設定すると、いまの料金と次に上がる時刻がわかります。
+          設定すると、料金と次に上がる時刻がわかります。
         </Txt>
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -12,6 +12,8 @@ import type { TextLine } from '@/domain/text/lines';
 import type { SignDraftState } from '@/hooks/useSignDraft';
 
 const MOST_UNUSED_LINES = 40;
+/** The remark for each cap stands beside its switch. */
+const ASSUMED_REPEATING = '繰り返しの記載がない最大料金は、繰り返すものとしています。';
 
 interface Props {
   sign: SignDraftState;
@@ -34,7 +36,7 @@ function Question({ question, sign, onPoint }: Props & { question: SignQuestion 
       )}
       <ActionButton
         look="outline"
-        label="看板を見て、下の内容を確かめた"
+        label="看板を見て自分で直す"
         onPress={() => sign.settleByHand({ ...question, blank: undefined })}
       />
       {lines.length > 0 && question !== sign.open[0] && (
@@ -47,13 +49,13 @@ function Question({ question, sign, onPoint }: Props & { question: SignQuestion 
 /** What the driver must settle, then what was understood. */
 export function SignFindings({ sign, rules, onPoint }: Props & { rules: FeeRules | null }): ReactElement {
   const { draft, open, startOver } = sign;
-  const remarks = draft.remarks.map(({ text }) => text);
+  const remarks = draft.remarks.map(({ text, cap }) => (cap === undefined ? text : ASSUMED_REPEATING));
   return (
     <>
       {open.map((question) => (
         <Question key={question.id} question={question} sign={sign} onPoint={onPoint} />
       ))}
-      {draft.plan && rules && (
+      {draft.plan && rules && open.length === 0 && (
         <Card title="この内容で保存します">
           <Txt heavy>{describeRules(rules).join('\n')}</Txt>
           <Txt size="small" tone="muted">

@@ -32,7 +32,7 @@ function Side({ label, times, plan, now, frozenYen }: SideProps): ReactElement {
       </Txt>
       {times && (
         <Txt size="small">
-          {`${formatDayClock(times.startedAt)}〜${times.endedAt === null ? '' : formatDayClock(times.endedAt)}\n${formatDuration(until - times.startedAt)}`}
+          {`${formatDayClock(times.startedAt)}から\n${times.endedAt === null ? 'いま' : formatDayClock(times.endedAt)}まで\n${formatDuration(until - times.startedAt)}`}
         </Txt>
       )}
     </View>

@@ -18,10 +18,10 @@ export function AdBanner({ slot }: { slot: AdSlot }): ReactElement | null {
     <View testID="ad-banner" className="flex-row items-center gap-3 border-t border-line bg-card px-4 py-2">
       <Pill label="広告" />
       <View className="flex-1">
-        <Txt size="caption" heavy numberOfLines={1}>
+        <Txt size="barLabel" heavy numberOfLines={1}>
           {ad.title}
         </Txt>
-        <Txt size="caption" tone="muted" numberOfLines={1}>
+        <Txt size="barLabel" tone="muted" numberOfLines={1}>
           {ad.body}
         </Txt>
       </View>

@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             className="flex-1 items-center gap-0.5 pb-1 pt-2.5"
           >
             <Icon name={current ? icon : `${icon}-outline`} size={24} tone={current ? 'body' : 'muted'} />
-            <Txt size="caption" heavy tone={current ? 'body' : 'muted'} className="text-center">
+            <Txt size="barLabel" heavy tone={current ? 'body' : 'muted'} className="text-center">
               {label}
             </Txt>
             <View className={`h-1 w-1 rounded-full ${current ? 'bg-action' : ''}`} />

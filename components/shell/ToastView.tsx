@@ -30,7 +30,7 @@ export function ToastView(): ReactElement | null {
     <View
       role="status"
       style={[SHADOWS.raised, { top: top + 8 }]}
-      className="pointer-events-none absolute inset-x-4 flex-row items-center gap-3 rounded-[24px] border border-slate bg-ink p-4"
+      className="pointer-events-none absolute inset-x-4 flex-row items-center gap-3 rounded-[24px] border border-gold/40 bg-ink p-4"
     >
       <Icon name="information-circle" size={24} tone="gold" />
       <Txt size="small" heavy tone="white" className="flex-1">

@@ -18,7 +18,7 @@ export function Section({ title, aside, children }: Props): ReactElement {
   return (
     <View className="gap-3">
       {title && (
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Txt role="heading" aria-level={2} heavy className="shrink">
             {title}
           </Txt>

@@ -39,7 +39,7 @@ export function MomentField({ value, now, onChange, error }: MomentFieldProps): 
           placeholder={`例 ${example.date}`}
           onChangeText={(date) => type(date, typed.time)}
           onBlur={() => setLeft(true)}
-          className="grow basis-[9rem]"
+          className="shrink grow basis-[9rem]"
         />
         <Field
           label="時刻"

@@ -39,7 +39,7 @@ export function PageFrame({ title, tab = false, aside, footer, children }: Frame
         {!tab && <RoundButton icon="arrow-back" label="戻る" onPress={() => routes.goBack()} />}
         <Txt
           role="heading"
-          size={tab ? 'headline' : 'title'}
+          size={tab ? 'headline' : 'barTitle'}
           heavy
           numberOfLines={2}
           className={`flex-1 ${tab ? 'my-1 ml-1' : ''}`}

@@ -6,10 +6,21 @@ const SIZES = {
   small: 'text-sm',
   body: 'text-base',
   title: 'text-xl',
+  // Bars stay on screen, so their text grows only a little, as the systems' own bars do.
+  barLabel: 'text-xs web:text-[length:min(0.75rem,15px)] web:leading-[1.35]',
+  barTitle: 'text-xl web:text-[length:min(1.25rem,25px)] web:leading-[1.4]',
   // The display sizes are large already, so they do not grow with the system's text size.
   headline: 'text-[28px] leading-[38px]',
   figure: 'text-[40px] leading-[52px]',
   hero: 'text-[56px] leading-[68px]',
+};
+
+const MOST_GROWTH: Partial<Record<keyof typeof SIZES, number>> = {
+  barLabel: 1.25,
+  barTitle: 1.25,
+  headline: 1,
+  figure: 1,
+  hero: 1,
 };
 
 const TONES = {
@@ -36,7 +47,7 @@ interface Props extends TextProps {
 export function Txt({ size = 'body', tone = 'body', heavy = false, className = '', ...text }: Props): ReactElement {
   return (
     <Text
-      allowFontScaling={size !== 'headline' && size !== 'figure' && size !== 'hero'}
+      maxFontSizeMultiplier={MOST_GROWTH[size]}
       className={`${heavy ? 'font-heavy' : 'font-text'} ${SIZES[size]} ${TONES[tone]} ${className}`}
       {...text}
     />
