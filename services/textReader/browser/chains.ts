@@ -43,6 +43,8 @@ function clingsTo(small: Link, large: Link): boolean {
   return touches && large.chain.length > 1 && heightOf(large) > 0.5 * high;
 }
 
+const isLoose = (link: Link, sizeRatio: number) => !link.standsAlone && (sizeRatio > 0.25 || !link.mark.intricate);
+
 function join(a: Link, b: Link) {
   const [from, into] = a.chain.length < b.chain.length ? [a.chain, b.chain] : [b.chain, a.chain];
   for (const link of from) {
@@ -53,13 +55,11 @@ function join(a: Link, b: Link) {
 
 function measure(chain: Link[]) {
   const tallest = Math.max(...chain.map(heightOf));
-  const full = chain.filter((link) => heightOf(link) > 0.6 * tallest);
+  const full = chain.filter((link) => heightOf(link) > 0.45 * tallest);
   const outline = full.reduce((sum, { mark }) => sum + mark.pixels.length, 0);
+  const isDash = full.length === 1 && full[0]!.mark.winding < 1.3;
   const standsAlone =
-    tallest >= SMALLEST_WRITING &&
-    widthOf(enclose(full)) > 1.7 * tallest &&
-    outline > 9 * tallest &&
-    full.some(({ mark }) => mark.intricate);
+    !isDash && tallest >= SMALLEST_WRITING && widthOf(enclose(full)) > 1.7 * tallest && outline > 9 * tallest;
   for (const link of chain) {
     const near = chain.filter((other) => gapBetween(link, other) < 1.5 * heightOf(other));
     link.band = enclose(near);
@@ -79,9 +79,10 @@ function joinNeighbours(links: Link[], adopt: boolean) {
       if (a.chain === b.chain) continue;
       const small = heightOf(a.band) < heightOf(b.band) ? a : b;
       const large = small === a ? b : a;
-      if (heightOf(small.band) >= ALIKE_IN_SIZE * heightOf(large.band)) {
-        if (inLine(small, large)) join(a, b);
-      } else if (adopt && !small.standsAlone && (inLine(small, large) || clingsTo(small, large))) {
+      const sizeRatio = heightOf(small.band) / heightOf(large.band);
+      if (sizeRatio >= ALIKE_IN_SIZE && inLine(small, large)) {
+        join(a, b);
+      } else if (adopt && isLoose(small, sizeRatio) && (inLine(small, large) || clingsTo(small, large))) {
         const home = homes.get(small.chain);
         if (!home || heightOf(large.band) < heightOf(home.band)) homes.set(small.chain, large);
       }

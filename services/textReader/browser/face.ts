@@ -1,5 +1,15 @@
 import type { Edges } from './edges';
-import { boundsOf, connectedPixels, enclose, gapBetween, heightOf, overlapOf, type Rect, widthOf } from './raster';
+import {
+  boundsOf,
+  connectedPixels,
+  enclose,
+  gapBetween,
+  heightOf,
+  holds,
+  overlapOf,
+  type Rect,
+  widthOf,
+} from './raster';
 
 /** The board or slip that the writing is on, which tells unreadable writing from the street behind it. */
 export interface Face {
@@ -21,7 +31,19 @@ export function findFace({ width, height, strength, floor }: Edges, clearWriting
   const seeds = new Set(
     clearWriting.flatMap((box) => [box.top - 6, box.bottom + 6].map((y) => cellAt((box.left + box.right) / 2, y))),
   );
-  const cells = connectedPixels(smooth, columns).flatMap((area) => (area.some((cell) => seeds.has(cell)) ? area : []));
+  const middles = clearWriting.map((box) =>
+    boundsOf([cellAt((box.left + box.right) / 2, (box.top + box.bottom) / 2)], columns),
+  );
+  // Ground that only surrounds the writing's own cell or band counts too, unless it is the sky or a wall.
+  const surroundsWriting = (area: Rect) =>
+    area.left > 1 &&
+    area.top > 1 &&
+    area.right < columns - 1 &&
+    area.bottom < smooth.length / columns - 1 &&
+    middles.some((middle) => holds(area, middle));
+  const cells = connectedPixels(smooth, columns)
+    .filter((area) => area.some((cell) => seeds.has(cell)) || surroundsWriting(boundsOf(area, columns)))
+    .flat();
   const spread = boundsOf(cells, columns);
   const whole = enclose([
     ...clearWriting,

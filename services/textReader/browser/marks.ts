@@ -3,7 +3,10 @@ import {
   boundsOf,
   type Colour,
   connectedPixels,
+  gapBetween,
   heightOf,
+  holds,
+  medianColour,
   type Plane,
   quantile,
   type Rect,
@@ -35,9 +38,6 @@ function outlinesIn(mask: Uint8Array, { width, kinds }: Edges): Outline[] {
     });
 }
 
-const holds = (outer: Rect, inner: Rect) =>
-  outer.left < inner.left && outer.right > inner.right && outer.top < inner.top && outer.bottom > inner.bottom;
-
 /** For each edge pixel, the length of the level or upright run that it lies on. */
 function runLengths({ width, kinds }: Edges): Uint16Array {
   const lengths = new Uint16Array(kinds.length);
@@ -61,12 +61,13 @@ function isFrame(outline: Outline, runs: Uint16Array, others: Outline[], letterH
   const held = others.filter(
     (other) => holds(outline, other) && heightOf(other) > Math.min(0.2 * height, 0.6 * letterHeight),
   );
-  const letters = held.filter((other) => other.intricate).map(heightOf);
-  if (letters.length >= 4 && height > 4 * quantile(letters, 0.75)) return true;
+  const letters = held.filter((other) => other.intricate || held.some((hole) => holds(other, hole)));
+  if (letters.length >= 4 && height > 4 * quantile(letters.map(heightOf), 0.75)) return true;
   const straight =
     outline.pixels.filter((pixel) => runs[pixel]! > 0.6 * Math.min(width, height)).length / outline.pixels.length;
   if (width > 1.4 * height) return straight > 0.4 && (letters.length > 0 || held.length >= 4);
-  return letters.length > 1 ? straight > 0.4 : straight > 0.75 && letters.some((letter) => letter < 0.45 * height);
+  if (letters.some((a) => letters.some((b) => gapBetween(a, b) >= 0))) return straight > 0.4;
+  return straight > 0.75 && letters.some((letter) => heightOf(letter) < 0.45 * height);
 }
 
 function colourAround(planes: Plane[], box: Rect): Colour {
@@ -76,25 +77,23 @@ function colourAround(planes: Plane[], box: Rect): Colour {
     [box.left + share * widthOf(box), box.bottom + away],
     [share < 0.5 ? box.left - away : box.right + away, box.top + ((2 * share) % 1) * heightOf(box)],
   ]);
-  return planes.map((plane) =>
-    quantile(
-      points.map(([x, y]) => sample(plane, x!, y!)),
-      0.5,
-    ),
-  );
+  return medianColour(points.map(([x, y]) => planes.map((plane) => sample(plane, x!, y!))));
 }
 
-/** Wires and foliage span large boxes too, but leave them nearly empty or have no plain ground around them. */
-function isInked(planes: Plane[], mark: Mark): boolean {
-  const shareOfGround = (spots: number[][]) => {
-    const colourAt = ([x, y]: number[]) =>
-      planes.map((plane) => sample(plane, mark.left + x! * widthOf(mark), mark.top + y! * heightOf(mark)));
-    return spots.filter((spot) => samePaint(colourAt(spot), mark.ground)).length / spots.length;
-  };
+/** Wires and foliage span large boxes too, but a character is one paint on a ground of one other. */
+function isPainted(planes: Plane[], mark: Mark): boolean {
   const steps = Array.from({ length: 12 }, (_, step) => (step + 0.5) / 12);
-  const inside = steps.flatMap((x) => steps.map((y) => [x, y]));
-  const outside = steps.flatMap((x) => [-0.06, 1.06].map((y) => [x, y]));
-  return shareOfGround(inside) < 0.9 && shareOfGround(outside) > 0.7;
+  const colourAt = (x: number, y: number) =>
+    planes.map((plane) => sample(plane, mark.left + x * widthOf(mark), mark.top + y * heightOf(mark)));
+  const isGround = (colour: Colour) => samePaint(colour, mark.ground);
+  const around = steps.flatMap((x) => [colourAt(x, -0.05), colourAt(x, 1.05)]);
+  const ink = steps.flatMap((x) => steps.map((y) => colourAt(x, y))).filter((colour) => !isGround(colour));
+  const paint = medianColour(ink);
+  return (
+    around.filter(isGround).length > 0.55 * around.length &&
+    ink.length > 0.1 * steps.length ** 2 &&
+    ink.filter((colour) => samePaint(colour, paint)).length > 0.55 * ink.length
+  );
 }
 
 /** The outlines that may be writing. Frames are left out, but a character that touches one is cut free and kept. */
@@ -116,5 +115,5 @@ export function findMarks(planes: Plane[], edges: Edges): Mark[] {
   const isClosed = (outline: Outline) => outline.winding > 0.62;
   return [...whole.filter(isClosed), ...freed]
     .map((outline) => ({ ...outline, ground: colourAround(planes, outline) }))
-    .filter((mark) => heightOf(mark) < 2.5 * letterHeight || isInked(planes, mark));
+    .filter((mark) => heightOf(mark) < 2.5 * letterHeight || isPainted(planes, mark));
 }

@@ -93,11 +93,13 @@ function isSpace(glyphs: Rect[], at: number): boolean {
   const pairAt = (index: number) => [glyphs[index - 1]!, glyphs[index]!];
   const betweenDigits = (index: number) =>
     index > 0 && pairAt(index).every((glyph) => isNarrow(glyph) && heightOf(glyph) > 0.6 * size);
-  const digitGaps = glyphs.flatMap((_, index) => (betweenDigits(index) ? [gapBefore(glyphs, index)] : []));
+  const digitGaps = glyphs.flatMap((_, index) =>
+    index !== at && betweenDigits(index) ? [gapBefore(glyphs, index)] : [],
+  );
   const usual = Math.max(
     gapBefore(glyphs, at - 1),
     gapBefore(glyphs, at + 1),
-    betweenDigits(at) ? quantile(digitGaps, 0.5) : 0,
+    betweenDigits(at) ? quantile(digitGaps.length > 0 ? digitGaps : [0.55 * size], 0.5) : 0,
   );
   // A bare 1 sits in the middle of a cell as wide as any other digit's.
   const bearings = pairAt(at).reduce((sum, glyph) => sum + Math.max(0, 0.5 * heightOf(glyph) - widthOf(glyph)) / 2, 0);

@@ -23,6 +23,8 @@ export const widthOf = (rect: Rect): number => rect.right - rect.left;
 export const heightOf = (rect: Rect): number => rect.bottom - rect.top;
 export const gapBetween = (a: Rect, b: Rect): number => Math.max(a.left, b.left) - Math.min(a.right, b.right);
 export const overlapOf = (a: Rect, b: Rect): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+export const holds = (outer: Rect, inner: Rect): boolean =>
+  outer.left < inner.left && outer.right > inner.right && outer.top < inner.top && outer.bottom > inner.bottom;
 export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 export function quantile(values: ArrayLike<number>, share: number): number {
@@ -74,6 +76,14 @@ export function toPlanes({ width, height, data }: Picture): Plane[] {
 
 /** A value for each of a picture's planes. */
 export type Colour = number[];
+
+export const medianColour = (colours: Colour[]): Colour =>
+  [0, 1, 2].map((n) =>
+    quantile(
+      colours.map((colour) => colour[n]!),
+      0.5,
+    ),
+  );
 
 /** Brightness counts for half, since shade and glare change it. */
 export const colourGap = (a: Colour, b: Colour): number =>

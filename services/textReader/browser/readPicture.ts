@@ -1,69 +1,15 @@
 import type { TextBox, TextLine } from '@/domain/text/lines';
 
-import { type Edges, findEdges } from './edges';
-import type { Engine, Letter } from './engine';
-import { findFace } from './face';
-import { findMarks } from './marks';
+import { type Candidate, findCandidates, isOnPlainGround, keepWriting } from './candidates';
+import { findEdges } from './edges';
+import type { Engine } from './engine';
 import { ReaderError } from './messages';
-import { findPhrases, type Phrase } from './phrases';
-import { clamp, colourGap, heightOf, type Picture, type Plane, type Rect, toPlanes, widthOf } from './raster';
-import { findRows } from './rows';
+import { clamp, heightOf, type Picture, type Rect, toPlanes } from './raster';
 import { readView, settle } from './settle';
-import { familiarLetters } from './spelling';
-import { type Strip, toStrip } from './strip';
 
-/** Something in the picture that may be writing. */
-interface Candidate {
-  strip: Strip;
-  phrase: Phrase;
-  /** In the picture's pixels. */
-  box: Rect;
-  /** A first reading, if it lies on plain ground. */
-  glance?: Letter[];
-}
-
-const MOST_CLUTTER = 0.25;
 /** Several times the wordiest sign. */
-const MOST_GLYPHS = 3000;
-const BOXY = /[口ロ回日目田国画圏園男間LITl1!|[\]「」ー一_.,:-]/;
+const MOST_GLYPHS = 2000;
 const UNREADABLE = '〓';
-
-function findCandidates(planes: Plane[], edges: Edges): Candidate[] {
-  return findRows(edges, findMarks(planes, edges)).flatMap((row) => {
-    const strip = toStrip(planes, row);
-    return findPhrases(strip.ink, strip.glyphs).map((phrase) => ({ strip, phrase, box: strip.locate(phrase) }));
-  });
-}
-
-function isClear({ glance = [] }: Candidate): boolean {
-  const sure = glance.filter((letter) => letter.certainty > 0.97);
-  const hiragana = new Set(sure.map((letter) => letter.text).filter((text) => /[ぁ-ん]/.test(text)));
-  return sure.length >= 0.7 * glance.length && (hiragana.size >= 3 || familiarLetters(sure).includes(true));
-}
-
-/** Windows, bricks and leaves line up too, but they are simple or all alike. */
-function looksWritten({ strip, phrase, glance = [] }: Candidate): boolean {
-  const kinds = new Set(glance.map((letter) => letter.text).filter((text) => !BOXY.test(text)));
-  return (
-    strip.intricacy > 0.5 && widthOf(phrase) > 3 * heightOf(phrase) && kinds.size > Math.max(2, 0.5 * glance.length)
-  );
-}
-
-/** Clear writing, and whatever else shares its board. */
-function onTheSign(candidates: Candidate[], edges: Edges): Candidate[] {
-  const clear = candidates.filter(isClear);
-  const face = findFace(
-    edges,
-    clear.map(({ box }) => box),
-  );
-  return candidates.filter((each) => {
-    if (clear.includes(each) || face.isAmidWriting(each.box)) return true;
-    const sameGround = clear.some(({ strip }) => colourGap(strip.ground, each.strip.ground) < 14);
-    const intricate = each.glance !== undefined && each.strip.intricacy > 0.3;
-    if (face.covers(each.box)) return sameGround || intricate;
-    return face.adjoins(each.box) && (looksWritten(each) || (sameGround && intricate));
-  });
-}
 
 function toTextBox(box: Rect, { width, height }: Picture): TextBox {
   const [x, y] = [clamp(box.left / width, 0, 1), clamp(box.top / height, 0, 1)];
@@ -92,7 +38,7 @@ export async function readPicture(
   const planes = toPlanes(picture);
   const edges = findEdges(planes);
   const candidates = findCandidates(planes, edges);
-  const plain = candidates.filter(({ strip }) => strip.clutter < MOST_CLUTTER);
+  const plain = candidates.filter(isOnPlainGround);
   if (plain.reduce((sum, { phrase }) => sum + phrase.glyphs.length, 0) > MOST_GLYPHS)
     throw new ReaderError('tooMuchText');
 
@@ -101,7 +47,7 @@ export async function readPicture(
     0.5,
     plain.map(async (each) => (each.glance = await readView(engine, each.strip.ink, each.phrase))),
   );
-  const writing = onTheSign(candidates, edges);
+  const writing = keepWriting(candidates, edges);
   return inStage(
     0.5,
     1,

@@ -1,7 +1,7 @@
 import { chainUp, SMALLEST_WRITING } from './chains';
 import type { Edges } from './edges';
 import type { Mark } from './marks';
-import { boundsOf, clamp, gapBetween, heightOf, overlapOf, quantile, type Rect, samePaint, widthOf } from './raster';
+import { boundsOf, clamp, gapBetween, heightOf, overlapOf, type Rect, samePaint, widthOf } from './raster';
 import { sharpestSlope } from './slope';
 
 /** A run of writing. Its `top` and `bottom` hold at x = 0, and fall by `slope` for each pixel to the right. */
@@ -24,7 +24,7 @@ function piecesOf(row: Row, rows: Row[]): Row[] {
     const isWord = heightOf(other) > 0.4 * heightOf(row);
     const isDetail =
       other.left >= row.left && other.right <= row.right && other.marks.filter((mark) => mark.intricate).length < 2;
-    return (isWord || isDetail) && shareInside(other, row) > 0.7;
+    return (isWord || (isDetail && heightOf(other) > 0.12 * heightOf(row))) && shareInside(other, row) > 0.7;
   });
   const reachesOut = (piece: Row) =>
     piece.left < row.left - heightOf(piece) || piece.right > row.right + heightOf(piece);

@@ -1,16 +1,16 @@
 import type { Engine, Letter } from './engine';
 import type { Phrase } from './phrases';
-import type { Plane } from './raster';
+import { heightOf, type Plane, widthOf } from './raster';
 import { respell, spellOut } from './spelling';
 import { typeset, type View } from './typeset';
 import { type Slot, vote } from './vote';
 
 const VIEWS: View[] = [
-  { height: 36, stretch: 1, weight: 0.45, evenSizes: true },
-  { height: 30, stretch: 1.1, weight: 0.55, evenSizes: false },
-  { height: 44, stretch: 1.2, weight: 0.38, evenSizes: true },
-  { height: 28, stretch: 0.92, weight: 0.5, evenSizes: true },
-  { height: 40, stretch: 1.05, weight: 0.64, evenSizes: true },
+  { height: 36, stretch: 0.9, gap: 0.17, weight: 0.45, evenSizes: true },
+  { height: 40, stretch: 1, gap: 0.28, weight: 0.6, evenSizes: true },
+  { height: 42, stretch: 0.97, gap: 0.2, weight: 0.52, evenSizes: false },
+  { height: 28, stretch: 1, gap: 0.17, weight: 0.45, evenSizes: true },
+  { height: 32, stretch: 1.06, gap: 0.12, weight: 0.35, evenSizes: true },
 ];
 
 const SURE = 0.96;
@@ -33,7 +33,11 @@ function isDoubtful(slots: Slot[]): boolean {
   return kept.length === 0 || isNoise || shaky.length > 0.3 * kept.length || slots.some(contested);
 }
 
-/** Reads a phrase in further views until the readings agree, or the views run out. */
+/** If not, a space after a 1 is only the room that it was given. */
+const hasSpaceAfterThin = ({ glyphs }: Phrase) =>
+  glyphs.some((glyph, at) => glyphs[at + 1]?.spaceBefore && widthOf(glyph) < 0.7 * heightOf(glyph));
+
+/** Reads a phrase in further views until two readings agree (three, for figures) or the views run out. */
 export async function settle(
   engine: Engine,
   ink: Plane,
@@ -45,9 +49,10 @@ export async function settle(
   for (const view of VIEWS.slice(1)) {
     readings.push(await readView(engine, ink, phrase, view));
     slots = vote(readings);
-    if (slots.length > 0 && slots.every(isFirm)) break;
+    const enough = slots.some((slot) => /\d/.test(slot.text)) ? 3 : 2;
+    if (readings.length >= enough && slots.length > 0 && slots.every(isFirm)) break;
   }
-  const text = spellOut(slots);
+  const text = hasSpaceAfterThin(phrase) ? spellOut(slots) : spellOut(slots).replace(/(?<=1) (?=\d)/g, '');
   // Waves were shown to the model as hyphens.
   const waves = phrase.glyphs.filter((glyph) => glyph.shape === 'wave').length;
   const hyphens = text.split('-').length - 1;

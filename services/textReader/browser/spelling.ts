@@ -12,42 +12,62 @@ const FAMILIAR = new RegExp(
   'g',
 );
 
+export const textOf = (letters: Letter[]): string => letters.map((letter) => letter.text).join('');
+
 /** For each letter, whether it is part of a familiar word. */
 export function familiarLetters(letters: Letter[]): boolean[] {
   const familiar = letters.map(() => false);
-  const text = letters.map((letter) => letter.text).join('');
-  for (const match of text.matchAll(FAMILIAR)) familiar.fill(true, match.index, match.index + match[0].length);
+  for (const match of textOf(letters).matchAll(FAMILIAR))
+    familiar.fill(true, match.index, match.index + match[0].length);
   return familiar;
 }
 
-/** The model's habits, as `[written, meant]`. Each keeps the number of letters. */
+/** The model's habits, as `[written, meant]`. It often writes one character twice over, in two guises. */
 const HABITS: [RegExp, string][] = [
-  [/\\/g, '¥'],
-  [/(?<=[\d時分月])[一ー](?=[\d翌午金土AP])/g, '-'],
-  [/(?<=[^\d\s])\*(?=.)/g, '・'],
-  [/(?<=\d)\.(?=\d{3}(?![\d.]))/g, ','],
-  [/(?<=\d[,\d]\d?0)[幅四下本天内且同有由中回朋販折貼加牛自哲円gm](?![\da-z先])/g, '円'],
+  [/[y¥]?\\/g, '¥'],
+  [/(?<=[\d時分月])[一ー-]+(?=[\d翌午金土AP])/g, '-'],
+  [/(?<=\d)(?::[:・*.]|[・*.]:|\*)(?=\d\d)/g, ':'],
+  [/(?<=[^\d])[*・+]+(?=.)/g, '・'],
+  [/(?<=\d)\.(?=\d{3}(?![\d.t]))/g, ','],
   [/(?<=\d[:,]?[Oo〇]*)[Oo〇](?=[Oo〇]*[\d円分時:)-]|[Oo〇]*$)/g, '0'],
+  [/(?<=\d[,\d]\d?0)[幅四下本天内且同有由中回朋販折貼加牛自哲巴円gm][円gm]?(?![\da-z先])/g, '円'],
+  [/(?<=[平休当終全1]|[土圭寺]・?)[昌晶己巳旧]|[昌晶己巳旧](?=・?祝)/g, '日'],
+  [/[圭寺士](?=・?日)/g, '土'],
+  [/(?<=[分時昼夜])[問則隊]/g, '間'],
+  [/[弧織総操](?=り?返)/g, '繰'],
+  [/(?<=入)[鹿康]/g, '庫'],
+  [/(?<=イベ)[ンソゾツヅッメ]+(?=ト)/g, 'ン'],
+  [/(?<=ハイルー)[フブプ]+/g, 'フ'],
+  [/[バパ]+(?=ーキング)/g, 'パ'],
+  [/(?<=[AP])NM/g, 'M'],
 ];
 
 /** One character a letter, with the model's habits undone. */
-export function respell(letters: Letter[]): Letter[] {
-  const single = letters.flatMap((letter) =>
+export function respell(written: Letter[]): Letter[] {
+  const letters = written.flatMap((letter) =>
     letter.text
       .normalize('NFKC')
       .split('')
       .map((text, index) => ({ ...letter, text, spaceBefore: letter.spaceBefore && index === 0 })),
   );
-  const written = single.map((letter) => letter.text).join('');
-  const meant = HABITS.reduce((text, [habit, meaning]) => text.replace(habit, meaning), written);
-  return single.map((letter, at) => ({ ...letter, text: meant[at]! }));
+  for (const [habit, text] of HABITS) {
+    for (const { 0: found, index } of [...textOf(letters).matchAll(habit)].reverse()) {
+      letters.splice(index, found.length, { ...letters[index]!, text });
+    }
+  }
+  return letters;
 }
 
-/** Joins letters into a line. The model puts spaces between Japanese letters at will, so those are left out. */
+/** Joins letters into a line. Left out are the spaces that the model puts in at will, and the ends of rules. */
 export function spellOut(letters: Pick<Letter, 'text' | 'spaceBefore'>[]): string {
   return letters
     .map(({ text, spaceBefore }) => (spaceBefore ? ` ${text}` : text))
     .join('')
-    .replace(/(?<=[ぁ-ー]) (?=[ぁ-鿿])|(?<=[ぁ-鿿]) (?=[ぁ-ー])|(?<=\d,) (?=\d{3})|(?<=-) | (?=-)/g, '')
+    .replace(
+      /(?<=[ぁ-ー]) (?=[ぁ-鿿])|(?<=[ぁ-鿿]) (?=[ぁ-ー])|(?<=\d ?,) (?=\d{3})|(?<=\d) (?=, ?\d{3})|(?<=-) | (?=-)/g,
+      '',
+    )
+    .replace(/(?<=\d:\d\d)(?=[1-9])/g, ' ')
+    .replace(/^[|_!]+|[|_]+$/g, '')
     .trim();
 }

@@ -6,10 +6,10 @@ import {
   colourGap,
   connectedPixels,
   heightOf,
+  medianColour,
   type Plane,
   quantile,
   type Rect,
-  samePaint,
   sample,
   widthOf,
 } from './raster';
@@ -69,32 +69,31 @@ function cutOut(planes: Plane[], row: Row) {
   return { cuts, locate, spans };
 }
 
-/** The colour of some rows of the margin, column by column. It follows glare and changes of panel. */
+/** The colour of some rows of the margin, every few columns. It follows glare and changes of panel. */
 function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
-  const smoothed = cuts.map(({ width, values }) => {
-    const columns = Array.from({ length: Math.ceil(width / GROUND_STEP) }, (_, step) =>
-      quantile(
-        rows.map((y) => values[y * width + step * GROUND_STEP]!),
-        0.5,
-      ),
-    );
-    return columns.map((_, step) => quantile(columns.slice(Math.max(0, step - 4), step + 5), 0.5));
-  });
-  return smoothed[0]!.map((_, step) => smoothed.map((plane) => plane[step]!));
+  const { width } = cuts[0]!;
+  const columns = Array.from({ length: Math.ceil(width / GROUND_STEP) }, (_, step) =>
+    medianColour(rows.map((y) => cuts.map((cut) => cut.values[y * width + step * GROUND_STEP]!))),
+  );
+  return columns.map((_, step) => medianColour(columns.slice(Math.max(0, step - 3), step + 4)));
 }
 
-/** The ground shades from the colour above the writing to the colour below it, unless one of them is a rule or a rim. */
+/**
+ * How far each pixel is from being ground: the colour above the writing, the colour below it, or any between, as under
+ * the edge of a shadow. Where the two are far apart, one is a rule or a rim, and only the other counts.
+ */
 function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
   const [above, below] = [colourAlong(cuts, ROWS_ABOVE), colourAlong(cuts, ROWS_BELOW)];
   const contrast = blankPlane(cuts[0]!.width, HEIGHT);
   const { width, values } = contrast;
   for (let x = 0; x < width; x++) {
     let [top, bottom] = [above[Math.floor(x / GROUND_STEP)]!, below[Math.floor(x / GROUND_STEP)]!];
-    if (!samePaint(top, bottom)) top = bottom = colourGap(top, ground) < colourGap(bottom, ground) ? top : bottom;
+    const isShadow = colourGap(top, bottom) < 8 + 0.2 * Math.max(top[0]!, bottom[0]!);
+    if (!isShadow) top = bottom = colourGap(top, ground) < colourGap(bottom, ground) ? top : bottom;
     cuts.forEach((cut, n) => {
-      for (let y = 0; y < HEIGHT; y++) {
-        values[y * width + x]! += (cut.values[y * width + x]! - top[n]! - ((bottom[n]! - top[n]!) * y) / HEIGHT) ** 2;
-      }
+      const [low, high] = [Math.min(top[n]!, bottom[n]!), Math.max(top[n]!, bottom[n]!)];
+      for (let i = x; i < values.length; i += width)
+        values[i]! += (cut.values[i]! - clamp(cut.values[i]!, low, high)) ** 2;
     });
   }
   return { ...contrast, values: values.map(Math.sqrt) };
@@ -152,12 +151,7 @@ function evenOut({ width, values }: Plane, peak: number): Rect[] {
 export function toStrip(planes: Plane[], row: Row): Strip {
   const { cuts, locate, spans } = cutOut(planes, row);
   const letters = row.marks.filter((mark) => heightOf(mark) > 0.3 * heightOf(row));
-  const ground = planes.map((_, n) =>
-    quantile(
-      letters.map((mark) => mark.ground[n]!),
-      0.5,
-    ),
-  );
+  const ground = medianColour(letters.map((mark) => mark.ground));
   const ink = contrastWithGround(cuts, ground);
   const rowsOf = (from: number, to: number) => ink.values.subarray(from * ink.width, to * ink.width);
   const peak = Math.max(1, quantile(rowsOf(MARGIN, HEIGHT - MARGIN), 0.97));

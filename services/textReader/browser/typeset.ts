@@ -6,6 +6,8 @@ export interface View {
   /** Of the writing, in pixels. */
   height: number;
   stretch: number;
+  /** The widest gap between letters, in heights. */
+  gap: number;
   /** The ink level that becomes mid grey: higher is thinner. */
   weight: number;
   /** Whether small writing is enlarged to match large writing beside it. */
@@ -13,7 +15,10 @@ export interface View {
 }
 
 const MARGIN = 12;
-const GAP = { least: 0.04, most: 0.13, space: 0.45 };
+const SPACE = 0.35;
+
+/** Room around a bare 1, a dot or a colon, which the model skips when they stand close to their neighbours. */
+const bearingOf = (glyph: Glyph) => Math.max(0, 0.32 - widthOf(glyph) / heightOf(glyph.band)) * 0.8;
 
 function paint(page: Plane, left: number, width: number, inkAt: (across: number, y: number) => number) {
   for (let y = 0; y < page.height; y++) {
@@ -24,9 +29,12 @@ function paint(page: Plane, left: number, width: number, inkAt: (across: number,
 function place(phrase: Phrase, glyph: Glyph, before: Glyph | undefined, view: View) {
   const band = view.evenSizes ? glyph.band : phrase;
   const scale = view.height / heightOf(band);
-  const gap = clamp(((glyph.left - (before?.right ?? 0)) * scale) / view.height, GAP.least, GAP.most);
+  const gap =
+    clamp(((glyph.left - (before?.right ?? 0)) * scale) / view.height, view.gap / 3, view.gap) +
+    bearingOf(glyph) +
+    (before ? bearingOf(before) : 0);
   const width = glyph.shape ? 0.36 * view.height : (widthOf(glyph) + 2) * scale;
-  const spacing = glyph.spaceBefore ? GAP.space : glyph.shape || before?.shape ? GAP.most : gap;
+  const spacing = glyph.spaceBefore ? SPACE + view.gap : glyph.shape || before?.shape ? 0.13 : gap;
   return {
     glyph,
     scale,
