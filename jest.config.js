@@ -20,6 +20,7 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
+      setupFiles: ['<rootDir>/tests/support/nativeStandIns.ts'],
       resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind))'],
     },

@@ -1,14 +1,10 @@
 import type { AppState } from '@/domain/appState';
 import { saveAppState } from '@/storage/appState';
 import type { Sql } from '@/storage/database';
-import { getActiveRecord, listHistory } from '@/storage/sessions';
+import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 
-import type { Runtime, Snapshot } from './runtime';
+import type { Runtime } from './runtime';
 import { refreshSurfaces } from './surfaces';
-
-export async function loadSessions(sql: Sql): Promise<Pick<Snapshot, 'active' | 'lastEnded'>> {
-  return { active: await getActiveRecord(sql), lastEnded: (await listHistory(sql, undefined, 1))[0] ?? null };
-}
 
 /** Keeps the old object when nothing in it changed, so that screens showing it are not drawn again. */
 const keepIfSame = <Value>(old: Value, next: Value): Value =>
@@ -22,13 +18,14 @@ export async function commit<Result>(
 ): Promise<Result> {
   const { result, active, lastEnded } = await runtime.db.transaction(async (sql) => ({
     result: await work(sql),
-    ...(await loadSessions(sql)),
+    active: await getActiveRecord(sql),
+    lastEnded: changes === 'historyVersion' ? await getLastEnded(sql) : undefined,
   }));
   const before = runtime.state.get();
   const sameSession = active && active.session.id === before.active?.session.id ? before.active : null;
   runtime.state.update({
     active: active && keepIfSame(sameSession, { ...active, plan: keepIfSame(sameSession?.plan ?? null, active.plan) }),
-    lastEnded: keepIfSame(before.lastEnded, lastEnded),
+    ...(lastEnded !== undefined && { lastEnded: keepIfSame(before.lastEnded, lastEnded) }),
     ...(!sameSession && { placeToRestore: null }),
     ...(changes && { [changes]: before[changes] + 1 }),
   });
@@ -36,7 +33,7 @@ export async function commit<Result>(
   return result;
 }
 
-/** Commits a change to one session, which History must hear of if that session has ended. */
+/** Commits a change to one session. History hears of it unless that is the active one. */
 export const commitToSession = <Result>(
   runtime: Runtime,
   id: string,

@@ -1,11 +1,11 @@
 import { missingPlace } from '@/domain/fixes';
 import { loadAppState } from '@/storage/appState';
 import { prepareDatabase } from '@/storage/database';
+import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 import { createQueue } from '@/utils/queue';
 import { createStore } from '@/utils/store';
 
 import { checkAdRemoval } from './ads';
-import { loadSessions } from './commit';
 import { savePlace } from './locate';
 import { sweepPhotos } from './photos';
 import { takeInPresses } from './presses';
@@ -23,7 +23,7 @@ export async function resume(runtime: Runtime): Promise<void> {
 /** Opens the records. Rejects only if they cannot be read, so a full disk still lets the driver find the car. */
 export async function launch(device: Device): Promise<Runtime> {
   const [db, appState] = await Promise.all([device.connect().then(prepareDatabase), loadAppState(device.keyValues)]);
-  const sessions = await db.use(loadSessions);
+  const sessions = { active: await db.use(getActiveRecord), lastEnded: await db.use(getLastEnded) };
   const state = createStore<Snapshot>({
     ...sessions,
     appState,

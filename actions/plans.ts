@@ -1,20 +1,14 @@
 import { describeRules } from '@/domain/fees/describe';
 import { type PlanContent, planContentOf } from '@/domain/fees/rules';
-import type { Sql } from '@/storage/database';
-import { getActiveRecord, updateSession } from '@/storage/sessions';
 import { getPlan, plansNamed, putPlan, removePlan } from '@/storage/plans';
+import { setActivePlan } from '@/storage/sessions';
 
 import { commit } from './commit';
 import type { Runtime } from './runtime';
 
-async function attach(sql: Sql, feePlanId: string | null): Promise<void> {
-  const active = await getActiveRecord(sql);
-  if (active) await updateSession(sql, active.session.id, { feePlanId });
-}
-
 /** Puts a saved plan on the active session; null takes its plan off. */
 export const attachPlan = (runtime: Runtime, planId: string | null): Promise<void> =>
-  commit(runtime, (sql) => attach(sql, planId));
+  commit(runtime, (sql) => setActivePlan(sql, planId));
 
 const termsOf = (plan: PlanContent): string =>
   JSON.stringify([
@@ -41,7 +35,7 @@ export const savePlan = (
       const now = Date.now();
       const createdAt = existing?.createdAt ?? now;
       await putPlan(sql, { ...planContentOf(content), id, createdAt, updatedAt: now, isDraft: false });
-      if (options.attach) await attach(sql, id);
+      if (options.attach) await setActivePlan(sql, id);
       return id;
     },
     'plansVersion',

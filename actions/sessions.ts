@@ -1,5 +1,4 @@
 import { finalEstimate, type Memo, memoError, type Session, type Times, timesError } from '@/domain/sessions';
-import { photosOf } from '@/storage/photos';
 import { getRecord, removeSession, updateSession } from '@/storage/sessions';
 
 import { commitToSession } from './commit';
@@ -38,7 +37,7 @@ export async function saveMemo(runtime: Runtime, id: string, field: keyof Memo, 
 export async function deleteSession(runtime: Runtime, id: string): Promise<void> {
   if (runtime.state.get().active?.session.id === id) cancelSearch(runtime);
   const photos = await commitToSession(runtime, id, async (sql) => {
-    const held = await photosOf(sql, id);
+    const held = (await getRecord(sql, id))?.photos ?? [];
     await removeSession(sql, id);
     return held;
   });

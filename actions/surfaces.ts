@@ -15,15 +15,15 @@ const parkedCar = ({ session, plan }: SessionRecord): ParkedCar => ({
 
 async function refreshReminders(runtime: Runtime): Promise<void> {
   const { reminders, lifecycle, glancesNotify } = runtime.device;
-  const permission = await reminders.permission();
   const { active, appState, search } = runtime.state.get();
   const lead = appState.reminderLeadMin;
   const due =
     active?.plan && lead !== null ? capReminders(active.plan, active.session.startedAt, Date.now(), lead) : [];
-  await reminders.replaceAll(permission === 'granted' ? due : []);
   const needed = due.length > 0 || (glancesNotify && active !== null && active.session.locationStatus !== 'pending');
+  const permission = needed && (await reminders.permission());
+  await reminders.replaceAll(permission === 'granted' ? due : []);
   // Android's prompt sends the app to the background, which would end a search for the car's position.
-  if (needed && permission === 'undetermined' && !runtime.askedToNotify && !search && lifecycle.isInForeground()) {
+  if (permission === 'undetermined' && !runtime.askedToNotify && !search && lifecycle.isInForeground()) {
     inBackground(askToNotify(runtime));
   }
 }

@@ -2,9 +2,6 @@ import type { Photo } from '@/domain/sessions';
 
 import { insertRow, type Sql } from './database';
 
-export const photosOf = (sql: Sql, sessionId: string): Promise<Photo[]> =>
-  sql.getAllAsync<Photo>('SELECT * FROM photos WHERE sessionId = ? ORDER BY createdAt', [sessionId]);
-
 export async function insertPhoto(sql: Sql, photo: Photo): Promise<void> {
   await insertRow(sql, 'photos', { ...photo });
 }

@@ -1,22 +1,32 @@
 import type { PlanContent } from '@/domain/fees/rules';
-import type { HistoryEntry, Session, SessionRecord } from '@/domain/sessions';
+import type { HistoryEntry, Photo, Session, SessionRecord } from '@/domain/sessions';
 
 import { insertRow, type Sql, type SqlValue } from './database';
-import { photosOf } from './photos';
 import { getPlan } from './plans';
 
-type SessionRow = Omit<Session, 'pinByHand' | 'frozenPlan'> & { pinByHand: number; frozenPlan: string | null };
+type SessionRow = Omit<Session, 'pinByHand' | 'frozenPlan'> & {
+  pinByHand: number;
+  frozenPlan: string | null;
+  photos: string;
+};
 
 const toRow = ({ frozenPlan, ...columns }: Partial<Session>): Record<string, SqlValue> =>
   frozenPlan === undefined ? columns : { ...columns, frozenPlan: frozenPlan && JSON.stringify(frozenPlan) };
 
 async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Promise<SessionRecord | null> {
-  const [row] = await sql.getAllAsync<SessionRow>(`SELECT * FROM sessions ${clauses}`, params);
-  if (!row) return null;
+  const [found] = await sql.getAllAsync<SessionRow>(
+    `SELECT *,
+       (SELECT json_group_array(json_object('id', id, 'sessionId', sessionId, 'filePath', filePath, 'createdAt', createdAt))
+        FROM (SELECT * FROM photos WHERE sessionId = sessions.id ORDER BY createdAt)) AS photos
+     FROM sessions ${clauses}`,
+    params,
+  );
+  if (!found) return null;
+  const { photos, ...row } = found;
   const frozenPlan = row.frozenPlan === null ? null : (JSON.parse(row.frozenPlan) as PlanContent);
   const session = { ...row, pinByHand: row.pinByHand === 1, frozenPlan };
   const plan = session.endedAt === null && session.feePlanId ? await getPlan(sql, session.feePlanId) : frozenPlan;
-  return { session, plan, photos: await photosOf(sql, session.id) };
+  return { session, plan, photos: JSON.parse(photos) as Photo[] };
 }
 
 export const getActiveRecord = (sql: Sql): Promise<SessionRecord | null> =>
@@ -41,6 +51,10 @@ export async function updateSession(
   await sql.runAsync(`UPDATE sessions SET ${columns.join()} WHERE id = ? ${guard}`, [...Object.values(row), id]);
 }
 
+export async function setActivePlan(sql: Sql, planId: string | null): Promise<void> {
+  await sql.runAsync('UPDATE sessions INDEXED BY oneActiveSession SET feePlanId = ? WHERE endedAt IS NULL', [planId]);
+}
+
 export async function removeSession(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
 }
@@ -54,3 +68,6 @@ export const listHistory = (sql: Sql, after: HistoryEntry | undefined, limit: nu
      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
   );
+
+export const getLastEnded = async (sql: Sql): Promise<HistoryEntry | null> =>
+  (await listHistory(sql, undefined, 1))[0] ?? null;

@@ -47,7 +47,7 @@ function Session({ record }: { record: SessionRecord }): ReactElement {
           {painted && <SessionSheet record={record} onDiscard={remove} />}
         </View>
       </ScrollView>
-      {!typing && (
+      {painted && !typing && (
         <Footer>
           <ActionButton icon="flag" label="駐車を終了" onPress={end} />
         </Footer>
@@ -57,6 +57,9 @@ function Session({ record }: { record: SessionRecord }): ReactElement {
 }
 
 export function ActiveSession(): ReactElement | null {
-  const record = useActiveRecord();
+  const active = useActiveRecord();
+  // The session that has just ended stays drawn while the screen slides away.
+  const [record, setRecord] = useState(active);
+  if (active && active !== record) setRecord(active);
   return record && <Session key={record.session.id} record={record} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { attachPlan } from '@/actions/plans';
@@ -18,7 +18,8 @@ import type { ScreenProps } from '@/hooks/useRoutes';
 export function ChoosePlan({ navigation }: ScreenProps<'ChoosePlan'>): ReactElement {
   const runtime = useRuntime();
   const attempt = useAttempt();
-  const inUse = useSnapshot(({ active }) => active?.session.feePlanId);
+  // Choosing leaves this screen, so it is not worth drawing again first.
+  const inUse = useDeferredValue(useSnapshot(({ active }) => active?.session.feePlanId));
   const version = useSnapshot(({ plansVersion }) => plansVersion);
   const plans = usePagedList(loadPlansPage, version);
   const choose = async (planId: string | null): Promise<void> => {

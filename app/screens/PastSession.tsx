@@ -14,7 +14,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { pinOf, type SessionRecord, spotOf } from '@/domain/sessions';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { ScreenProps } from '@/hooks/useRoutes';
 import { useSessionEnding } from '@/hooks/useSessionEnding';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
@@ -23,7 +22,6 @@ import { formatDate } from '@/utils/format';
 function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }): ReactElement {
   const { session, plan } = record;
   const { remove } = useSessionEnding(record);
-  const painted = useAfterPaint();
   const yen = session.finalEstimateYen;
   const stay = plan && yen !== null && { rules: plan, startedAt: session.startedAt, until: endedAt, ongoing: false };
   return (
@@ -36,32 +34,29 @@ function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }
         )}
         <StayTiles session={session} endedAt={endedAt} />
       </Card>
-      {painted && (
-        <>
-          {stay && (
-            <Card title="内訳">
-              <Breakdown {...stay} />
-            </Card>
-          )}
-          <Card title={`とめた場所 ${spotOf(session)}`.trim()}>
-            {pinOf(session) ? (
-              <>
-                <View className="h-48 overflow-hidden rounded-[18px]">
-                  <SessionMap record={record} />
-                </View>
-                <PinCaption place={session} />
-              </>
-            ) : (
-              <Txt tone="muted">位置情報なし</Txt>
-            )}
-          </Card>
-          <Card>
-            <NoteField session={session} />
-            <PhotoStrip record={record} />
-          </Card>
-          <ActionButton look="danger" label="この履歴を削除" onPress={remove} />
-        </>
+
+      {stay && (
+        <Card title="内訳">
+          <Breakdown {...stay} />
+        </Card>
       )}
+      <Card title={`とめた場所 ${spotOf(session)}`.trim()}>
+        {pinOf(session) ? (
+          <>
+            <View className="h-48 overflow-hidden rounded-[18px]">
+              <SessionMap record={record} />
+            </View>
+            <PinCaption place={session} />
+          </>
+        ) : (
+          <Txt tone="muted">位置情報なし</Txt>
+        )}
+      </Card>
+      <Card>
+        <NoteField session={session} />
+        <PhotoStrip record={record} />
+      </Card>
+      <ActionButton look="danger" label="この履歴を削除" onPress={remove} />
     </>
   );
 }

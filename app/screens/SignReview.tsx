@@ -6,7 +6,6 @@ import { SignFindings, UnusedLines } from '@/components/scan/SignFindings';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import type { LineRefs } from '@/domain/signs/draft';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { PictureText } from '@/hooks/usePictureText';
 import { usePlanForm } from '@/hooks/usePlanForm';
 import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
@@ -14,7 +13,6 @@ import { useSignDraft } from '@/hooks/useSignDraft';
 
 function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; attach: boolean }): ReactElement {
   const routes = useRoutes();
-  const painted = useAfterPaint();
   const sign = useSignDraft(text.lines);
   const { draft, open } = sign;
   const editor = usePlanForm(sign.form, { edited: sign.edited, attach });
@@ -54,18 +52,15 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
         </Notice>
       )}
       <SignFindings sign={sign} rules={editor.reading.rules} onPoint={point} />
-      {painted && (
-        <>
-          <PlanFields
-            editor={editor}
-            onChange={sign.setForm}
-            onTouch={(part) => point(sign.linesOf(part))}
-            capRemarks={new Map(draft.remarks.map(({ cap, text: remark }) => [cap, remark]))}
-          />
-          <UnusedLines lines={text.lines} sign={sign} onPoint={point} />
-          {draft.plan && retake}
-        </>
-      )}
+
+      <PlanFields
+        editor={editor}
+        onChange={sign.setForm}
+        onTouch={(part) => point(sign.linesOf(part))}
+        capRemarks={new Map(draft.remarks.map(({ cap, text: remark }) => [cap, remark]))}
+      />
+      <UnusedLines lines={text.lines} sign={sign} onPoint={point} />
+      {draft.plan && retake}
     </ReviewFrame>
   );
 }

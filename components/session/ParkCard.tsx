@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -17,7 +17,10 @@ import { Stopwatch } from './Stopwatch';
 export function ParkCard(): ReactElement {
   const routes = useRoutes();
   const park = usePark();
-  const startedAt = useSnapshot(({ active }) => active?.session.startedAt);
+  const active = useSnapshot((state) => state.active?.session.startedAt);
+  // Park covers this card at once, so redrawing it can wait; End uncovers it, so that cannot.
+  const deferred = useDeferredValue(active);
+  const startedAt = active === undefined ? undefined : deferred;
   const parkHere = async (): Promise<void> => {
     // The second tap of a double tap can land while this screen is still sliding away.
     if (routes.isFocused() && (await park())) routes.navigate('ActiveSession');

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useRoutes } from '@/hooks/useRoutes';
 
 import { RoundButton } from './RoundButton';
@@ -29,10 +30,11 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A title row and a footer around content that does its own scrolling. */
+/** A title row and a footer around content that does its own scrolling. The title is drawn a frame ahead of the rest. */
 export function PageFrame({ title, tab = false, aside, footer, children }: FrameProps): ReactElement {
   const routes = useRoutes();
   const { top, bottom } = useSafeAreaInsets();
+  const painted = useAfterPaint();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <View style={{ paddingTop: top + 12 }} className="flex-row items-center gap-3 px-4 pb-3">
@@ -48,8 +50,8 @@ export function PageFrame({ title, tab = false, aside, footer, children }: Frame
         </Txt>
         {aside}
       </View>
-      {children}
-      {footer ? <Footer>{footer}</Footer> : <View style={{ height: tab ? 0 : bottom }} />}
+      {painted && children}
+      {painted && footer ? <Footer>{footer}</Footer> : <View style={{ height: tab ? 0 : bottom }} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,11 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { CARD } from './Card';
 
-/** Shimmering cards, in the place of what is loading. */
-export function Placeholders(): ReactElement {
+/** Most loads end sooner than this, and a shimmer would only flash. */
+const PATIENCE_MS = 250;
+
+function ShimmeringCards(): ReactElement {
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 700 }), -1, true)), [opacity]);
   const shimmer = useAnimatedStyle(() => ({ opacity: opacity.get(), gap: 12 }));
@@ -19,4 +21,14 @@ export function Placeholders(): ReactElement {
       ))}
     </Animated.View>
   );
+}
+
+/** Stands in the place of what is slow to load. */
+export function Placeholders(): ReactElement | null {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow ? <ShimmeringCards /> : null;
 }

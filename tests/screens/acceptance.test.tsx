@@ -1,5 +1,5 @@
 /** The twelve acceptance checks, through the screens. docs/acceptance.md lists them. */
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers({ now: START }));
 async function parked(settings = {}) {
   const phone = await openApp(Object.assign(createPhone(), settings));
   await tap('ここに駐車');
-  phone.fix(12);
+  act(() => phone.fix(12));
   await wait();
   return phone;
 }

@@ -21,7 +21,7 @@ async function parked({ key = true, online = true } = {}) {
     glances: { ...device.glances, keepMapSnapshot: async (car, png) => snapshots.push([car.pin.lat, png]) },
   }));
   await tap('ここに駐車');
-  phone.fix(12);
+  act(() => phone.fix(12));
   await wait();
 }
 

@@ -1,60 +1,15 @@
-/** The whole app as a phone draws it, on the test phone. Native views are stood in for by plain ones. */
-import 'react-native-gesture-handler/jestSetup';
-
+/** The whole app as a phone draws it, on the test phone. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/Root';
 
 import { createPhone, pass } from './phone';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-splash-screen', () => ({ hide: () => {} }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: async () => {},
-  notificationAsync: async () => {},
-}));
-jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isInternetReachable: true })) }));
-jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
-  addEventListener: jest.fn(() => ({ remove: () => {} })),
-  openSettings: jest.fn(),
-}));
-jest.mock('@/services/mapKey', () => ({ hasMapKey: jest.fn(() => false) }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-maps', () => {
-  const { Component, createElement } = jest.requireActual('react');
-  class MapView extends Component {
-    animateToRegion() {}
-    takeSnapshot = async () => 'png';
-    render() {
-      return createElement('GoogleMap', { testID: 'google-map', ...this.props });
-    }
-  }
-  return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'MapCircle', PROVIDER_GOOGLE: 'google' };
-});
-jest.mock('expo-camera', () => {
-  const { Component } = jest.requireActual('react');
-  class CameraView extends Component {
-    componentDidMount() {
-      setTimeout(this.props.onCameraReady);
-    }
-    takePictureAsync = async () => ({ uri: 'file:///capture.jpg' });
-    render = () => null;
-  }
-  return { CameraView, useCameraPermissions: jest.fn(() => [{ granted: true }]) };
-});
-
 export const wait = (ms = 50) => act(() => pass(ms));
 
 /** Lets a screen's first frame, and what it then loads and draws, all happen. */
 async function settle() {
-  for (let round = 0; round < 3; round++) await wait();
+  for (let round = 0; round < 4; round++) await wait();
 }
 
 export async function openApp(phone = createPhone(), adapt = (device) => device) {
