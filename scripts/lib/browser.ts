@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { type Browser, chromium } from 'playwright-core';
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from 'playwright-core';
 import sirv from 'sirv';
 
 function findChromium(): string {
@@ -18,6 +18,10 @@ function findChromium(): string {
 
 export const launchChromium = (args: string[] = []): Promise<Browser> =>
   chromium.launch({ executablePath: findChromium(), args: ['--disable-quic', ...args] });
+
+/** A browser whose storage is on disk, as a user's is; `launchChromium` keeps it in memory. */
+export const launchProfile = (folder: string, options: BrowserContextOptions): Promise<BrowserContext> =>
+  chromium.launchPersistentContext(folder, { executablePath: findChromium(), args: ['--disable-quic'], ...options });
 
 /** Serves a folder on a free loopback port, with no special headers. */
 export async function serveFolder(folder: string): Promise<{ url: string; close: () => void }> {
