@@ -8,6 +8,8 @@ const variables = (palette: Palette): Record<string, string> =>
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
+  // With 'media', NativeWind's development build throws in a browser. The palette follows the system either way.
+  darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's typings declare no export
   presets: [require('nativewind/preset')],
   theme: {
