@@ -73,8 +73,11 @@ export function draftOpening(
   }
 
   const noted = notes.flatMap(({ tokens }) => (findKind(tokens, 'backdated') ? tokens : []));
-  const isBackdated = findKind([...noted, ...terms.flatMap(phrasesOf)], 'backdated') !== undefined;
+
   const laterRates = terms.filter((term) => term.type === 'rate' && phrase(term, 'after', 'over'));
+  const isBackdated =
+    findKind([...noted, ...terms.flatMap(phrasesOf)], 'backdated') !== undefined ||
+    laterRates.some((term) => (phrase(term, 'entry')?.order ?? 0) > (phrase(term, 'after', 'over')?.order ?? 0));
   let freeKind: FeeRules['freeKind'] = 'deduct';
   let blockMinutes = blockEnd;
   if (free && block) {

@@ -14,7 +14,7 @@ const RATE_YEN = { min: 30, maxPerHour: 6000, minPerHour: 20, max: 5000 };
 const CAP_YEN = { min: 100, maxPerDay: 15_000 };
 /** How far a cap may exceed what its stretch would cost without it. */
 const IDLE_CAP = 2;
-const ODD_UNITS = [1, 6, 8, 12, 13, 14, 16, 18, 24];
+const ODD_UNITS = [1, 6, 8, 11, 12, 13, 14, 16, 18, 22, 24];
 const CAP_HOURS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36, 48, 72, 96, 120, 168];
 
 /** Prices are round, before or after 10% tax. */

@@ -63,7 +63,8 @@ const UNFINISHED = /(?:[はをがにでと、]|[^初め]の|場合|\d[~-]|時[~-
 const NOTICE_HEADING = /^[(■●]?(?:営業|入出庫(?:可能)?|[入出]庫(?:可能)?|利用可能|開場|受付)時間\)?:?$/;
 const BARE_PRICE = /^\D{0,4}[\d,]+円\D*$|^¥[\d,]+$/;
 
-function continues(text: string, next: string): boolean {
+function continues(written: string, next: string): boolean {
+  const text = written.trim();
   if (/^[※*■●◆★]/.test(next)) return false;
   if (NOTICE_HEADING.test(text)) return !/[円¥]/.test(next);
   if (OTHER_CHARGES.test(text)) return !/[円¥]|。$/.test(text) && (BARE_PRICE.test(next) || UNFINISHED.test(text));

@@ -41,7 +41,9 @@ function toHeader({ tokens }: Row, below: readonly Row[]): Header | null {
   for (const token of tokens) {
     const cell = cells.at(-1);
     const repeated = cell?.some((other) => slotOf(other) === slotOf(token) && other.bracketed === token.bracketed);
-    if (!cell || repeated || cell[0]?.cell !== token.cell) cells.push([token]);
+    const isOtherSpan =
+      token.kind === 'length' && cell?.some(({ kind, piece }) => kind === 'hours' && piece !== token.piece);
+    if (!cell || repeated || isOtherSpan || cell[0]?.cell !== token.cell) cells.push([token]);
     else cell.push(token);
   }
   const prices = Math.max(0, ...below.slice(0, 4).map((row) => row.tokens.filter(isAnchor).length));

@@ -95,7 +95,13 @@ export function topicOf(text: string, tokens: readonly Token[]): Topic {
   )
     return 'notice';
   if (isName(text, tokens) && !CONDITIONS.test(text)) return 'notice';
-  if (/改定|現在$/.test(text) && !hasPrice) return 'notice';
+  if (
+    /改定|現在$|も同(?:一|じ|額|料金)|も(?:最大料金[がを]?)?適用(?:され|し)?(?:ます)?。?$/.test(text) &&
+    !hasPrice &&
+    !isOccasion &&
+    !findKind(tokens, 'repeats')
+  )
+    return 'notice';
   if (isOccasion || CONDITIONS.test(text.replace(/税\(?\d+%|込\d+%/, ''))) return 'unsupported';
   if (hasPrice) return 'tariff';
   if (isNotice(text, tokens)) return 'notice';

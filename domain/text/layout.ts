@@ -60,7 +60,7 @@ function figureFor(unit: Piece, pieces: readonly Piece[]): Piece | undefined {
   };
   return pieces
     .filter(isPlaced)
-    .filter((piece) => endsInFigure(piece) && distance(piece) < 2 * Math.max(place.height, piece.place.height))
+    .filter((piece) => endsInFigure(piece) && distance(piece) < 6 * Math.max(place.height, piece.place.height))
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
