@@ -24,7 +24,8 @@ export function askLeftovers(sentences: readonly Sentence[], used: readonly Toke
     if (topic === 'unsupported') inquiry.refuse([sentence]);
     const isLeft = (token: Token): boolean => !known.has(token) && !isIdle(token, used);
     const isQualified =
-      findKind(tokens, 'except') !== undefined || (findKind(tokens, 'only') && !findKind(tokens, 'repeats', 'group'));
+      findKind(tokens, 'except') !== undefined ||
+      (findKind(tokens, 'only') && !findKind(tokens, 'repeats', 'group', 'daypart'));
     if (topic === 'unclear' || (topic === 'tariff' && (isQualified || tokens.some(isLeft)))) {
       inquiry.askUnclear(sentence.order, [sentence]);
     }

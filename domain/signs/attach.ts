@@ -113,8 +113,9 @@ function trailsAbove(tokens: readonly Token[], above: Draft, below: readonly Tok
   const own = [...above.row.labels, ...above.own];
   const added = tokens.filter((token) => !own.some((other) => sameMeaning(other, token)));
   if (added.length === 0 || added.some((token) => isTaken(own, token) && token.kind !== 'calendarDay')) return false;
-  if (added.some(({ kind, bracketed }) => /days|group/.test(kind) && !bracketed) || added.some(isCondition))
-    return false;
+  const completesCap = saysCap(own) && !findKind(own, ...SPAN_KINDS) && findKind(added, ...CAP_SPANS);
+  if (added.some(({ kind, bracketed }) => (kind === 'days' || kind === 'group') && !bracketed)) return false;
+  if (added.some(isCondition) && !completesCap) return false;
   if (findKind(added, 'over', 'after', 'first', 'backdated')) return false;
   if (findKind(added, 'role') && findKind(own, 'length')) return false;
   if (below === null || tokens.some(({ prose }) => prose) || added.some((token) => isTaken(below, token))) return true;

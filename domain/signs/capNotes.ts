@@ -80,7 +80,7 @@ function applyNote({ tokens }: Note, targets: readonly CapReading[], calendar: C
 function applyNone(term: Term, caps: readonly CapReading[], calendar: Calendar): boolean {
   const tokens = phrasesOf(term);
   if (/^[-ー×/]+$/.test(term.anchor.text)) return true;
-  if (!saysCap(tokens) && !/適用|対象/.test(term.anchor.text)) return false;
+  if (!saysCap(tokens) && !/適用|対象|料金|設定/.test(term.anchor.text)) return false;
   const subject = subjectOf(term.said);
   const mask = calendar.maskOf(tokens) ?? 0;
   const affected = caps.filter(

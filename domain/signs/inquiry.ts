@@ -1,7 +1,7 @@
 import type { TextLine } from '@/domain/text/lines';
 import { linesOf } from '@/domain/text/passage';
 
-import type { LineRefs, SignAnswers, SignDraft, SignQuestion } from './draft';
+import type { SignAnswers, SignDraft, SignQuestion } from './draft';
 
 type Sourced = { lines: readonly number[] };
 
@@ -31,7 +31,7 @@ export class Inquiry {
     this.answers = answers;
   }
 
-  wordsOf(lines: LineRefs): string {
+  wordsOf(lines: readonly number[]): string {
     return lines.map((line) => this.lines[line]?.text.trim()).join(' ');
   }
 

@@ -95,6 +95,10 @@ function settleOverlaps(periods: readonly DraftPeriod[], inquiry: Inquiry): Draf
   return periods.filter((period) => !dropped.has(period));
 }
 
+/** A whole day's gap with no day type is Saturday's: the other days have rates of their own. */
+const describeGap = (gap: PeriodHours): string =>
+  gap.dayType === 'all' && gap.startMin === gap.endMin % DAY_MINUTES ? '土曜日' : describeHours(gap);
+
 function fillGaps(periods: readonly DraftPeriod[], inquiry: Inquiry): DraftPeriod[] {
   const [first] = periods;
   if (!first) return [];
@@ -102,11 +106,7 @@ function fillGaps(periods: readonly DraftPeriod[], inquiry: Inquiry): DraftPerio
   const fillers = findGaps(periods).flatMap((gap) => {
     const answer = inquiry.ask({
       id: `gap-${gap.dayType}-${gap.startMin}-${gap.endMin}`,
-      text: () =>
-        `${describeHours(gap)}の料金が見つかりませんでした。この時間帯の料金を教えてください。`.replace(
-          /^終日/,
-          '土曜日',
-        ),
+      text: () => `${describeGap(gap)}の料金が見つかりませんでした。この時間帯はいくらですか？`,
       about: periods,
       choices: { same: only && `同じ料金（${describeRate(only)}）`, free: '無料' },
       blank: { period: gap },

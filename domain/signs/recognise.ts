@@ -6,7 +6,7 @@ import { hasMark, type Meaning, type Token } from './tokens';
 
 /** One group for each phrase; the last takes any character that none of them does. */
 const SCANNER = new RegExp([...PHRASES.map(([pattern]) => `(${pattern})`), '([^])'].join('|'), 'g');
-const PROSE = /^[※*]|^注|は(?!じめ).|ます|ません|です/;
+const PROSE = /^[※*]|^\(?注|は(?!じめ).|ます|ません|です/;
 
 function scan(passage: Passage, order: number): Token[] {
   const tokens: Token[] = [];

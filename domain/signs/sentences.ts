@@ -46,7 +46,16 @@ function toClauses(row: Passage): Clause[] {
   for (let at = 1; at < text.length; at++) {
     const around = text.slice(at - 1, at + 1);
     const gap = glyphs[at]?.cell !== glyphs[at - 1]?.cell && !/[~:¥]|\d[分時円]/.test(around);
-    if (gap || /^[。!]|[※*■●◆★]$/.test(around)) cuts.push(at);
+    const isAfterName =
+      glyphs[at]?.spaced &&
+      /(?:駐車場|パーキング|パーク)$/.test(text.slice(Math.max(0, at - 5), at)) &&
+      /\d円|¥/.test(text.slice(at));
+    const isSecondClause =
+      text[at - 1] === '、' &&
+      /^[^、は]*は.*、[^、]+は/.test(text) &&
+      !/は、$/.test(text.slice(0, at)) &&
+      /^[^、]+は/.test(text.slice(at));
+    if (gap || isAfterName || isSecondClause || /^[。!]|[※*■●◆★]$/.test(around)) cuts.push(at);
   }
   return cuts.flatMap((from, index) => {
     const to = cuts[index + 1] ?? text.length;
@@ -58,7 +67,7 @@ function toClauses(row: Passage): Clause[] {
   });
 }
 
-const UNFINISHED = /(?:[はをがにでと、]|[^初め]の|場合|\d[~-]|時[~-])$/;
+const UNFINISHED = /(?:[はをがにでと]|^[^は]*、|は、|[^初め]の|場合|\d[~-]|時[~-])$/;
 /** A heading whose figure stands in the next cell or on the next line. */
 const NOTICE_HEADING = /^[(■●]?(?:営業|入出庫(?:可能)?|[入出]庫(?:可能)?|利用可能|開場|受付)時間\)?:?$/;
 const BARE_PRICE = /^\D{0,4}[\d,]+円\D*$|^¥[\d,]+$/;
@@ -143,7 +152,9 @@ export function toRows(sentences: readonly Sentence[]): Row[] {
     const isSmallPrint = isNote(tokens) && findKind(tokens, 'role', 'backdated') !== undefined;
     tokens.forEach((token, index) => {
       const last = rows.at(-1);
-      const isNew = last?.tokens[0]?.row !== token.row || (index === 0 && isSmallPrint && last.tokens.some(isAnchor));
+      const isNew =
+        last?.tokens[0]?.row !== token.row ||
+        (index === 0 && isSmallPrint && (last.tokens.some(isAnchor) || isNote(last.tokens)));
       if (isNew) rows.push({ tokens: [token], labels: [] });
       else last.tokens.push(token);
     });

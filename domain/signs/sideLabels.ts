@@ -78,7 +78,7 @@ function topGroups(run: readonly Split[]): Split[][] {
     const group = groups.at(-1);
     const x = split.body[0]?.piece.place?.x ?? 0;
     if (split.label.length > 0) groups.push([split]);
-    else if (group?.[0] && x > leftEdge(group[0].body)) group.push(split);
+    else if (group?.[0] && x > leftEdge(group[0].body) && x < rightEdge(group[0].body)) group.push(split);
   }
   return groups;
 }

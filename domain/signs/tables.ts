@@ -1,7 +1,18 @@
 /** Headers over columns. A table is taken apart into one list of rows for each column. */
 import { leftOf, rightOf } from '@/domain/text/layout';
 
-import { findKind, isAnchor, isNote, type Kind, ofKind, type Row, sameMeaning, type Token } from './tokens';
+import {
+  findKind,
+  isAnchor,
+  isNote,
+  isUnitLength,
+  type Kind,
+  ofKind,
+  type Row,
+  sameMeaning,
+  saysCap,
+  type Token,
+} from './tokens';
 
 export interface Table {
   columns: { header: Token[]; blocks: Block[] }[];
@@ -35,6 +46,9 @@ function centreOf(cell: readonly Token[], row: readonly Token[]): number {
   return (Math.min(...places.map(leftOf)) + Math.max(...places.map(rightOf))) / 2;
 }
 
+const isOver = (x: number, near: Token, far: Token): boolean =>
+  near.piece !== far.piece && Math.abs(x - near.x) < Math.abs(near.x - far.x) / 4;
+
 function toHeader({ tokens }: Row, below: readonly Row[]): Header | null {
   if (isPriced(tokens) || isNote(tokens)) return null;
   const cells: Token[][] = [];
@@ -51,6 +65,12 @@ function toHeader({ tokens }: Row, below: readonly Row[]): Header | null {
   const corner = hasCorner ? (cells.shift() ?? []) : [];
   const panels = new Set(cells.map((cell) => findKind(cell, 'role')?.value ?? 0)).size > 1;
   const isAlike = cells.every((cell) => cell.some(({ kind }) => findKind(cells[0] ?? [], kind)));
+  const [only] = cells;
+  const [rate, cap] = below[0]?.tokens.filter(isAnchor) ?? [];
+  // Beside 最大料金, a header such as 料金 holds no phrase, but its column is there.
+  if (cells.length === 1 && only && saysCap(only) && rate && cap && isOver(centreOf(only, tokens), cap, rate)) {
+    return { corner, cells: [[], only], centres: [rate.x, cap.x], panels: true };
+  }
   if (cells.length < 2 || (prices < 2 && !isAlike)) return null;
   return { corner, cells, centres: cells.map((cell) => centreOf(cell, tokens)), panels };
 }
@@ -65,7 +85,7 @@ function cutByPlace(tokens: readonly Token[], header: Header): Cut {
     const { place } = token.piece;
     const isWide = !place || centres.filter((x) => x > leftOf(place) && x < rightOf(place)).length > 1;
     const distances = centres.map((x) => Math.abs(x - (isWide ? token.x : place.x)));
-    if (token.x < edge && !isAnchor(token)) cut.stub.push(token);
+    if (token.x < edge && !isAnchor(token) && !(header.panels && isUnitLength(token))) cut.stub.push(token);
     else cut.cells[distances.indexOf(Math.min(...distances))]?.push(token);
   }
   return cut;

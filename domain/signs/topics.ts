@@ -1,5 +1,5 @@
 /** What a whole sentence is about, when it is not a row of the tariff. */
-import { findKind, hasMark, type Kind, ofKind, type Token } from './tokens';
+import { findKind, hasMark, type Kind, ofKind, saysCap, type Token } from './tokens';
 
 export type Topic =
   /** Part of the tariff. */
@@ -15,7 +15,7 @@ export type Topic =
 
 /** Sums that an ordinary stay never owes. */
 export const OTHER_CHARGES =
-  /紛失|なくされ|無くされ|不正|無断|違反|違法|迷惑駐車|罰金|違約|損害|賠償|再発行|放置|レッカー|撤去|破損|枠外|月極|月ぎめ|月額|定期|[1一]?[ヶかカケ]月|回数券|プリペイド|lost|penalty|monthly/;
+  /紛失|[な無]く[さし]|失く|不正|未払|無断|違反|違法|迷惑駐車|罰金|違約|損害|賠償|再発行|放置|レッカー|撤去|破損|枠外|月極|月ぎめ|月額|定期|[1一]?[ヶかカケ]月|回数券|プリペイド|lost|penalty|monthly/;
 
 /** Conditions whatever else the sentence says. */
 export const CONDITIONS =
@@ -27,15 +27,15 @@ export const OCCASIONS =
 
 /** A tariff that may be changed one day is not a condition; one that differs by the day is. */
 const BOILERPLATE =
-  /予告な[くし]|変更(?:する|になる|となる|される)(?:場合|こと)|(?:割引|提携|優待|サービス券)[^、円]{0,12}(?:ありません|ございません|ません|なし|不可)|(?:入庫|出庫)(?:時|日|した日)の(?:曜日|料金)|(?:消費)?税[^別抜]{0,5}[込含]|tax incl|subject to change/;
+  /予告な[くし]|変更(?:する|になる|となる|される)(?:場合|こと)|(?:割引|提携|優待|サービス券)[^、円]{0,12}(?:ありません|ございません|ません|なし|不可)|入庫(?:時|日|した日)の(?:曜日|料金)|^(?!.{0,2}最大).*税[^別抜]{0,5}[込含]|tax incl|subject to change/;
 
 const MONEY_WORDS =
-  /料|円|¥|額|最大|上限|適用|加算|課金|除[くき外]|対象外|サービス(?!センター)|free|fees?\b|rates?\b|charge|price|yen/;
+  /料|円|¥|額|最大|上限|適用|加算|課金|除[くき外]|対象外|サービス(?!センター|券)|free|fees?\b|rates?\b|charge|price|yen/;
 
 /** Subjects that mention money or a time without changing the fee, each with the figures that it accounts for. */
 const NOTICES: [RegExp, Kind[]][] = [
   [
-    /営業|開場|閉場|閉鎖|閉門|開門|休業|休館|休場|定休|受付|利用(?:可能)?時間|供用時間|入出庫|[入出]庫(?:可能|時間|は?でき|不可)|利用(?:は?でき|いただけ)ません|問い?合|コールセンター|open|closed/,
+    /営業|開場|閉場|閉鎖|閉門|開門|休業|休館|休場|定休|受付|利用(?:可能)?時間|供用時間|入出庫|[入出]庫(?:可能|時間|は?でき|不可)|(?<=\d.*)利用(?:は?でき|いただけ)ません|問い?合|コールセンター|open|closed/,
     ['hours', 'allDay', 'days', 'notDays', 'daypart', 'length', 'number', 'after', 'only', 'except', 'none'],
   ],
   [
@@ -55,11 +55,12 @@ const NOTICES: [RegExp, Kind[]][] = [
 /** What no notice may say, since it would change the fee. */
 const FEE_CHANGE =
   /最大料金(?!.*確認)|上限|無料|有料(?!駐車|パーキング)|加算|追加|適用(?!条件|時間)|対象外|異な|除[くき].*料|料.*除[くき]|\d円|¥/;
+const DIFFERS = /異な|違|別|変わ|変更|高く|安く|お得|サービス|かかり|発生|いただきます|頂きます|となります|になります/;
 const POLITE = /ください|下さい|ます|ません|です|禁止|厳禁|お静かに|願い|しましょう/;
 const CAR_PARK = /駐車場|パーキング|パーク|タイムズ|ガレージ|モータープール|パーキン|parking|park|times/;
 const ROUND_FIGURE = /\d,\d{3}|[¥:]/;
 /** A heading that sets the prices under it apart. */
-const RESTRICTIVE = /限定|の[日方]$|のお客様$|プラン|コース|^.{1,6}時$/;
+const RESTRICTIVE = /限定|^\W?要|条件[あ付]|の[日方]$|のお客様$|プラン|コース|^.{1,6}時$/;
 
 /** Whether the words could be a car park's name. */
 export const isName = (text: string, tokens: readonly Token[]): boolean =>
@@ -83,7 +84,9 @@ function isNotice(text: string, tokens: readonly Token[]): boolean {
 }
 
 export function topicOf(text: string, tokens: readonly Token[]): Topic {
-  if (OTHER_CHARGES.test(text) && !/除[くき]|以外/.test(text)) return 'notice';
+  if (OTHER_CHARGES.test(text) && !/除[くき]|以外/.test(text)) {
+    return saysCap(tokens) && !/紛失|なく|無く|不正|違反/.test(text) ? 'unclear' : 'notice';
+  }
   const hasPrice = ofKind(tokens, 'price').some((token) => !hasMark(token, 'bare'));
   if (/通話料?無料|無料(?:wi-?fi|送迎)/.test(text)) return 'notice';
   const isOccasion = OCCASIONS.test(text) && (hasPrice || MONEY_WORDS.test(text));
@@ -109,9 +112,14 @@ export function topicOf(text: string, tokens: readonly Token[]): Topic {
 
   const strange = ofKind(tokens, 'unknown', 'number');
   if (strange.length === 0) return 'tariff';
+  const isAdvice =
+    strange.length === tokens.length && POLITE.test(text) && !FEE_CHANGE.test(text) && !DIFFERS.test(text);
+  if (isAdvice && !findKind(tokens, 'number')) return 'notice';
   if (MONEY_WORDS.test(text) || RESTRICTIVE.test(text)) return findKind(tokens, 'repeats') ? 'tariff' : 'unclear';
   if (findKind(tokens, 'price', 'hours', 'length', 'over', 'repeats', 'notDays')) return 'tariff';
   if (strange.some((token) => token.kind === 'number' && ROUND_FIGURE.test(token.text))) return 'tariff';
+  if (findKind(tokens, 'days') && (text.includes('ません') || DIFFERS.test(text))) return 'unclear';
   if (POLITE.test(text)) return 'notice';
+  if (findKind(tokens, 'except', 'only')) return 'unclear';
   return findKind(tokens, 'days', 'daypart', 'group') ? 'tariff' : 'other';
 }

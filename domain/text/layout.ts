@@ -37,7 +37,8 @@ const isPlaced = (piece: Piece): piece is Placed => piece.place !== undefined;
 function toPieces(lines: readonly TextLine[]): Piece[] {
   const parts = lines.flatMap(({ text, box }, line) =>
     text.split(/\r?\n/).map((part, index, { length }) => ({
-      text: part.normalize('NFKC').trim(),
+      // A circled number is a bullet, and must not become a digit of the figure after it.
+      text: part.replace(/[①-⑳]/g, '・').normalize('NFKC').trim(),
       line,
       box: isUsable(box) ? { ...box, y: box.y + (box.height * index) / length, height: box.height / length } : null,
     })),

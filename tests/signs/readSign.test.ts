@@ -1,0 +1,101 @@
+import { describeRules } from '@/domain/fees/describe';
+import { readSign } from '@/domain/signs/readSign';
+
+import { readCases } from '../support/cases';
+import { period, plan, rollingCap } from '../support/plans';
+import { drawGrid, expandCase } from './cases';
+import { scoreDraft } from './score';
+
+const toLines = (sign) => sign.split(';').map((text) => ({ text }));
+
+test.each([...readCases('signs.jsonl'), ...readCases('signs-tuning.jsonl').map((one) => expandCase(one))])(
+  '$id',
+  (sign) => {
+    expect(scoreDraft(sign.expect, readSign(sign.lines))).toBe('right');
+  },
+);
+
+test.each([0.05, -0.05])('at a slope of %p no sign is silently wrong', (tilt) => {
+  const signs = readCases('signs-tuning.jsonl').map((one) => expandCase(one, tilt));
+  expect(signs.filter((sign) => scoreDraft(sign.expect, readSign(sign.lines)) === 'wrong').map(({ id }) => id)).toEqual(
+    [],
+  );
+});
+
+test.each([
+  ['30分 200円;1日最大 1,000円', '当日の24時まで', '当日24時まで 最大¥1,000'],
+  ['8:00～22:00 30分 200円', '無料', '22:00〜8:00 無料'],
+  ['8-20時 30分200円;20-8時 60分100円;夜間最大 400円', '20:00〜8:00', '20:00〜8:00 最大¥400'],
+  ['普通車 30分 200円;ハイルーフ車 30分 300円', 'ハイルーフ車', '終日 30分 ¥300'],
+  ['30分以内無料;60分 300円', '入庫した時から', '30分以内の出庫は無料'],
+  ['30分 208円', '合っている', '終日 30分 ¥208'],
+])('%s is settled by one tap on %s', (sign, label, rule) => {
+  const { questions } = readSign(toLines(sign));
+  expect(questions).toHaveLength(1);
+  const choice = questions[0].choices.find((one) => one.label === label);
+  const settled = readSign(toLines(sign), { [questions[0].id]: choice.id });
+  expect(settled.questions).toEqual([]);
+  expect(describeRules(settled.plan)).toContain(rule);
+});
+
+test('a draft names the car park, points at its words and lists the rest', () => {
+  const draft = readSign(toLines('さくら町第2パーキング;30分 200円;24時間最大 900円;前向き駐車にご協力ください'));
+  expect(draft.plan.name).toBe('さくら町第2パーキング');
+  expect(draft.sources).toMatchObject({ name: [0], periods: [[1]], caps: [[2]] });
+  expect(draft.remarks).toMatchObject([{ cap: 0, lines: [2] }]);
+  expect(draft.unusedLines).toEqual([3]);
+});
+
+test("a discount is kept in the sign's words, and the base rate is still drafted", () => {
+  const { plan: draft } = readSign(toLines('30分 300円;提携店で2,000円以上お買い上げの方は2時間無料'));
+  expect(draft).toMatchObject({
+    hasUnsupported: true,
+    unsupportedNote: '提携店で2,000円以上お買い上げの方は2時間無料',
+    periods: [period(30, 300)],
+  });
+});
+
+test('a doubtful price is confirmed, and a doubtful notice is not', () => {
+  const lines = toLines('30分 200円;前向き駐車にご協力ください').map((line) => ({ ...line, doubtful: true }));
+  const { questions } = readSign(lines);
+  expect(questions).toMatchObject([{ lines: [0], choices: [{ id: 'yes' }] }]);
+  expect(readSign(lines, { [questions[0].id]: 'yes' }).questions).toEqual([]);
+});
+
+test('cells that the reader joined are parted again', () => {
+  const sign = '平日 土日祝;8:00～20:00 30分 300円 30分 400円;20:00～8:00 60分 100円 60分 100円';
+  for (const lines of [toLines(sign), drawGrid(sign)]) {
+    const { plan: draft, questions } = readSign(lines);
+    expect(questions).toEqual([]);
+    expect(draft.periods).toContainEqual(period(30, 400, 480, 1200, 'weekendHoliday'));
+  }
+});
+
+test.each([
+  ['10,000 lines', Array(10_000).fill({ text: '30分 200円' })],
+  ['an enormous line', [{ text: '1'.repeat(1_000_000) }]],
+])('%s: no plan, and the limit is stated', (_, lines) => {
+  expect(readSign(lines)).toMatchObject({ plan: null, questions: [{ text: expect.stringContaining('500行') }] });
+});
+
+describe('the score', () => {
+  const base = { periods: [period(30, 200)], caps: [rollingCap(1000)] };
+  const score = (change) =>
+    scoreDraft(
+      { plan: plan({ ...base, freeMinutes: 30 }) },
+      { plan: plan({ ...base, freeMinutes: 30, ...change }), questions: [] },
+    );
+
+  test.each([
+    { freeMinutes: 0 },
+    { freeKind: 'grace' },
+    { firstBlock: { minutes: 60, yen: 200 } },
+    { caps: [rollingCap(1000, { repeats: false })] },
+    { caps: [rollingCap(1000, { dayType: 'monToSat' })] },
+    { caps: [rollingCap(1000, { kind: 'calendarDay' })] },
+  ])('tells apart %j', (change) => expect(score(change)).toBe('wrong'));
+
+  test('goes by fees, not fields', () => {
+    expect(score({ periods: [period(30, 200, 480, 1200), period(30, 200, 1200, 480)] })).toBe('right');
+  });
+});
