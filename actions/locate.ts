@@ -1,6 +1,7 @@
 import {
   type Fix,
   FIX_WAIT_MS,
+  GOOD_ACCURACY_M,
   improves,
   isGoodFix,
   missingPlace,
@@ -30,10 +31,15 @@ export const savePlace = (runtime: Runtime, sessionId: string, place: Place): Pr
 export const cancelSearch = (runtime: Runtime): void => runtime.state.get().search?.cancel();
 
 /**
- * Looks for the phone's position on behalf of a tap at `tappedAt`, and reports each better fix.
+ * Looks for the phone's position on behalf of a tap at `tappedAt`, and reports each better fix within `roughestM`.
  * Deadlines are checked against the clock as well as timed, because timers stop while a phone is locked.
  */
-function search(runtime: Runtime, tappedAt: number, onBetter: (place: Place) => void): Promise<SearchOutcome> {
+function search(
+  runtime: Runtime,
+  tappedAt: number,
+  roughestM: number,
+  onBetter: (place: Place) => void,
+): Promise<SearchOutcome> {
   const { location, lifecycle } = runtime.device;
   return new Promise((resolve) => {
     let stops: (() => void)[] | null = [];
@@ -72,7 +78,7 @@ function search(runtime: Runtime, tappedAt: number, onBetter: (place: Place) => 
         location.watch((fix) => {
           if (!stops) return;
           if (Date.now() > since + FIX_WAIT_MS) return finish('interrupted');
-          if (!improves(fix, best, since)) return;
+          if (fix.accuracyM > roughestM || !improves(fix, best, since)) return;
           best = fix;
           onBetter({ ...placeFromFix(fix), locationProblem: approximate ? 'approximate' : null });
           if (isGoodFix(fix)) finish('found');
@@ -88,14 +94,15 @@ function search(runtime: Runtime, tappedAt: number, onBetter: (place: Place) => 
   });
 }
 
-/** Saves the phone's position as the active session's car. A pin that it already has stays until a fix replaces it. */
+/** Saves the phone's position as the active session's car. A pin gives way only to a good fix, or one no rougher. */
 export async function locate(runtime: Runtime, sessionId: string, tappedAt: number): Promise<SearchOutcome> {
   const session = runtime.state.get().active?.session;
   if (session?.id !== sessionId) return 'cancelled';
   cancelSearch(runtime);
   const hadPin = pinOf(session) !== null;
+  const roughestM = hadPin ? Math.max(GOOD_ACCURACY_M, session.accuracyM ?? 0) : Infinity;
   const saves: Promise<boolean>[] = [];
-  const outcome = await search(runtime, tappedAt, (place) => {
+  const outcome = await search(runtime, tappedAt, roughestM, (place) => {
     if (hadPin) runtime.state.update({ placeToRestore: placeOf(session) });
     saves.push(
       savePlace(runtime, sessionId, place).then(

@@ -1,4 +1,4 @@
-import { type Fix, improves, missingPlace, placeFromFix, STILL_AT_CAR_MS } from '@/domain/fixes';
+import { type Fix, improves, isGoodFix, missingPlace, placeFromFix, STILL_AT_CAR_MS } from '@/domain/fixes';
 import type { Press } from '@/domain/press';
 import { newSession, PENDING_PLACE, type Place } from '@/domain/sessions';
 import { isPressTaken, markPressTaken } from '@/storage/presses';
@@ -15,19 +15,19 @@ const DOUBLE_PRESS_MS = 5 * SECOND_MS;
 
 const isRecent = (press: Press): boolean => Math.abs(Date.now() - press.pressedAt) <= STILL_AT_CAR_MS;
 
-/** Pending means that the driver is still at the car, so the app may look for itself. */
-function placeOfPress(runtime: Runtime, press: Press): Place {
+/** The shortcut's best position, and whether the app should look for a better one, the driver being still at the car. */
+function placeOfPress(runtime: Runtime, press: Press): { place: Place; lookFurther: boolean } {
   const best = press.fixes.reduce<Fix | null>((held, fix) => (improves(fix, held, press.pressedAt) ? fix : held), null);
-  if (best) return placeFromFix(best);
-  if (isRecent(press) && runtime.device.lifecycle.isInForeground()) return PENDING_PLACE;
-  return missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
+  const lookFurther = !(best && isGoodFix(best)) && isRecent(press) && runtime.device.lifecycle.isInForeground();
+  const missing = lookFurther ? PENDING_PLACE : missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
+  return { place: labelled(runtime, best ? placeFromFix(best) : missing), lookFurther };
 }
 
 type Answer = 'replace' | 'ignore';
 
 /** Records the press as taken in the transaction that acts on it, so a file that outlives a crash does nothing more. */
 async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<'started' | 'dropped' | 'waiting'> {
-  const place = labelled(runtime, placeOfPress(runtime, press));
+  const { place, lookFurther } = placeOfPress(runtime, press);
   const session = { ...newSession(runtime.device.newId(), Math.round(press.pressedAt), 'shortcut'), ...place };
   if (answer === 'replace') cancelSearch(runtime);
   let ended = false;
@@ -46,7 +46,7 @@ async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<
     },
     answer === 'replace' ? 'historyVersion' : undefined,
   );
-  if (outcome === 'started' && place.locationStatus === 'pending') {
+  if (outcome === 'started' && lookFurther) {
     inBackground(locate(runtime, session.id, press.pressedAt));
   }
   if (ended) await countCompleted(runtime);

@@ -5,14 +5,15 @@ import { useDialogs } from '@/context/dialogs';
 
 import { useRoutes } from './useRoutes';
 
-/** Asks before a screen with unsaved text is left. Call the result once the text is saved, to leave unasked. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+/** Asks before a screen with unsaved text is left, unless it `mustLeave`. Call the result once the text is saved, to leave unasked. */
+export function useLeaveGuard(unsaved: boolean, mustLeave?: () => boolean): () => void {
   const dialogs = useDialogs();
   const routes = useRoutes();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     const leave =
       released.current ||
+      mustLeave?.() ||
       (await dialogs.confirm({
         icon: 'create',
         title: '入力した内容を破棄しますか？',

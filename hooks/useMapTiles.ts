@@ -19,19 +19,27 @@ export interface MapTiles {
   toggleGrid: () => void;
 }
 
-/** Chooses between Google's map and the grid. */
-export function useMapTiles(): MapTiles {
-  const mountable = hasMapKey();
+/**
+ * Chooses between Google's map and the grid. `subject` names what the native map is mounted for, or is null while it
+ * is not wanted; tiles that loaded for one subject say nothing of the next.
+ */
+export function useMapTiles(subject: string | null): MapTiles {
+  const mountable = hasMapKey() && subject !== null;
   // iOS reports its map as loaded even when no tile came, so being online is required as well.
   const offline = useNetworkState().isInternetReachable === false;
   const [tiles, setTiles] = useState<'loading' | 'overdue' | 'loaded'>('loading');
+  const [loadingFor, setLoadingFor] = useState(subject);
+  if (subject !== loadingFor) {
+    setLoadingFor(subject);
+    setTiles('loading');
+  }
   const [wantsGrid, setWantsGrid] = useState(false);
 
   useEffect(() => {
     if (!mountable || tiles !== 'loading') return;
     const timer = setTimeout(() => setTiles('overdue'), TILE_WAIT_MS);
     return () => clearTimeout(timer);
-  }, [mountable, tiles]);
+  }, [mountable, tiles, subject]);
 
   const ready = mountable && tiles === 'loaded' && !offline;
   return {

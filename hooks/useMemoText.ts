@@ -28,7 +28,8 @@ export function useMemoText(session: Session, field: 'bay' | 'note'): MemoText {
   const stored = useRef(session[field]);
   const tooLong = memoError(field, value);
   const error = tooLong ?? (failed ? `${SAVE_FAILED}。${SAVE_FAILED_ADVICE}` : undefined);
-  useLeaveGuard(error !== undefined);
+  // Once its session has been ended or discarded, Active session has to go whatever its fields hold.
+  useLeaveGuard(error !== undefined, () => session.endedAt === null && !runtime.state.get().active);
 
   const save = (): void => {
     if (tooLong || (value === stored.current && !failed)) return;

@@ -7,7 +7,7 @@ import { SECOND_MS } from '@/utils/jst';
 
 import { useVisible } from './useVisible';
 
-/** A cached fix from before this is not where the driver is. */
+/** An older fix, cached or the last before the signal went, is not where the driver is. */
 const OWN_FIX_AGE_MS = 30 * SECOND_MS;
 
 /** Passes on a sensor's latest reading at most once a second. Returns the way to stop. */
@@ -52,6 +52,14 @@ export function useOwnPosition(wanted = true): OwnPosition {
     if (watching) location.access().then(setAccess, () => setAccess('denied'));
   }, [location, watching, searchPhase]);
 
+  // Starting again drops the old fix. It also gets a new one from a browser, which is silent while the driver stands still.
+  const [restarts, setRestarts] = useState(0);
+  useEffect(() => {
+    if (!fix) return;
+    const timer = setTimeout(() => setRestarts((count) => count + 1), OWN_FIX_AGE_MS);
+    return () => clearTimeout(timer);
+  }, [fix]);
+
   const allowed = access === 'precise' || access === 'approximate';
   useEffect(() => {
     if (!watching || !allowed) return;
@@ -60,7 +68,7 @@ export function useOwnPosition(wanted = true): OwnPosition {
         location.watch((next) => isValidFix(next) && Date.now() - next.takenAt < OWN_FIX_AGE_MS && report(next)),
       setFix,
     );
-  }, [location, watching, allowed]);
+  }, [location, watching, allowed, restarts]);
 
   return { fix, access, requestAccess: () => void location.requestAccess().then(setAccess) };
 }

@@ -20,12 +20,13 @@ export function useSessionEnding({ session, plan }: SessionRecord): Record<'end'
 
   return {
     async end() {
-      const { finalEstimateYen: yen } = finalEstimate(plan, session.startedAt, Date.now());
+      // The moment of the tap, so that the amount asked about is the amount kept.
+      const endedAt = Date.now();
+      const { finalEstimateYen: yen } = finalEstimate(plan, session.startedAt, endedAt);
       const fee = yen === null ? '' : `・${formatYen(yen)}\n${DISCLAIMER}`;
-      const message = `${formatDuration(Date.now() - session.startedAt)}${fee}`;
+      const message = `${formatDuration(endedAt - session.startedAt)}${fee}`;
       if (!(await dialogs.confirm({ icon: 'flag', title: '駐車を終了しますか？', message, action: '終了する' })))
         return;
-      const endedAt = Date.now();
       if (!(await attempt(() => endParking(runtime, endedAt)))) return;
       routes.popTo('Tabs', { screen: 'ParkHere' });
       const ad = await claimInterstitial(runtime).catch(() => null);

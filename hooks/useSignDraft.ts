@@ -54,7 +54,8 @@ export function useSignDraft(lines: TextLine[]): SignDraftState {
     form,
     setForm: setEdits,
     edited: edits !== null,
-    open: asked.filter(({ id }) => !settled.includes(id)),
+    // A choice drafts the plan anew, so those questions come before the ones that are answered by typing.
+    open: asked.filter(({ id }) => !settled.includes(id)).sort((a, b) => Number(!!a.blank) - Number(!!b.blank)),
     choose: (question, choiceId) => redraft({ ...answers, [question.id]: choiceId }),
     settleByHand({ id, blank }) {
       setSettled([...settled, id]);

@@ -16,7 +16,7 @@ export const formatTimeRange = (startMin: number, endMin: number): string =>
 export const formatClock = (ms: number): string => formatTimeOfDay(modulo(jstMinute(ms), DAY_MINUTES));
 
 /** `1月6日（水）`. */
-export function formatDay(ms: number): string {
+function formatDay(ms: number): string {
   const { month, day } = jstFields(ms);
   return `${month}月${day}日（${'日月火水木金土'[weekdayOf(jstDay(ms))]}）`;
 }

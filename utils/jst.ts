@@ -5,7 +5,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 export const DAY_MINUTES = 1440;
-export const JST_OFFSET_MS = 9 * HOUR_MS;
+const JST_OFFSET_MS = 9 * HOUR_MS;
 
 export interface JstFields {
   year: number;

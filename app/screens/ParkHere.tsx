@@ -11,11 +11,12 @@ import { Card, Section } from '@/components/ui/Card';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
 import { APP_NAME } from '@/constants/wording';
-import { useSnapshot } from '@/context/runtime';
+import { useRuntime, useSnapshot } from '@/context/runtime';
 import { useRoutes } from '@/hooks/useRoutes';
 
 export function ParkHere(): ReactElement {
   const routes = useRoutes();
+  const runtime = useRuntime();
   const { top } = useSafeAreaInsets();
   const lastEnded = useSnapshot((state) => state.lastEnded);
   return (
@@ -38,7 +39,9 @@ export function ParkHere(): ReactElement {
             <Tile
               icon="scan"
               label="看板を読み取る"
-              onPress={() => routes.navigate('Capture', { purpose: 'sign', attach: false })}
+              onPress={() =>
+                routes.navigate('Capture', { purpose: 'sign', attach: runtime.state.get().active?.plan === null })
+              }
             />
             <Tile
               icon="pricetags"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Txt } from '@/components/ui/Txt';
 import { DISCLAIMER } from '@/constants/wording';
 import { capOutlastsItsDay } from '@/domain/fees/breakdown';
-import type { FeeRules } from '@/domain/fees/rules';
+import type { PlanContent } from '@/domain/fees/rules';
 import { formatYen } from '@/utils/format';
 
 export function Disclaimer(): ReactElement {
@@ -18,7 +18,7 @@ export function Disclaimer(): ReactElement {
 interface Props {
   label: string;
   yen: number;
-  stay: { rules: FeeRules; startedAt: number; until: number; ongoing: boolean };
+  stay: { rules: PlanContent; startedAt: number; until: number; ongoing: boolean };
   children?: ReactNode;
 }
 
@@ -36,6 +36,11 @@ export function Amount({ label, yen, stay, children }: Props): ReactElement {
         </Txt>
       </View>
       {children}
+      {rules.unsupportedNote !== '' && (
+        <Txt size="small" tone="warn">
+          計算に含めていない条件：{rules.unsupportedNote}
+        </Txt>
+      )}
       {capOutlastsItsDay(rules, startedAt, until, ongoing ? Infinity : until) && (
         <Txt size="small" tone="warn">
           最大料金が、対象外の曜日にまたがります。入庫日（区切りが始まる日）の条件で計算していますが、出庫日で決める駐車場もあります。

@@ -8,7 +8,7 @@ import { MomentField } from '@/components/ui/MomentField';
 import { Notice } from '@/components/ui/Notice';
 import { describeNoAmount } from '@/domain/fees/describe';
 import { feeAt, feeOutlook } from '@/domain/fees/estimate';
-import type { FeeRules } from '@/domain/fees/rules';
+import type { PlanContent } from '@/domain/fees/rules';
 import { formatMoment } from '@/utils/format';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -33,7 +33,7 @@ export function LeavingFee({
   startedAt,
   now,
 }: {
-  rules: FeeRules;
+  rules: PlanContent;
   startedAt: number;
   now: number;
 }): ReactElement {

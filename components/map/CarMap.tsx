@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -25,7 +26,10 @@ const NO_INSET = { top: 0, bottom: 0 };
 
 /** The car on Google's map when its tiles are there, and on our grid otherwise. Fills its parent. */
 export function CarMap({ view, inset = NO_INSET, onExpand, aiming = false, onSnapshot }: Props): ReactElement {
-  const tiles = useMapTiles();
+  // Android restores a covered map's markers as they were, so the map is dropped while covered.
+  const wanted = useIsFocused() && (view.pin !== null || !onExpand);
+  const subject = wanted ? JSON.stringify([view.pin, view.accuracyM]) : null;
+  const tiles = useMapTiles(subject);
   const layer = { view, inset, interactive: !onExpand };
   const anchored = view.pin !== null || view.own !== null;
   return (
@@ -35,7 +39,7 @@ export function CarMap({ view, inset = NO_INSET, onExpand, aiming = false, onSna
           aria-hidden={!tiles.showing}
           className={`absolute inset-0 ${onExpand || !tiles.showing ? 'pointer-events-none' : ''}`}
         >
-          <NativeMap {...layer} ready={tiles.ready} onLoaded={tiles.onLoaded} onSnapshot={onSnapshot} />
+          <NativeMap key={subject} {...layer} ready={tiles.ready} onLoaded={tiles.onLoaded} onSnapshot={onSnapshot} />
         </View>
       )}
       {!tiles.showing && <GridMap {...layer} />}

@@ -9,7 +9,7 @@ import type { LatLng } from '@/utils/geo';
 import type { NativeMapProps } from './layer';
 import { CarMarker, OwnMarker } from './Markers';
 
-/** Time for the camera to arrive and the tiles around a new pin to be drawn. */
+/** Time for the camera to arrive and the marker to be drawn. */
 const SETTLE_MS = 1500;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
@@ -18,30 +18,30 @@ const coordinate = ({ lat, lng }: LatLng): { latitude: number; longitude: number
   longitude: lng,
 });
 
-/** Google's map. It must not be mounted in a build without a key. */
+/** Google's map, mounted anew for each pin. It must not be mounted in a build without a key. */
 export function NativeMap({ view, interactive, inset, ready, onLoaded, onSnapshot }: NativeMapProps): ReactElement {
   const { pin, own, accuracyM, viewport, untouched, change } = view;
   const map = useRef<GoogleMap>(null);
   const reported = useRef<Viewport>(null);
   const [laidOut, setLaidOut] = useState(false);
-  const [pictured, setPictured] = useState<LatLng | null>(null);
+  const [pictured, setPictured] = useState(false);
 
   useEffect(() => {
     if (laidOut && viewport !== reported.current) map.current?.animateToRegion(toRegion(viewport), 200);
   }, [laidOut, viewport]);
 
-  const picturing = onSnapshot !== undefined && ready && untouched && pin !== null && pictured !== pin;
-  const deliver = useEffectEvent((of: LatLng | null, pngBase64: string | undefined) => {
-    if (of === pin && pngBase64) onSnapshot?.(pngBase64);
-    setPictured(of);
+  const picturing = onSnapshot !== undefined && ready && untouched && pin !== null && !pictured;
+  const deliver = useEffectEvent((pngBase64: string | undefined) => {
+    if (pngBase64) onSnapshot?.(pngBase64);
+    setPictured(true);
   });
   useEffect(() => {
     if (!picturing) return;
     const timer = setTimeout(async () => {
-      deliver(pin, await map.current?.takeSnapshot({ format: 'png', result: 'base64' }).catch(() => undefined));
+      deliver(await map.current?.takeSnapshot({ format: 'png', result: 'base64' }).catch(() => undefined));
     }, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [picturing, pin]);
+  }, [picturing]);
 
   return (
     <GoogleMap
@@ -62,8 +62,9 @@ export function NativeMap({ view, interactive, inset, ready, onLoaded, onSnapsho
       onPress={({ nativeEvent: { coordinate: at } }) =>
         interactive && change((last) => ({ ...last, centre: { lat: at.latitude, lng: at.longitude } }))
       }
+      onRegionChangeStart={(_region, { isGesture }) => isGesture && view.startGliding()}
       onRegionChangeComplete={(region, { isGesture }) => {
-        if (!isGesture) return;
+        if (!isGesture && !view.gliding) return;
         const moved = fromRegion(region);
         reported.current = moved;
         change(() => moved);
@@ -72,15 +73,15 @@ export function NativeMap({ view, interactive, inset, ready, onLoaded, onSnapsho
       {pin && accuracyM !== null && (
         <Circle center={coordinate(pin)} radius={accuracyM} fillColor={`${BRAND.gold}40`} strokeColor={LIGHT.muted} />
       )}
-      {/* The widget keeps its picture for hours, so the driver's position stays out of it. */}
-      {own && !picturing && (
-        <Marker coordinate={coordinate(own)} anchor={MIDDLE}>
-          <OwnMarker />
-        </Marker>
-      )}
       {pin && (
         <Marker coordinate={coordinate(pin)} anchor={MIDDLE} zIndex={1}>
           <CarMarker />
+        </Marker>
+      )}
+      {/* The widget keeps its picture for hours, so the driver's position stays out of it. It comes last because, on Android, a child added before another takes that one's place. */}
+      {own && !picturing && (
+        <Marker coordinate={coordinate(own)} anchor={MIDDLE}>
+          <OwnMarker />
         </Marker>
       )}
     </GoogleMap>

@@ -36,13 +36,16 @@ export function PinMover({ session, view }: { session: Session; view: MapView })
     view.change((last) => ('value' in place ? viewAround(over, null) : last));
     setTyped({ text: next, over });
   };
-  const confirm = async (): Promise<void> => {
-    setTried(true);
-    if (!error && (await attempt(() => movePin(runtime, viewport.centre)))) routes.popTo('ActiveSession');
-  };
   const locateAgain = (): void => {
     routes.popTo('ActiveSession');
     void relocate();
+  };
+  const confirm = async (): Promise<void> => {
+    setTried(true);
+    // A centre that the driver did not choose is no pin set by hand: it is the old pin, or where they stand now.
+    if (!view.aimed && text === null && (view.pin || view.own))
+      return view.pin ? routes.popTo('ActiveSession') : locateAgain();
+    if (!error && (await attempt(() => movePin(runtime, viewport.centre)))) routes.popTo('ActiveSession');
   };
 
   return (
@@ -58,7 +61,7 @@ export function PinMover({ session, view }: { session: Session; view: MapView })
       />
       <View className="flex-row flex-wrap gap-2">
         <ActionButton look="soft" label="再取得" onPress={locateAgain} className="grow" />
-        <ActionButton label="ここに決定" onPress={confirm} className="grow-[3]" />
+        <ActionButton label="ここに決定" disabled={view.gliding} onPress={confirm} className="grow-[3]" />
       </View>
     </>
   );

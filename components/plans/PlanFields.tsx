@@ -32,7 +32,8 @@ export function PlanFields({ editor, onChange, onTouch, capRemarks }: Props): Re
   };
   const bindRow = <Row extends PeriodRow | CapRow>(kind: 'period' | 'cap', rows: Row[], row: Row) => {
     const part = `${kind}.${row.key}`;
-    const setRows = (next: Row[]): void => edit(part, { [`${kind}s`]: next });
+    const list = `${kind}s`;
+    const setRows = (next: Row[]): void => edit(part, { [list]: next });
     return {
       row,
       title: `${kind === 'cap' ? '最大料金' : '時間料金'}${rows.indexOf(row) + 1}`,

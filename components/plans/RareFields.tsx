@@ -69,7 +69,7 @@ export function RareFields({ editor: { form, status }, edit }: Props): ReactElem
           value={form.hasUnsupported}
           onChange={(hasUnsupported) => edit('unsupported', { hasUnsupported })}
         />
-        {form.hasUnsupported && (
+        {(form.hasUnsupported || form.unsupportedNote !== '') && (
           <Field
             label="条件のメモ"
             multiline

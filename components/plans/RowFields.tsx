@@ -23,7 +23,7 @@ const CAP_KINDS = [
 
 /** Two fields side by side, or one over the other when the text is large. */
 export const PAIR = 'flex-row flex-wrap gap-2';
-export const HALF = 'grow basis-[6.5rem]';
+const HALF = 'grow basis-[6.5rem]';
 
 interface RowProps<Row> {
   title: string;

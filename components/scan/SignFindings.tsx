@@ -34,11 +34,15 @@ function Question({ question, sign, onPoint }: Props & { question: SignQuestion 
           onPress={() => sign.settleByHand(question)}
         />
       )}
-      <ActionButton
-        look="outline"
-        label="看板を見て自分で直す"
-        onPress={() => sign.settleByHand({ ...question, blank: undefined })}
-      />
+      {sign.edited || (choices.length === 0 && !blank) ? (
+        <ActionButton
+          look="outline"
+          label={sign.edited ? '下の欄で直した' : '看板を確認した。このままでよい'}
+          onPress={() => sign.settleByHand({ ...question, blank: undefined })}
+        />
+      ) : (
+        <Txt size="caption">あてはまらないときは、先に下の欄を直してください。</Txt>
+      )}
       {lines.length > 0 && question !== sign.open[0] && (
         <ActionButton look="outline" icon="search" label="写真で示す" onPress={() => onPoint(lines)} />
       )}

@@ -19,7 +19,7 @@ interface FrameProps {
   children: ReactNode;
 }
 
-export const PAGE_CONTENT = 'grow gap-3 px-4 pb-6 pt-1';
+const PAGE_CONTENT = 'grow gap-3 px-4 pb-6 pt-1';
 
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();

@@ -96,7 +96,7 @@ export class Meter {
 }
 
 /** Whether the stay is still inside its grace time, when nothing at all is owed. */
-export const isInGrace = (rules: FeeRules, elapsedMs: number): boolean =>
+const isInGrace = (rules: FeeRules, elapsedMs: number): boolean =>
   rules.freeKind === 'grace' && elapsedMs <= rules.freeMinutes * MINUTE_MS;
 
 /** How many of a run's units are owed after `elapsedMs`. */

@@ -101,7 +101,7 @@ export function readPlanForm(form: PlanForm): FormReading {
   };
   const rulesAreSound = Object.keys(errors).length === 0;
 
-  const words = { name: form.name.trim(), unsupportedNote: form.hasUnsupported ? form.unsupportedNote.trim() : '' };
+  const words = { name: form.name.trim(), unsupportedNote: form.unsupportedNote.trim() };
   if (words.name === '') errors.name = 'プラン名を入力してください';
   for (const field of ['name', 'unsupportedNote'] as const) {
     const { max } = PLAN_LIMITS[field];

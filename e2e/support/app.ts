@@ -4,7 +4,7 @@ import { after, before } from 'node:test';
 import { launchChromium, serveFolder } from '@/scripts/lib/browser';
 
 export const STATION = { latitude: 35.681236, longitude: 139.767125, accuracy: 12 };
-export const MINUTE = 60_000;
+const MINUTE = 60_000;
 
 /** Starts the built app and a browser for one test file. Returns the way to open the app on a fresh profile. */
 export function useApp(browserArgs = () => []) {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -6,6 +7,7 @@ import { SECOND_MS } from '@/utils/jst';
 import type { Reminder, ReminderPermission, Reminders } from './contract';
 
 const CHANNEL_ID = 'cap-reminders';
+const ASKED_KEY = 'askedToNotify';
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -17,13 +19,12 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android 13 reports `denied` even before it has asked, so a refusal counts only once the system will not ask. */
-function toPermission({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): ReminderPermission {
+/** Android 13 reports the same before it has asked as after one refusal, so the app notes that it has asked. */
+async function permission(): Promise<ReminderPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && (await AsyncStorage.getItem(ASKED_KEY)) === null ? 'undetermined' : 'denied';
 }
-
-const permission = async (): Promise<ReminderPermission> => toPermission(await Notifications.getPermissionsAsync());
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -49,7 +50,9 @@ export const reminders: Reminders = {
   permission,
   async requestPermission() {
     await createChannel();
-    return toPermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+    const { status } = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    await AsyncStorage.setItem(ASKED_KEY, 'yes');
+    return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
   },
   async replaceAll(next) {
     await Notifications.cancelAllScheduledNotificationsAsync();

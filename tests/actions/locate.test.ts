@@ -168,3 +168,15 @@ test('a retry that finds nothing leaves the pin, and one that finds a fix can be
   await undoPinChange(runtime);
   await expectSettled({ ...CAR, accuracyM: 20 });
 });
+
+test('a retry does not trade a good pin for a rough fix', async () => {
+  await parkWith();
+  phone.fix(12);
+  await pass();
+  const retry = locate(runtime, activeSession(runtime).id, Date.now());
+  await pass();
+  phone.fix(2000, ELSEWHERE);
+  await pass(15_000);
+  expect(await retry).toBe('noFix');
+  await expectSettled({ ...CAR, accuracyM: 12 });
+});

@@ -92,3 +92,13 @@ test.each([
   expect(runtime.state.get()).toMatchObject({ waitingPress: null, appState: { completedSessions: completed } });
   expect(phone.presses).toEqual([]);
 });
+
+test('a press taken in with only a rough fix so far is improved on', async () => {
+  const { phone, runtime } = await freshInstall();
+  phone.presses = [press('a', Date.now(), { search: 'pending', fixes: [fix(ELSEWHERE, 1400, Date.now())] })];
+  await takeInPresses(runtime);
+  await pass();
+  phone.fix(8);
+  await pass();
+  expect(activeSession(runtime)).toMatchObject({ ...CAR, accuracyM: 8 });
+});

@@ -11,7 +11,7 @@ const grid = () => screen.queryByTestId('grid-map');
 const loadTiles = () => act(() => googleMap().props.onMapLoaded());
 let phone, snapshots;
 
-async function parked({ key = true, online = true } = {}) {
+async function parked({ key = true, online = true, accuracyM = 12 } = {}) {
   jest.useFakeTimers({ now: Date.parse('2027-01-06T14:00:00+09:00') });
   hasMapKey.mockReturnValue(key);
   useNetworkState.mockReturnValue({ isInternetReachable: online });
@@ -21,7 +21,7 @@ async function parked({ key = true, online = true } = {}) {
     glances: { ...device.glances, keepMapSnapshot: async (car, png) => snapshots.push([car.pin.lat, png]) },
   }));
   await tap('ここに駐車');
-  act(() => phone.fix(12));
+  act(() => phone.fix(accuracyM));
   await wait();
 }
 
@@ -65,6 +65,8 @@ test('the pin is set where the native map was dragged to', async () => {
   await tap('ピンを直す');
   loadTiles();
   const region = { latitude: ELSEWHERE.lat, longitude: ELSEWHERE.lng, latitudeDelta: 0.001, longitudeDelta: 0.001 };
+  fireEvent(googleMap(), 'regionChangeStart', region, { isGesture: true });
+  expect(screen.getByRole('button', { name: 'ここに決定' })).toBeDisabled();
   fireEvent(googleMap(), 'regionChangeComplete', region, { isGesture: true });
   await tap('ここに決定');
   expect(phone.query('SELECT lat, lng, accuracyM, pinByHand FROM sessions')).toEqual([
@@ -88,4 +90,41 @@ test('sensors and timers stop when the screen is left or the phone is locked', a
   act(() => phone.setForeground(false));
   await wait(5000);
   expect([phone.events.fix.all.size, jest.getTimerCount()]).toEqual([0, 0]);
+});
+
+test('tiles that loaded for one pin do not count for the next', async () => {
+  await parked({ accuracyM: 900 });
+  loadTiles();
+  act(() => phone.fix(10, ELSEWHERE));
+  await wait(5000);
+  expect(grid()).toBeOnTheScreen();
+  expect(snapshots).toEqual([]);
+});
+
+test('confirming an unmoved map does not pass a rough pin off as exact', async () => {
+  await parked({ key: false, accuracyM: 900 });
+  await wait(15_000);
+  await tap('ピンを直す');
+  await tap('拡大');
+  await tap('ここに決定');
+  expect(phone.query('SELECT accuracyM, pinByHand FROM sessions')).toEqual([[900, 0]]);
+});
+
+test('with no pin, confirming an unmoved map asks whether the driver is at the car', async () => {
+  await parked({ key: false, accuracyM: -1 });
+  await wait(180_000);
+  await tap('ピンを置く');
+  act(() => phone.fix(10, ELSEWHERE));
+  await tap('ここに決定');
+  expect(screen.getByText('いま車のそばにいますか？')).toBeOnTheScreen();
+  expect(phone.query('SELECT lat FROM sessions')).toEqual([[null]]);
+});
+
+test('a position is not trusted once the signal has gone', async () => {
+  await parked({ key: false });
+  await tap('車の方向');
+  act(() => phone.fix(5));
+  expect(screen.getByText('車はこの近くです')).toBeOnTheScreen();
+  await wait(31_000);
+  expect(screen.getByText('現在地を取得しています')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { PARK_LINK, SESSION_LINK } from '@/constants/links';
 
 import { createPhone } from '../support/phone';
 import { jst } from '../support/plans';
-import { openApp, tap, type, wait } from '../support/screens';
+import { amount, endParking, openApp, quickPlan, tap, type, wait } from '../support/screens';
 
 const START = jst('2027-01-06 14:00');
 beforeEach(() => {
@@ -118,6 +118,46 @@ test('a missing night rate must be filled in before the draft is saved', async (
     [480, 1320, 200],
     [1320, 480, 100],
   ]);
+});
+
+test('a question with choices cannot be waved away, and a condition set aside stays beside the amount', async () => {
+  await scan('看板を読み取る', ['30分 200円', '1日最大 1,000円', '※イベント開催日は特別料金となります']);
+  expect(screen.queryByRole('button', { name: /直した|このままでよい/ })).toBeNull();
+  await tap(/24時間/);
+  await tap('この条件を除いて計算する');
+  await tap('保存して計算');
+  expect(amount()).toBe('¥200');
+  expect(screen.getByText(/計算に含めていない条件：.*イベント開催日/)).toBeOnTheScreen();
+});
+
+test('a sign scanned from Home goes onto a session that has no plan', async () => {
+  await openApp(Object.assign(createPhone(), { lines: [{ text: '30分 200円' }] }));
+  await tap('ここに駐車');
+  await tap('戻る');
+  await tap('看板を読み取る');
+  await tap('撮影');
+  await tap('保存して計算');
+  expect(amount()).toBe('¥200');
+});
+
+test('End keeps the amount that it asked about', async () => {
+  const phone = await openApp();
+  await tap('ここに駐車');
+  await quickPlan('1', '200');
+  await tap('駐車を終了');
+  expect(screen.getByText(/^0分・¥200/)).toBeOnTheScreen();
+  await wait(90_000);
+  await tap('終了する');
+  expect(phone.query('SELECT finalEstimateYen FROM sessions')).toEqual([[200]]);
+});
+
+test('End leaves the screen even while a memo is refused', async () => {
+  await openApp();
+  await tap('ここに駐車');
+  type('車室番号', '1'.repeat(25));
+  expect(screen.getByText('20文字以内で入力してください')).toBeOnTheScreen();
+  await endParking();
+  expect(screen.queryByText('経過時間')).toBeNull();
 });
 
 test('a ticket from the future is refused', async () => {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -28,6 +29,8 @@ const reminder = (id, inMs) => ({ id, at: NOW + inMs, title: `題 ${id}`, body: 
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.useRealTimers());
+
+beforeEach(() => AsyncStorage.clear());
 
 describe('on a phone', () => {
   beforeEach(() => Object.assign(mockSystem, { permission: { status: 'granted' }, scheduled: [], channels: {} }));
@@ -126,4 +129,10 @@ describe('in a browser', () => {
     delete globalThis.Notification;
     expect(await browserReminders.requestPermission()).toBe('denied');
   });
+});
+
+test('one refusal on Android counts as denied, though the system would ask again', async () => {
+  await reminders.requestPermission();
+  mockSystem.permission = { status: 'denied', canAskAgain: true };
+  expect(await reminders.permission()).toBe('denied');
 });

@@ -43,3 +43,6 @@ jest.mock('expo-camera', () => {
   }
   return { CameraView, useCameraPermissions: jest.fn(() => [{ granted: true }]) };
 });
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
