@@ -43,7 +43,14 @@ function clingsTo(small: Link, large: Link): boolean {
   return touches && large.chain.length > 1 && heightOf(large) > 0.5 * high;
 }
 
-const isLoose = (link: Link, sizeRatio: number) => !link.standsAlone && (sizeRatio > 0.25 || !link.mark.intricate);
+/** A small 円 beside huge digits is no loose piece: it is read by itself, at its own size. */
+function isLoose(small: Link, large: Link): boolean {
+  if (small.standsAlone) return false;
+  const isTiny = heightOf(small.band) < 0.37 * heightOf(large.band) && heightOf(small.band) > SMALLEST_WRITING;
+  const isInside =
+    gapBetween(small.band, large) < -0.5 * widthOf(small.band) && heightOf(small.band) > 0.2 * heightOf(large.band);
+  return !isTiny || isInside || !small.chain.some(({ mark }) => mark.winding > 1.2);
+}
 
 function join(a: Link, b: Link) {
   const [from, into] = a.chain.length < b.chain.length ? [a.chain, b.chain] : [b.chain, a.chain];
@@ -79,10 +86,9 @@ function joinNeighbours(links: Link[], adopt: boolean) {
       if (a.chain === b.chain) continue;
       const small = heightOf(a.band) < heightOf(b.band) ? a : b;
       const large = small === a ? b : a;
-      const sizeRatio = heightOf(small.band) / heightOf(large.band);
-      if (sizeRatio >= ALIKE_IN_SIZE && inLine(small, large)) {
+      if (heightOf(small.band) >= ALIKE_IN_SIZE * heightOf(large.band) && inLine(small, large)) {
         join(a, b);
-      } else if (adopt && isLoose(small, sizeRatio) && (inLine(small, large) || clingsTo(small, large))) {
+      } else if (adopt && (inLine(small, large) || clingsTo(small, large)) && isLoose(small, large)) {
         const home = homes.get(small.chain);
         if (!home || heightOf(large.band) < heightOf(home.band)) homes.set(small.chain, large);
       }

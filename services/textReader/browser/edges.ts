@@ -1,4 +1,4 @@
-import { blur, connectedPixels, type Plane, quantile } from './raster';
+import { blur, connectedPixels, everyNth, type Plane, quantile } from './raster';
 
 /** Thin outlines. They are the same for dark on light, light on dark and colour on colour. */
 export interface Edges {
@@ -57,8 +57,7 @@ function nearbyPeaks({ width, height, strength }: Omit<Edges, 'floor'>): (x: num
 export function findEdges(planes: Plane[]): Edges {
   const all = gradients(planes);
   const { width, height, strength } = all;
-  const samples = Array.from({ length: 5000 }, (_, i) => strength[Math.floor((i * strength.length) / 5003)]!);
-  const strong = Math.max(FAINTEST_EDGE, 6 * quantile(samples, 0.25));
+  const strong = Math.max(FAINTEST_EDGE, 6 * quantile(everyNth(strength, 4999), 0.25));
   const floor = 0.6 * strong;
   const peakNear = nearbyPeaks(all);
   const across = [0, width, 1, width + 1, width - 1];

@@ -14,7 +14,7 @@ export type Engine = (line: Plane) => Promise<Letter[]>;
 
 /** As a PGM file, which Tesseract opens with nothing to decompress. */
 function toGreymap({ width, height, values }: Plane): Blob {
-  return new Blob([`P5 ${width} ${height} 255\n`, Uint8Array.from(values, (ink) => 255 - 255 * ink)]);
+  return new Blob([`P5 ${width} ${height} 255\n`, new Uint8Array(values.map((ink) => 255 - 255 * ink))]);
 }
 
 const THREADS = 2;

@@ -1,5 +1,6 @@
 import { DIAGONAL, type Edges, LEVEL, UPRIGHT } from './edges';
 import {
+  above,
   boundsOf,
   type Colour,
   connectedPixels,
@@ -31,10 +32,10 @@ function outlinesIn(mask: Uint8Array, { width, kinds }: Edges): Outline[] {
   return connectedPixels(mask, width)
     .filter((pixels) => pixels.length >= 5)
     .map((pixels) => {
-      const rect = boundsOf(pixels, width);
+      const { left, right, top, bottom } = boundsOf(pixels, width);
       const length = pixels.reduce((sum, pixel) => sum + (kinds[pixel] === DIAGONAL ? 0.85 : 1), 0);
-      const winding = length / (2 * (widthOf(rect) + heightOf(rect)));
-      return { ...rect, pixels, winding, intricate: heightOf(rect) >= 6 && winding > 1.1 };
+      const winding = length / (2 * (right - left + bottom - top));
+      return { left, right, top, bottom, pixels, winding, intricate: bottom - top >= 6 && winding > 1.1 };
     });
 }
 
@@ -55,16 +56,16 @@ function isFrame(outline: Outline, runs: Uint16Array, others: Outline[], letterH
   const [width, height] = [widthOf(outline), heightOf(outline)];
   const longestRun = outline.pixels.reduce((longest, pixel) => Math.max(longest, runs[pixel]!), 0);
   if (longestRun > 3 * letterHeight && (longestRun > 1.6 * height || height > 10 * width)) return true;
-  if (height < 20) return false;
-
-  // The holes in a character are simple and few. What a frame holds is intricate, or spread out in a line.
-  const held = others.filter(
-    (other) => holds(outline, other) && heightOf(other) > Math.min(0.2 * height, 0.6 * letterHeight),
-  );
-  const letters = held.filter((other) => other.intricate || held.some((hole) => holds(other, hole)));
-  if (letters.length >= 4 && height > 4 * quantile(letters.map(heightOf), 0.75)) return true;
   const straight =
     outline.pixels.filter((pixel) => runs[pixel]! > 0.6 * Math.min(width, height)).length / outline.pixels.length;
+  if (height < 20 || (straight <= 0.4 && height < 2.5 * letterHeight)) return false;
+
+  // The holes in a character are simple and few. What a frame holds is intricate, or spread out in a line.
+  const least = Math.min(0.2 * height, 0.6 * letterHeight);
+  const held = others.filter((other) => holds(outline, other) && heightOf(other) > least);
+  if (held.length > 40) return true;
+  const letters = held.filter((other) => other.intricate || held.some((hole) => holds(other, hole)));
+  if (letters.length >= 4 && height > 4 * quantile(letters.map(heightOf), 0.75)) return true;
   if (width > 1.4 * height) return straight > 0.4 && (letters.length > 0 || held.length >= 4);
   if (letters.some((a) => letters.some((b) => gapBetween(a, b) >= 0))) return straight > 0.4;
   return straight > 0.75 && letters.some((letter) => heightOf(letter) < 0.45 * height);
@@ -98,14 +99,15 @@ function isPainted(planes: Plane[], mark: Mark): boolean {
 
 /** The outlines that may be writing. Frames are left out, but a character that touches one is cut free and kept. */
 export function findMarks(planes: Plane[], edges: Edges): Mark[] {
-  const outlines = outlinesIn(edges.kinds.map(Math.sign), edges);
+  const outlines = outlinesIn(above(edges.kinds, 0), edges);
   const letters = outlines.filter((outline) => outline.intricate && heightOf(outline) >= 9);
   const letterHeight = Math.max(16, quantile(letters.map(heightOf), 0.6));
   const runs = runLengths(edges);
+  const sizeable = outlines.filter((outline) => heightOf(outline) > 6);
 
   const offcuts = new Uint8Array(runs.length);
   const whole = outlines.filter((outline) => {
-    if (heightOf(outline) < 0.6 * edges.height && !isFrame(outline, runs, outlines, letterHeight)) return true;
+    if (heightOf(outline) < 0.6 * edges.height && !isFrame(outline, runs, sizeable, letterHeight)) return true;
     const rule = Math.min(1.5 * letterHeight, 0.6 * heightOf(outline));
     for (const pixel of outline.pixels) if (runs[pixel]! < rule) offcuts[pixel] = 1;
     return false;

@@ -28,7 +28,21 @@ export const holds = (outer: Rect, inner: Rect): boolean =>
 export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 export function quantile(values: ArrayLike<number>, share: number): number {
-  return Float32Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
+  return new Float32Array(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
+}
+
+/** At most `most` of the values, evenly spread. */
+export function everyNth(values: ArrayLike<number>, most: number): number[] {
+  const picked = [];
+  for (let at = 0; at < values.length; at += Math.max(1, values.length / most)) picked.push(values[Math.floor(at)]!);
+  return picked;
+}
+
+/** 1 where a value is above the threshold, and 0 elsewhere. */
+export function above(values: ArrayLike<number>, threshold: number): Uint8Array {
+  const mask = new Uint8Array(values.length);
+  for (let i = 0; i < mask.length; i++) mask[i] = values[i]! > threshold ? 1 : 0;
+  return mask;
 }
 
 export function enclose(rects: readonly Rect[]): Rect {

@@ -3,12 +3,9 @@ import type { TextBox, TextLine } from '@/domain/text/lines';
 import { type Candidate, findCandidates, isOnPlainGround, keepWriting } from './candidates';
 import { findEdges } from './edges';
 import type { Engine } from './engine';
-import { ReaderError } from './messages';
-import { clamp, heightOf, type Picture, type Rect, toPlanes } from './raster';
+import { clamp, heightOf, type Picture, type Rect, toPlanes, widthOf } from './raster';
 import { readView, settle } from './settle';
 
-/** Several times the wordiest sign. */
-const MOST_GLYPHS = 2000;
 const UNREADABLE = '〓';
 
 function toTextBox(box: Rect, { width, height }: Picture): TextBox {
@@ -21,7 +18,10 @@ async function toTextLine(candidate: Candidate, picture: Picture, engine: Engine
   const { text, doubtful } = await settle(engine, strip.ink, phrase, glance);
   const reach = 1.2 * heightOf(phrase);
   const lostInk = strip.holes.some((x) => x > phrase.left - reach && x < phrase.right + reach);
-  return { text: text || UNREADABLE, box: toTextBox(box, picture), ...((doubtful || lostInk) && { doubtful: true }) };
+  const room = Math.min(box.left, picture.width - box.right);
+  const mayBeCutOff = room < (0.4 * heightOf(phrase) * widthOf(box)) / widthOf(phrase);
+  const line = { text: text || UNREADABLE, box: toTextBox(box, picture) };
+  return doubtful || lostInk || mayBeCutOff ? { ...line, doubtful: true } : line;
 }
 
 /** Finds the writing in an upright picture and reads it. Writing on the sign that cannot be read comes back doubtful. */
@@ -39,8 +39,6 @@ export async function readPicture(
   const edges = findEdges(planes);
   const candidates = findCandidates(planes, edges);
   const plain = candidates.filter(isOnPlainGround);
-  if (plain.reduce((sum, { phrase }) => sum + phrase.glyphs.length, 0) > MOST_GLYPHS)
-    throw new ReaderError('tooMuchText');
 
   await inStage(
     0.2,

@@ -2,22 +2,27 @@ import { chainUp, SMALLEST_WRITING } from './chains';
 import type { Edges } from './edges';
 import type { Mark } from './marks';
 import { boundsOf, clamp, gapBetween, heightOf, overlapOf, type Rect, samePaint, widthOf } from './raster';
-import { sharpestSlope } from './slope';
+import { sharpestSlant, sharpestSlope } from './slope';
 
-/** A run of writing. Its `top` and `bottom` hold at x = 0, and fall by `slope` for each pixel to the right. */
-export interface Row extends Rect {
+/** Its `top` and `bottom` hold at x = 0, and fall by `slope` for each pixel to the right. */
+interface Run extends Rect {
   slope: number;
   marks: Mark[];
 }
 
+/** A run of writing, whose uprights move right by `slant` for each pixel down. */
+export interface Row extends Run {
+  slant: number;
+}
+
 /** How much of `inner`'s height falls inside `outer`, from 0 to 1. */
-function shareInside(inner: Row, outer: Row): number {
+function shareInside(inner: Run, outer: Run): number {
   const shift = (inner.slope - outer.slope) * clamp((outer.left + outer.right) / 2, inner.left, inner.right);
   return overlapOf({ ...inner, top: inner.top + shift, bottom: inner.bottom + shift }, outer) / heightOf(inner);
 }
 
 /** The rows that belong in this one: the holes in its characters, and words that run into it with no space. */
-function piecesOf(row: Row, rows: Row[]): Row[] {
+function piecesOf(row: Run, rows: Run[]): Run[] {
   const pieces = rows.filter((other) => {
     if (other === row || heightOf(other) > heightOf(row) || gapBetween(row, other) > 0.25 * heightOf(other))
       return false;
@@ -26,24 +31,25 @@ function piecesOf(row: Row, rows: Row[]): Row[] {
       other.left >= row.left && other.right <= row.right && other.marks.filter((mark) => mark.intricate).length < 2;
     return (isWord || (isDetail && heightOf(other) > 0.12 * heightOf(row))) && shareInside(other, row) > 0.7;
   });
-  const reachesOut = (piece: Row) =>
+  const reachesOut = (piece: Run) =>
     piece.left < row.left - heightOf(piece) || piece.right > row.right + heightOf(piece);
-  const isStacked = (piece: Row) =>
+  const isStacked = (piece: Run) =>
     pieces.some((other) => reachesOut(other) && gapBetween(piece, other) < 0 && shareInside(piece, other) < 0.3);
   return pieces.filter((piece) => !(reachesOut(piece) && isStacked(piece)));
 }
 
 const tallestOf = (marks: Mark[]) => marks.reduce((a, b) => (heightOf(b) > heightOf(a) ? b : a));
-const lengthOf = (row: Row) => widthOf(row) / heightOf(row);
+/** In heights, which is about its number of full-width characters. */
+export const lengthOf = (row: Run): number => widthOf(row) / heightOf(row);
 
-function toRow(edges: Edges, marks: Mark[], expectedSlope: number, leeway: number): Row {
+function toRun(edges: Edges, marks: Mark[], expectedSlope: number, leeway: number): Run {
   const pixels = marks.flatMap((mark) => mark.pixels);
   const slope = sharpestSlope(edges, pixels, expectedSlope, leeway);
   return { ...boundsOf(pixels, edges.width, slope), slope, marks };
 }
 
-function mend(edges: Edges, found: Row[]): Row[] {
-  const rows: Row[] = [];
+function mend(edges: Edges, found: Run[]): Run[] {
+  const rows: Run[] = [];
   let waiting = found.toSorted((a, b) => heightOf(b) - heightOf(a));
   for (let row = waiting.shift(); row; row = waiting.shift()) {
     // A heap of foliage is not to swallow the writing that its box happens to cover.
@@ -53,7 +59,7 @@ function mend(edges: Edges, found: Row[]): Row[] {
     if (pieces.length === 0) rows.push(row);
     else
       waiting.unshift(
-        toRow(
+        toRun(
           edges,
           [row, ...pieces].flatMap((piece) => piece.marks),
           row.slope,
@@ -65,7 +71,7 @@ function mend(edges: Edges, found: Row[]): Row[] {
 }
 
 /** A short row says little about its own slope, so it leans on the rows near it on the same ground. */
-function steady(edges: Edges, row: Row, rows: Row[]): Row {
+function steady(edges: Edges, row: Run, rows: Run[]): Run {
   const { ground, left, top } = tallestOf(row.marks);
   let [sum, total] = [0, 0];
   for (const other of rows) {
@@ -76,7 +82,7 @@ function steady(edges: Edges, row: Row, rows: Row[]): Row {
     sum += weight * other.slope;
     total += weight;
   }
-  return toRow(edges, row.marks, sum / total, 0.035);
+  return toRun(edges, row.marks, sum / total, 0.035);
 }
 
 /** Gathers marks into rows of writing, each with a slope of its own, since rows converge in perspective. */
@@ -92,10 +98,19 @@ export function findRows(edges: Edges, marks: Mark[]): Row[] {
     .filter((chain) => chain.length >= 3 || chain.some((mark) => mark.intricate));
   const rows = mend(
     edges,
-    chains.map((chain) => toRow(edges, chain, tilt, 0.12)),
+    chains.map((chain) => toRun(edges, chain, tilt, 0.12)),
   );
-  const middleOf = (row: Row) => row.top + (row.slope * (row.left + row.right)) / 2;
+  const middleOf = (row: Run) => row.top + (row.slope * (row.left + row.right)) / 2;
   return rows
     .map((row) => (lengthOf(row) < 7 ? steady(edges, row, rows) : row))
+    .map((row) => ({
+      ...row,
+      slant: sharpestSlant(
+        edges,
+        row.marks.flatMap((mark) => mark.pixels),
+        -row.slope,
+        0.17,
+      ),
+    }))
     .sort((a, b) => middleOf(a) - middleOf(b));
 }

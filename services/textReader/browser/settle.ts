@@ -1,5 +1,5 @@
 import type { Engine, Letter } from './engine';
-import type { Phrase } from './phrases';
+import type { Glyph, Phrase } from './phrases';
 import { heightOf, type Plane, widthOf } from './raster';
 import { respell, spellOut } from './spelling';
 import { typeset, type View } from './typeset';
@@ -53,11 +53,11 @@ export async function settle(
     if (readings.length >= enough && slots.length > 0 && slots.every(isFirm)) break;
   }
   const text = hasSpaceAfterThin(phrase) ? spellOut(slots) : spellOut(slots).replace(/(?<=1) (?=\d)/g, '');
-  // Waves were shown to the model as hyphens.
-  const waves = phrase.glyphs.filter((glyph) => glyph.shape === 'wave').length;
-  const hyphens = text.split('-').length - 1;
+  const seen = (shape: Glyph['shape']) => phrase.glyphs.filter((glyph) => glyph.shape === shape).length;
+  const written = (sign: string) => text.split(sign).length - 1;
   return {
-    text: hyphens === waves ? text.replaceAll('-', '〜') : text,
-    doubtful: hyphens < waves || isDoubtful(slots),
+    // Waves were shown to the model as hyphens.
+    text: (phrase.bulleted ? '●' : '') + (written('-') === seen('wave') ? text.replaceAll('-', '〜') : text),
+    doubtful: written('-') < seen('wave') || written(':') < seen('colon') || isDoubtful(slots),
   };
 }

@@ -1,21 +1,24 @@
+import { type CutOut, cutOut, HEIGHT, MARGIN, WRITING_HEIGHT } from './cutOut';
 import {
+  above,
   blankPlane,
   boundsOf,
   clamp,
   type Colour,
   colourGap,
   connectedPixels,
+  everyNth,
+  gapBetween,
   heightOf,
   medianColour,
   type Plane,
   quantile,
   type Rect,
-  sample,
   widthOf,
 } from './raster';
 import type { Row } from './rows';
 
-/** A row cut out of the picture, levelled and brought to one height, as ink from 0 to 1 whatever its colours. */
+/** A row's cut-out as ink from 0 to 1 whatever its colours. */
 export interface Strip {
   ink: Plane;
   /** Runs of columns that hold ink, left to right: characters, their parts, or a few that touch. */
@@ -27,47 +30,14 @@ export interface Strip {
   intricacy: number;
   /** Where a character's outline was seen in the picture but no ink is left for it: columns of the strip. */
   holes: number[];
-  /** The box in the picture around a part of the strip. */
-  locate(part: Rect): Rect;
+  locate: CutOut['locate'];
 }
 
-const WRITING_HEIGHT = 48;
-const MARGIN = 14;
-const HEIGHT = WRITING_HEIGHT + 2 * MARGIN;
 const ROWS_ABOVE = [3, 5, 7, 10, 13].map((away) => MARGIN - away);
 const ROWS_BELOW = ROWS_ABOVE.map((y) => HEIGHT - 1 - y);
-const GROUND_STEP = 4;
-
-function cutOut(planes: Plane[], row: Row) {
-  const step = heightOf(row) / WRITING_HEIGHT;
-  const width = Math.ceil(widthOf(row) / step) + 2 * MARGIN;
-  const toX = (x: number, y: number) => row.left + (x - MARGIN) * step - (y - HEIGHT / 2) * step * upright;
-  const toY = (x: number, y: number) => row.top + (y - MARGIN) * step + row.slope * toX(x, y);
-  const upright = row.slope / (1 + row.slope ** 2);
-  const offsets = step > 1.5 ? [0.25, 0.75] : [0.5];
-  const cuts = planes.map(() => blankPlane(width, HEIGHT));
-  for (const dy of offsets) {
-    for (const dx of offsets) {
-      for (let i = 0; i < width * HEIGHT; i++) {
-        const [x, y] = [(i % width) + dx, Math.floor(i / width) + dy];
-        const [fromX, fromY] = [toX(x, y), toY(x, y)];
-        for (let n = 0; n < cuts.length; n++)
-          cuts[n]!.values[i]! += sample(planes[n]!, fromX, fromY) / offsets.length ** 2;
-      }
-    }
-  }
-  const locate = ({ left, right, top, bottom }: Rect): Rect => ({
-    left: toX(left, HEIGHT / 2),
-    right: toX(right, HEIGHT / 2),
-    top: Math.min(toY(left, top), toY(right, top)),
-    bottom: Math.max(toY(left, bottom), toY(right, bottom)),
-  });
-  const letters = row.marks.filter(
-    (mark) => heightOf(mark) > 0.45 * heightOf(row) && widthOf(mark) > 0.15 * heightOf(mark),
-  );
-  const spans = letters.map((mark) => [mark.left, mark.right].map((x) => (x - row.left) / step + MARGIN));
-  return { cuts, locate, spans };
-}
+const GROUND_STEP = 6;
+/** Against the strongest ink of the row. */
+const FAINTEST_INK = 0.28;
 
 /** The colour of some rows of the margin, every few columns. It follows glare and changes of panel. */
 function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
@@ -75,7 +45,7 @@ function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
   const columns = Array.from({ length: Math.ceil(width / GROUND_STEP) }, (_, step) =>
     medianColour(rows.map((y) => cuts.map((cut) => cut.values[y * width + step * GROUND_STEP]!))),
   );
-  return columns.map((_, step) => medianColour(columns.slice(Math.max(0, step - 3), step + 4)));
+  return columns.map((_, step) => medianColour(columns.slice(Math.max(0, step - 2), step + 3)));
 }
 
 /**
@@ -83,11 +53,11 @@ function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
  * the edge of a shadow. Where the two are far apart, one is a rule or a rim, and only the other counts.
  */
 function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
-  const [above, below] = [colourAlong(cuts, ROWS_ABOVE), colourAlong(cuts, ROWS_BELOW)];
+  const [over, under] = [colourAlong(cuts, ROWS_ABOVE), colourAlong(cuts, ROWS_BELOW)];
   const contrast = blankPlane(cuts[0]!.width, HEIGHT);
   const { width, values } = contrast;
   for (let x = 0; x < width; x++) {
-    let [top, bottom] = [above[Math.floor(x / GROUND_STEP)]!, below[Math.floor(x / GROUND_STEP)]!];
+    let [top, bottom] = [over[Math.floor(x / GROUND_STEP)]!, under[Math.floor(x / GROUND_STEP)]!];
     const isShadow = colourGap(top, bottom) < 8 + 0.2 * Math.max(top[0]!, bottom[0]!);
     if (!isShadow) top = bottom = colourGap(top, ground) < colourGap(bottom, ground) ? top : bottom;
     cuts.forEach((cut, n) => {
@@ -96,12 +66,13 @@ function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
         values[i]! += (cut.values[i]! - clamp(cut.values[i]!, low, high)) ** 2;
     });
   }
-  return { ...contrast, values: values.map(Math.sqrt) };
+  for (let i = 0; i < values.length; i++) values[i] = Math.sqrt(values[i]!);
+  return contrast;
 }
 
 /** Blanks underlines and the rules between cells, which may touch the writing. */
 function eraseRules({ width, values }: Plane, threshold: number) {
-  const inked = Uint8Array.from(values, (value) => Number(value > threshold));
+  const inked = above(values, threshold);
   for (let y = 0; y < HEIGHT; y++) {
     if (Math.abs(y - HEIGHT / 2) < 0.3 * WRITING_HEIGHT) continue;
     for (const run of connectedPixels(inked.subarray(y * width, (y + 1) * width), width)) {
@@ -119,21 +90,22 @@ function eraseRules({ width, values }: Plane, threshold: number) {
 /** Blanks borders and the rows above and below, where they reach into the strip. */
 function eraseIntruders({ width, values }: Plane, threshold: number) {
   const inBand = (i: number) => i >= (MARGIN - 2) * width && i < (HEIGHT - MARGIN + 2) * width;
-  const inked = Uint8Array.from(values, (value) => Number(value > threshold));
+  const inked = above(values, threshold);
   for (const blob of connectedPixels(inked, width)) {
     const { left, right, top, bottom } = boundsOf(blob, width);
     const isRule = (top < MARGIN - 7 || bottom > HEIGHT - MARGIN + 7) && right - left < 12;
     const isBorder = (left === 0 || right === width) && right - left < MARGIN;
     if (isRule || isBorder || blob.filter(inBand).length < 0.4 * blob.length) for (const i of blob) values[i] = 0;
   }
-  for (let i = 0; i < values.length; i++) if (!inBand(i)) values[i] = 0;
+  for (let i = 0; i < values.length; i++)
+    if (!inBand(i) || i % width < MARGIN - 3 || i % width >= width - MARGIN + 3) values[i] = 0;
 }
 
 /** Scales each glyph by its own contrast, so that red, black and glare-washed characters come out alike. */
 function evenOut({ width, values }: Plane, peak: number): Rect[] {
   const columnPeaks = new Float32Array(width);
-  values.forEach((value, i) => (columnPeaks[i % width] = Math.max(columnPeaks[i % width]!, value)));
-  const inked = Uint8Array.from(columnPeaks, (value) => Number(value > 0.28 * peak));
+  for (let i = 0; i < values.length; i++) columnPeaks[i % width] = Math.max(columnPeaks[i % width]!, values[i]!);
+  const inked = above(columnPeaks, FAINTEST_INK * peak);
   const full = new Float32Array(width).fill(peak);
   const glyphs = connectedPixels(inked, width).map((columns) => {
     const own = Math.max(0.5 * peak, ...columns.map((x) => columnPeaks[x]!));
@@ -144,29 +116,40 @@ function evenOut({ width, values }: Plane, peak: number): Rect[] {
     }
     return boundsOf(pixels, width);
   });
-  values.forEach((value, i) => (values[i] = clamp(value / full[i % width]!, 0, 1)));
+  for (let i = 0; i < values.length; i++) values[i] = Math.min(1, values[i]! / full[i % width]!);
   return glyphs.filter((glyph) => widthOf(glyph) > 0);
 }
 
+function findHoles(row: Row, cut: CutOut, glyphs: Rect[]): number[] {
+  return row.marks
+    .filter((mark) => heightOf(mark) > 0.45 * heightOf(row) && widthOf(mark) > 0.15 * heightOf(mark))
+    .flatMap((mark) => {
+      const span = { ...mark, left: cut.columnOf(mark.left), right: cut.columnOf(mark.right) };
+      const inked = glyphs.reduce((sum, glyph) => sum + Math.max(0, -gapBetween(span, glyph)), 0);
+      return inked < 0.4 * widthOf(span) ? [(span.left + span.right) / 2] : [];
+    });
+}
+
 export function toStrip(planes: Plane[], row: Row): Strip {
-  const { cuts, locate, spans } = cutOut(planes, row);
+  const cut = cutOut(planes, row);
   const letters = row.marks.filter((mark) => heightOf(mark) > 0.3 * heightOf(row));
   const ground = medianColour(letters.map((mark) => mark.ground));
-  const ink = contrastWithGround(cuts, ground);
-  const rowsOf = (from: number, to: number) => ink.values.subarray(from * ink.width, to * ink.width);
-  const peak = Math.max(1, quantile(rowsOf(MARGIN, HEIGHT - MARGIN), 0.97));
-  const stray = Math.min(...[MARGIN - 7, HEIGHT - MARGIN + 4].map((y) => quantile(rowsOf(y, y + 3), 0.8)));
-  eraseRules(ink, 0.28 * peak);
-  eraseIntruders(ink, 0.28 * peak);
+  const ink = contrastWithGround(cut.planes, ground);
+  const levelIn = (top: number, bottom: number, share: number) =>
+    quantile(everyNth(ink.values.subarray(top * ink.width, bottom * ink.width), 3000), share);
+  const peak = Math.max(1, levelIn(MARGIN, HEIGHT - MARGIN, 0.97));
+  const stray = Math.min(...[MARGIN - 7, HEIGHT - MARGIN + 4].map((y) => levelIn(y, y + 3, 0.8)));
+  eraseRules(ink, FAINTEST_INK * peak);
+  eraseIntruders(ink, FAINTEST_INK * peak);
   const glyphs = evenOut(ink, peak);
-  const holes = spans.flatMap(([left = 0, right = 0]) => {
-    const inked = glyphs.reduce(
-      (sum, glyph) => sum + Math.max(0, Math.min(right, glyph.right) - Math.max(left, glyph.left)),
-      0,
-    );
-    return inked < 0.4 * (right - left) ? [(left + right) / 2] : [];
-  });
   const intricate = row.marks.filter((mark) => mark.winding > 1.15 && heightOf(mark) > 0.4 * heightOf(row));
-  const intricacy = intricate.reduce((sum, mark) => sum + widthOf(mark), 0) / widthOf(row);
-  return { ink, glyphs, ground, holes, intricacy, clutter: stray / peak, locate };
+  return {
+    ink,
+    glyphs,
+    ground,
+    clutter: stray / peak,
+    intricacy: intricate.reduce((sum, mark) => sum + widthOf(mark), 0) / widthOf(row),
+    holes: findHoles(row, cut, glyphs),
+    locate: cut.locate,
+  };
 }

@@ -17,8 +17,25 @@ export interface View {
 const MARGIN = 12;
 const SPACE = 0.35;
 
-/** Room around a bare 1, a dot or a colon, which the model skips when they stand close to their neighbours. */
-const bearingOf = (glyph: Glyph) => Math.max(0, 0.32 - widthOf(glyph) / heightOf(glyph.band)) * 0.8;
+/** In heights of the writing. `ink` is positive inside the shape, with x and y from its top left. */
+interface StandIn {
+  width: number;
+  bearing: number;
+  ink(x: number, y: number): number;
+}
+
+/** The half-width forms that the model knows. */
+const STAND_INS: Partial<Record<NonNullable<Glyph['shape']>, StandIn>> = {
+  wave: { width: 0.36, bearing: 0, ink: (_, y) => 0.05 - Math.abs(y - 0.58) },
+  slash: { width: 0.36, bearing: 0, ink: (x, y) => Math.min(0.05 - Math.abs(x - 0.324 + 0.288 * y), y, 1 - y) },
+  colon: { width: 0.2, bearing: 0, ink: (x, y) => 0.085 - Math.hypot(x - 0.1, Math.abs(y - 0.62) - 0.24) },
+  dot: { width: 0.24, bearing: 0.22, ink: (x, y) => 0.11 - Math.hypot(x - 0.12, y - 0.5) },
+};
+const standInFor = (glyph: Glyph) => glyph.shape && STAND_INS[glyph.shape];
+
+/** Room around a bare 1, which the model skips when it stands close to its neighbours. */
+const bearingOf = (glyph: Glyph) =>
+  standInFor(glyph)?.bearing ?? Math.max(0, 0.32 - widthOf(glyph) / heightOf(glyph.band)) * 0.8;
 
 function paint(page: Plane, left: number, width: number, inkAt: (across: number, y: number) => number) {
   for (let y = 0; y < page.height; y++) {
@@ -29,12 +46,11 @@ function paint(page: Plane, left: number, width: number, inkAt: (across: number,
 function place(phrase: Phrase, glyph: Glyph, before: Glyph | undefined, view: View) {
   const band = view.evenSizes ? glyph.band : phrase;
   const scale = view.height / heightOf(band);
-  const gap =
-    clamp(((glyph.left - (before?.right ?? 0)) * scale) / view.height, view.gap / 3, view.gap) +
-    bearingOf(glyph) +
-    (before ? bearingOf(before) : 0);
-  const width = glyph.shape ? 0.36 * view.height : (widthOf(glyph) + 2) * scale;
-  const spacing = glyph.spaceBefore ? SPACE + view.gap : glyph.shape || before?.shape ? 0.13 : gap;
+  const seenGap = ((glyph.left - (before?.right ?? 0)) * scale) / view.height;
+  const gap = glyph.shape || before?.shape ? 0.13 : clamp(seenGap, view.gap / 3, view.gap);
+  const spacing = glyph.spaceBefore ? SPACE + view.gap : gap + bearingOf(glyph) + (before ? bearingOf(before) : 0);
+  const standIn = standInFor(glyph);
+  const width = standIn ? standIn.width * view.height : (widthOf(glyph) + 2) * scale;
   return {
     glyph,
     scale,
@@ -44,21 +60,16 @@ function place(phrase: Phrase, glyph: Glyph, before: Glyph | undefined, view: Vi
   };
 }
 
-/**
- * Sets a phrase afresh as the body text that the model was trained on: one size, close gaps, plain spaces,
- * a hyphen for a wave dash and a narrow slash for a wide one.
- */
+/** Sets a phrase afresh as the body text that the model was trained on: one size, close gaps and plain spaces. */
 export function typeset(ink: Plane, phrase: Phrase, view: View): Plane {
   const placed = phrase.glyphs.map((glyph, at) => place(phrase, glyph, phrase.glyphs[at - 1], view));
   const length = placed.reduce((sum, { gap, width }) => sum + gap + width, 0);
   const page = blankPlane(length + 2 * MARGIN, view.height + 2 * MARGIN);
-  const stroke = (distance: number) => clamp(0.05 * view.height + 0.5 - Math.abs(distance), 0, 1);
   let left = MARGIN;
   for (const { glyph, scale, middle, gap, width } of placed) {
     paint(page, left + gap, width, (across, y) => {
-      if (glyph.shape === 'wave') return stroke(y - 0.58 * view.height);
-      if (glyph.shape === 'slash')
-        return y < 0 || y > view.height ? 0 : stroke((across - 0.9 + (0.8 * y) / view.height) * width);
+      const standIn = standInFor(glyph);
+      if (standIn) return clamp(0.5 + standIn.ink(across * standIn.width, y / view.height) * view.height, 0, 1);
       const level = sample(ink, glyph.left - 1 + across * (widthOf(glyph) + 2), middle + (y - view.height / 2) / scale);
       return clamp(0.5 + (level - view.weight) * 1.7, 0, 1);
     });
