@@ -12,6 +12,7 @@ import {
   type Row,
   sameMeaning,
   saysCap,
+  slotOf,
   SPAN_KINDS,
   type Token,
 } from './tokens';
@@ -33,7 +34,7 @@ export interface Note {
   position: number;
 }
 
-export interface Attached {
+interface Attached {
   entries: Entry[];
   notes: Note[];
 }
@@ -44,8 +45,6 @@ interface Draft {
   row: Row;
 }
 
-const SAME_SLOT: Partial<Record<Kind, Kind>> = { allDay: 'hours' };
-const slotOf = ({ kind }: Token): Kind => SAME_SLOT[kind] ?? kind;
 const fills = (tokens: readonly Token[], token: Token): boolean =>
   tokens.some((other) => slotOf(other) === slotOf(token));
 const CAP_SPANS: Kind[] = ['hours', 'length', 'calendarDay'];

@@ -72,6 +72,8 @@ function readMarkedLength(text: string): Meaning {
 
 /** Where several phrases match at one place, the earliest in this list wins. */
 export const PHRASES: Phrase[] = [
+  // At the head of a row these shut out the days of the row above.
+  means('days', DAY_BITS.every, '^(?:(?:上記|それ)以外|その他の(?:時間帯?|曜日|日)|共通)'),
   means('filler', 0, ...ASIDES),
   means(
     'calendarDay',
@@ -88,6 +90,7 @@ export const PHRASES: Phrase[] = [
     '(?:1|一)(?:回|度)(?:限り|かぎり|のみ|だけ|きり|限定|限|適用)|初回(?:のみ|限り|限定|だけ)|(?:初日|1日目|入庫当?日)(?:のみ|限り|だけ)',
     `(?:${LENGTH_PATTERN}(?:を)?|それ|2日目|翌日)?(?:以降|以後|経過後|超過後|超過分|適用後|超えた(?:場合|分)|超えると|過ぎると)の?(?:駐車)?は?、?(?:通常|時間|基本)(?:駐車)?料金`,
     `(?:初回|最初|はじめ)の?(?:${LENGTH_PATTERN}|1日)(?:のみ|限り|だけ)`,
+    '(?:2日目|翌日)からは?(?:通常|時間|基本)料金',
     english('one time only|once only|only once|once|non-?repeating|not repeat(?:ed)?'),
   ),
   means(

@@ -10,7 +10,7 @@ import type { Inquiry } from './inquiry';
 import { phrase, phrasesOf, sourceOf, type Term, wordsOf } from './terms';
 import { findKind, hasMark, isWholeDay, ofKind, saysCap, type Token } from './tokens';
 
-export interface Opening extends Pick<FeeRules, 'freeMinutes' | 'freeKind' | 'firstBlock'> {
+interface Opening extends Pick<FeeRules, 'freeMinutes' | 'freeKind' | 'firstBlock'> {
   freeLines: LineRefs;
   firstBlockLines: LineRefs;
   /** The phrases of notes that this reading accounts for. */

@@ -23,10 +23,12 @@ interface Split {
   body: Token[];
 }
 
-/** Null if a price starts in the gutter. */
+/** Null if a price or a sentence starts in the gutter. */
 function splitAt(row: Row, edge: number): Split | null {
   const label = row.tokens.filter(({ piece }) => !piece.place || leftOf(piece.place) < edge);
-  return label.some(isAnchor) ? null : { row, label, body: row.tokens.filter((token) => !label.includes(token)) };
+  return label.some((token) => isAnchor(token) || token.prose)
+    ? null
+    : { row, label, body: row.tokens.filter((token) => !label.includes(token)) };
 }
 
 const firstPlace = ({ tokens }: Row): Place | undefined => tokens[0]?.piece.place;
@@ -78,7 +80,8 @@ function topGroups(run: readonly Split[]): Split[][] {
     const group = groups.at(-1);
     const x = split.body[0]?.piece.place?.x ?? 0;
     if (split.label.length > 0) groups.push([split]);
-    else if (group?.[0] && x > leftEdge(group[0].body) && x < rightEdge(group[0].body)) group.push(split);
+    else if (group?.[0] && split.body.some(isAnchor) && x > leftEdge(group[0].body) && x < rightEdge(group[0].body))
+      group.push(split);
   }
   return groups;
 }

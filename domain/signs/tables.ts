@@ -6,15 +6,15 @@ import {
   isAnchor,
   isNote,
   isUnitLength,
-  type Kind,
   ofKind,
   type Row,
   sameMeaning,
   saysCap,
+  slotOf,
   type Token,
 } from './tokens';
 
-export interface Table {
+interface Table {
   columns: { header: Token[]; blocks: Block[] }[];
 }
 export type Block = Row | Table;
@@ -34,7 +34,6 @@ interface Cut {
   cells: Token[][];
 }
 
-const slotOf = (token: Token): Kind => (isAnchor(token) ? 'price' : token.kind === 'allDay' ? 'hours' : token.kind);
 const isPriced = (tokens: readonly Token[]): boolean => tokens.some(isAnchor);
 const isPlaced = (tokens: readonly Token[]): boolean => tokens.every(({ piece }) => piece.place);
 const isOnePiece = (tokens: readonly Token[]): boolean => tokens.every(({ piece }) => piece === tokens[0]?.piece);
@@ -168,7 +167,7 @@ function readTable(header: Header, below: readonly Row[]): { table: Table; acros
       else waiting.push(row);
       continue;
     }
-    if (isPriced(seen) && (header.panels ? false : startsAnew(cut, seen))) break;
+    if (isPriced(seen) && !header.panels && startsAnew(cut, seen)) break;
     hasStub ||= cut.stub.length + row.labels.length > 0;
     cut.cells.forEach((cell, column) => {
       if (cell.length === 0) return;

@@ -8,7 +8,7 @@ import type { LineRefs } from './draft';
 import type { Inquiry } from './inquiry';
 import { findKind, hasMark, isUnitLength, type Kind, ofKind, sameMeaning, saysCap, type Token } from './tokens';
 
-export type TermType = 'rate' | 'cap' | 'firstBlock' | 'freeTime' | 'none';
+type TermType = 'rate' | 'cap' | 'firstBlock' | 'freeTime' | 'none';
 
 export interface Term extends Entry {
   type: TermType;

@@ -11,7 +11,7 @@ const CLOCK = `(?:${AHEAD}\\d\\d?(?:[:.]\\d\\d${BEHIND}?|時(?!間)${MINUTES}?|$
 const DASH = '(?:[~-]+|から|より| ?to ?)';
 
 /** `8:00~20:00`, `午前8時から翌1時半まで`, `8-18時`. */
-export const HOURS_PATTERN = `(?:${CLOCK}|${AHEAD}\\d\\d?(?=[~-]))${DASH}${CLOCK}(?:まで|以内)?(?:の間)?`;
+export const HOURS_PATTERN = `(?:${CLOCK}|${AHEAD}\\d\\d?(?=[~-]翌?\\d\\d?時))${DASH}${CLOCK}(?:まで|以内)?(?:の間)?`;
 
 function readClock(text: string): number | null {
   if (text.startsWith('正午')) return DAY_MINUTES / 2;

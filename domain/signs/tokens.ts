@@ -16,7 +16,7 @@ export type Kind =
   | 'hours'
   /** 終日, オールタイム. */
   | 'allDay'
-  /** An index into `DAYPARTS`. */
+  /** 0 for 昼間, 1 for 夜間, then 深夜, 早朝 and 夕方. */
   | 'daypart'
   /** Minutes. `over` is 〜を超えて. */
   | 'length'
@@ -77,9 +77,11 @@ export interface Row {
   apart?: boolean;
 }
 
-export const DAYPARTS = ['昼間', '夜間', '深夜', '早朝', '夕方'] as const;
-
 export const isAnchor = ({ kind }: Token): boolean => kind === 'price' || kind === 'none';
+
+/** Phrases of one slot cannot both describe one price. */
+export const slotOf = (token: Token): Kind =>
+  isAnchor(token) ? 'price' : token.kind === 'allDay' ? 'hours' : token.kind;
 
 export const hasMark = (token: Meaning | undefined, ...marks: Mark[]): boolean =>
   token?.marks?.some((mark) => marks.includes(mark)) ?? false;

@@ -19,7 +19,7 @@ export const OTHER_CHARGES =
 
 /** Conditions whatever else the sentence says. */
 export const CONDITIONS =
-  /提携|買い?上|買い?物|購入|割引|割増|値引|円引|半額|減免|免除|優待|優遇|特別料金|特別価格|特定日|特別日|特異日|別料金|別途|変動|税別|税抜|[+＋]税|祝前|休前|宿泊|泊まり?|[1一]泊|[倍%](?![a-z\d])|discount|validat|special|surcharge|plus tax/;
+  /提携|買い?上|買い?物|購入|割引|割増|値引|円引|半額|減免|免除|優待|優遇|特別料金|特別価格|特定日|特別日|特異日|別料金|別途|変動|税別|税抜|[+＋]税|祝前|休前|宿泊|泊まり?|[1一]泊|[倍%](?![a-z\d])|discount|(?:member|customer)s? only|validat|special|surcharge|plus tax/;
 
 /** Conditions when the sentence also speaks of money. */
 export const OCCASIONS =

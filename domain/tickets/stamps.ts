@@ -1,7 +1,7 @@
 /** The dates, times and labels printed on a ticket. */
 import { type Glyph, linesOfPassage, type Passage, slice } from '@/domain/text/passage';
 
-export interface PrintedDate {
+interface PrintedDate {
   /** The years that the figure could mean; none if no year is printed. */
   years: number[];
   month: number;

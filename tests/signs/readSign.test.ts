@@ -15,6 +15,13 @@ test.each([...readCases('signs.jsonl'), ...readCases('signs-tuning.jsonl').map((
   },
 );
 
+test('of the signs kept out of tuning, 95% are right and none is silently wrong', () => {
+  const signs = readCases('signs-held-out.jsonl').map((one) => expandCase(one));
+  const scores = signs.map((sign) => scoreDraft(sign.expect, readSign(sign.lines)));
+  expect(scores).not.toContain('wrong');
+  expect(scores.filter((score) => score === 'right').length / scores.length).toBeGreaterThanOrEqual(0.95);
+});
+
 test.each([0.05, -0.05])('at a slope of %p no sign is silently wrong', (tilt) => {
   const signs = readCases('signs-tuning.jsonl').map((one) => expandCase(one, tilt));
   expect(signs.filter((sign) => scoreDraft(sign.expect, readSign(sign.lines)) === 'wrong').map(({ id }) => id)).toEqual(
