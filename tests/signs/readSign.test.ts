@@ -15,8 +15,10 @@ test.each([...readCases('signs.jsonl'), ...readCases('signs-tuning.jsonl').map((
   },
 );
 
-test('of the signs kept out of tuning, 95% are right and none is silently wrong', () => {
-  const signs = readCases('signs-held-out.jsonl').map((one) => expandCase(one));
+test.each([
+  ['held-out', readCases('signs-held-out.jsonl').map((one) => expandCase(one))],
+  ['blind', readCases('blind-signs.jsonl')],
+])('of the %s signs, 95%% are right and none is silently wrong', (_set, signs) => {
   const scores = signs.map((sign) => scoreDraft(sign.expect, readSign(sign.lines)));
   expect(scores).not.toContain('wrong');
   expect(scores.filter((score) => score === 'right').length / scores.length).toBeGreaterThanOrEqual(0.95);

@@ -6,9 +6,12 @@ import { jst } from '../support/plans';
 
 const NOW = jst('2027-01-06 15:00');
 
-test.each(readCases('tickets.jsonl'))('$id', ({ lines, now, expect: { enteredAt } }) => {
-  expect(readTicket(lines, Date.parse(now)).enteredAt).toBe(enteredAt && Date.parse(enteredAt));
-});
+test.each([...readCases('tickets.jsonl'), ...readCases('blind-tickets.jsonl')])(
+  '$id',
+  ({ lines, now, expect: { enteredAt } }) => {
+    expect(readTicket(lines, Date.parse(now)).enteredAt).toBe(enteredAt && Date.parse(enteredAt));
+  },
+);
 
 test.each(readCases('tickets-more.jsonl'))('$lines', ({ lines, enteredAt }) => {
   expect(readTicket(drawGrid(lines), NOW).enteredAt).toBe(enteredAt && jst(enteredAt));
