@@ -27,7 +27,7 @@ const cap = v.pipe(
 
 /** Rules that the engine can walk. Absent fields take their defaults, and unknown ones are dropped. */
 export const feeRulesSchema: v.GenericSchema<unknown, FeeRules> = v.object({
-  freeMinutes: v.nullish(whole(PLAN_LIMITS.freeMinutes), 0),
+  freeMinutes: v.optional(whole(PLAN_LIMITS.freeMinutes), 0),
   freeKind: v.nullish(v.picklist(['deduct', 'grace']), 'deduct'),
   firstBlock: v.optional(v.nullable(v.object({ minutes: unitMinutes, yen: unitYen })), null),
   rounding: v.nullish(v.picklist(['up', 'down']), 'up'),
