@@ -10,6 +10,7 @@ import { FONT_FAMILIES } from '@/scripts/pictures/board';
 import { drawPicture } from '@/scripts/pictures/draw';
 import { STYLES } from '@/scripts/pictures/scene';
 
+import { expandCase } from '../signs/cases';
 import { readCases } from '../support/cases';
 import { givenPhotos, scorePictures } from './scorePictures';
 
@@ -20,7 +21,7 @@ async function drawAll(file, style, seeds) {
   const browser = await launchChromium();
   const pictures = [];
   for (const seed of seeds) {
-    for (const sign of readCases(file)) {
+    for (const sign of readCases(file).map((each) => (each.lines ? each : expandCase(each)))) {
       const id = `${seed}/${sign.id}`;
       pictures.push({ ...sign, id, photo: await drawPicture(browser, sign.lines, style, id) });
     }

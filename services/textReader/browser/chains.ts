@@ -64,9 +64,11 @@ function measure(chain: Link[]) {
   const tallest = Math.max(...chain.map(heightOf));
   const full = chain.filter((link) => heightOf(link) > 0.45 * tallest);
   const outline = full.reduce((sum, { mark }) => sum + mark.pixels.length, 0);
-  const isDash = full.length === 1 && full[0]!.mark.winding < 1.3;
+  // A dash, or the bars of に and こ.
+  const bars = full.filter((link) => widthOf(link) > 1.6 * heightOf(link) && link.mark.winding < 1.3);
+  const isBars = bars.reduce((sum, bar) => sum + widthOf(bar), 0) > 0.5 * widthOf(enclose(full));
   const standsAlone =
-    !isDash && tallest >= SMALLEST_WRITING && widthOf(enclose(full)) > 1.7 * tallest && outline > 9 * tallest;
+    !isBars && tallest >= SMALLEST_WRITING && widthOf(enclose(full)) > 1.7 * tallest && outline > 9 * tallest;
   for (const link of chain) {
     const near = chain.filter((other) => gapBetween(link, other) < 1.5 * heightOf(other));
     link.band = enclose(near);

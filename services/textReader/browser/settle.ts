@@ -15,7 +15,7 @@ const VIEWS: View[] = [
 
 const SURE = 0.96;
 /** Letters on which a fee or a time turns. */
-const DECISIVE = /[\d平休祝土日月金全終昼夜前後AP]/;
+const DECISIVE = /[\d平休祝土日月金全終昼夜前後APa-z]/;
 
 export const readView = async (engine: Engine, ink: Plane, phrase: Phrase, view = VIEWS[0]!): Promise<Letter[]> =>
   respell(await engine(typeset(ink, phrase, view)));
@@ -30,7 +30,7 @@ function isDoubtful(slots: Slot[]): boolean {
     return decisive > 0 && (slot.share < (decisive > 1 ? 0.7 : 0.6) || slot.certainty < 0.93);
   };
   const isNoise = kept.every((slot) => !isFirm(slot)) && slots.length > 2 * kept.length;
-  return kept.length === 0 || isNoise || shaky.length > 0.3 * kept.length || slots.some(contested);
+  return kept.length === 0 || isNoise || shaky.length > 0.34 * kept.length || slots.some(contested);
 }
 
 /** If not, a space after a 1 is only the room that it was given. */

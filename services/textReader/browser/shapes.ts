@@ -96,7 +96,7 @@ export function findShapes(ink: Plane, runs: Rect[]): Shaped[] {
     const [before, after] = [runs[at - 1], runs[at + 1]];
     const near = runs.slice(Math.max(0, at - 1), at + 2);
     const size = Math.min(Math.max(...near.map(heightOf)), 1.3 * usualSize);
-    if (isBullet(ink, run, size) && (!before || run.left - before.right > 0.25 * size))
+    if (isBullet(ink, run, Math.max(size, usualSize)) && (!before || run.left - before.right > 0.25 * size))
       return [{ ...run, shape: 'bullet' }];
     const shape = before && after && smallShape(ink, run, { ...enclose(near), left: before.right, right: after.left });
     return shape ? [{ ...run, shape }] : splitStrokes(ink, run, size);

@@ -8,6 +8,7 @@ const FAMILIAR = new RegExp(
     '入庫|出庫|入場|出場|駐車[場券]?|精算|発行|時刻|時間|営業|利用|場合|番号|車室|収容|台数|紛失|月極|提携|イベント',
     '以[降後内上下外]|最初|はじめ|まで|から|ごと|につき|超え|超過|延長|未満|午[前後]|[昼夜]間|深夜|早朝|日中|翌[日朝]',
     'オールタイム|パーキング|ハイルーフ|[平休祝全終当毎]日|土・?日|日・?祝|[月金土日]曜|月-[金土]|年末年始|お盆',
+    '[Ww]eek(?:day|end)|[Hh]oliday|[Oo]nly|[Ee]xcept|[Ff]ree|[Oo]nce',
   ].join('|'),
   'g',
 );
@@ -26,11 +27,14 @@ export function familiarLetters(letters: Letter[]): boolean[] {
 const HABITS: [RegExp, string][] = [
   [/[y¥]?\\/g, '¥'],
   [/(?<=[\d時分月])[一ー-]+(?=[\d翌午金土AP])/g, '-'],
+  [/(?<=:\d\d|\d時)[へヘ]+(?=[\d翌午AP])/g, '-'],
+  [/オ[ォオ]+(?=ール)/g, 'オ'],
+  [/(?<=Ma)[xX]+/g, 'x'],
   [/(?<=:\d\d|時)[一ー]?[つっづぁあ]+(?=\d)/g, '→'],
   [/^[るぐく]+《?(?=[一-鿿].*[>〉》]$)/g, '<'],
   [/(?<=^\[.*\))1$/g, ']'],
   [/(?<=\d)(?::[:・*.]|[・*.]:|\*)(?=\d\d)/g, ':'],
-  [/(?<=[^\d])[*・+^]+(?=.)/g, '・'],
+  [/(?<=[^\d])(?:[*・^]|\+(?!\d))+(?=.)/g, '・'],
   [/(?<=\d)\.(?=\d{3}(?![\d.t]))/g, ','],
   [/(?<=\d[:,]?[Oo〇]*)[Oo〇](?=[Oo〇]*[\d円分時:)-]|[Oo〇]*$)/g, '0'],
   [/(?<=\d[,\d]\d?0)[幅四下本天内且同有由中回朋販折貼加牛自哲巴円gm][円gm]?(?![\da-z先])/g, '円'],
@@ -51,9 +55,9 @@ const HABITS: [RegExp, string][] = [
 
 /** One character a letter, with the model's habits undone. */
 export function respell(written: Letter[]): Letter[] {
-  const letters = written.flatMap((letter) =>
-    letter.text
-      .normalize('NFKC')
+  // A circled figure that opens a line numbers it; folded to a digit, it would join the time that follows.
+  const letters = written.flatMap((letter, at) =>
+    (at === 0 && /[①-⑨]/.test(letter.text) ? letter.text : letter.text.normalize('NFKC'))
       .split('')
       .map((text, index) => ({ ...letter, text, spaceBefore: letter.spaceBefore && index === 0 })),
   );

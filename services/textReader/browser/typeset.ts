@@ -28,7 +28,7 @@ interface StandIn {
 const STAND_INS: Partial<Record<NonNullable<Glyph['shape']>, StandIn>> = {
   wave: { width: 0.36, bearing: 0, ink: (_, y) => 0.05 - Math.abs(y - 0.58) },
   slash: { width: 0.36, bearing: 0, ink: (x, y) => Math.min(0.05 - Math.abs(x - 0.324 + 0.288 * y), y, 1 - y) },
-  colon: { width: 0.2, bearing: 0, ink: (x, y) => 0.085 - Math.hypot(x - 0.1, Math.abs(y - 0.62) - 0.24) },
+  colon: { width: 0.2, bearing: 0.08, ink: (x, y) => 0.085 - Math.hypot(x - 0.1, Math.abs(y - 0.62) - 0.24) },
   dot: { width: 0.24, bearing: 0.22, ink: (x, y) => 0.11 - Math.hypot(x - 0.12, y - 0.5) },
 };
 const standInFor = (glyph: Glyph) => glyph.shape && STAND_INS[glyph.shape];
