@@ -1,5 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { DATABASE_NAME, type Sql } from './database';
+import { takeTabLock } from './tabLock';
 
-export const connect = (): Promise<Sql> => openDatabaseAsync(DATABASE_NAME);
+export async function connect(): Promise<Sql> {
+  await takeTabLock();
+  const sql = await openDatabaseAsync(DATABASE_NAME);
+  // A write-ahead log makes a commit one flush to disk, not several. A browser can keep one only under an exclusive lock.
+  await sql.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  return sql;
+}
