@@ -10,7 +10,7 @@ import type { Dice } from './dice';
 export const STYLES = ['plain', 'varied', 'street'] as const;
 export type Style = (typeof STYLES)[number];
 
-export interface Scene {
+interface Scene {
   html: string;
   width: number;
   height: number;

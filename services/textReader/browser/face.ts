@@ -12,7 +12,7 @@ import {
 } from './raster';
 
 /** The board or slip that the writing is on, which tells unreadable writing from the street behind it. */
-export interface Face {
+interface Face {
   isAmidWriting(box: Rect): boolean;
   covers(box: Rect): boolean;
   /** Near enough to be a band of another colour along its rim. */
