@@ -1,11 +1,14 @@
-import { useEffect, useState, startTransition } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** False for a screen's first frame, so that the tap is answered before the rest of it is built. */
-export function useAfterPaint(): boolean {
-  const [painted, setPainted] = useState(false);
+/** Follows `value` one frame late, so that what it changes is built only after a tap has been answered. */
+export function useFrameLate<Value>(value: Value, initial: Value = value): Value {
+  const [late, setLate] = useState(initial);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
+    const frame = requestAnimationFrame(() => startTransition(() => setLate(value)));
     return () => cancelAnimationFrame(frame);
-  }, []);
-  return painted;
+  }, [value]);
+  return late;
 }
+
+/** False for a screen's first frame. */
+export const useAfterPaint = (): boolean => useFrameLate(true, false);

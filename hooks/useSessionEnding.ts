@@ -28,7 +28,9 @@ export function useSessionEnding({ session, plan }: SessionRecord): Record<'end'
       if (!(await dialogs.confirm({ icon: 'flag', title: '駐車を終了しますか？', message, action: '終了する' })))
         return;
       if (!(await attempt(() => endParking(runtime, endedAt)))) return;
-      routes.popTo('Tabs', { screen: 'ParkHere' });
+      // Naming the tab costs two more renders of every navigator, so it is named only when it must change.
+      const onHome = !routes.getState().routes[0]?.state?.index;
+      routes.popTo('Tabs', onHome ? undefined : { screen: 'ParkHere' });
       const ad = await claimInterstitial(runtime).catch(() => null);
       if (ad) routes.navigate('Interstitial', ad);
     },

@@ -12,6 +12,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useDialogs } from '@/context/dialogs';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCapture } from '@/hooks/useCapture';
 import type { ScreenProps } from '@/hooks/useRoutes';
 import { openSystemSettings } from '@/services/systemSettings';
@@ -33,6 +34,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
   const [camera, setCamera] = useState<CameraState>('starting');
   const [torch, setTorch] = useState(false);
   const [taking, setTaking] = useState(false);
+  const painted = useAfterPaint();
   const proceed = useCapture(route.params);
   const [title, hint] = WORDS[route.params.purpose];
   const reads = route.params.purpose !== 'memo';
@@ -58,7 +60,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
           {reads && <Pill look="gold" label="ベータ" />}
         </View>
         <View className="min-h-48 grow justify-center bg-black">
-          <Viewfinder ref={shutter} torch={torch} onState={setCamera} />
+          {painted && <Viewfinder ref={shutter} torch={torch} onState={setCamera} />}
           {reads && !trouble && (
             <View className="pointer-events-none absolute inset-5 rounded-[24px] border-[3px] border-gold" />
           )}
@@ -74,7 +76,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
           )}
         </View>
         <View className="gap-3 p-4">
-          {!trouble && (
+          {painted && !trouble && (
             <>
               <Txt size="small" tone="mist" className="text-center">
                 {hint}

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { attachPlan } from '@/actions/plans';
@@ -11,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
 import { useRuntime, useSnapshot } from '@/context/runtime';
+import { useFrameLate } from '@/hooks/useAfterPaint';
 import { useAttempt } from '@/hooks/useAttempt';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { ScreenProps } from '@/hooks/useRoutes';
@@ -19,7 +20,7 @@ export function ChoosePlan({ navigation }: ScreenProps<'ChoosePlan'>): ReactElem
   const runtime = useRuntime();
   const attempt = useAttempt();
   // Choosing leaves this screen, so it is not worth drawing again first.
-  const inUse = useDeferredValue(useSnapshot(({ active }) => active?.session.feePlanId));
+  const inUse = useFrameLate(useSnapshot(({ active }) => active?.session.feePlanId));
   const version = useSnapshot(({ plansVersion }) => plansVersion);
   const plans = usePagedList(loadPlansPage, version);
   const choose = async (planId: string | null): Promise<void> => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -8,6 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
 import { PARK_HERE } from '@/constants/wording';
 import { useSnapshot } from '@/context/runtime';
+import { useFrameLate } from '@/hooks/useAfterPaint';
 import { usePark } from '@/hooks/usePark';
 import { useRoutes } from '@/hooks/useRoutes';
 
@@ -19,7 +20,7 @@ export function ParkCard(): ReactElement {
   const park = usePark();
   const active = useSnapshot((state) => state.active?.session.startedAt);
   // Park covers this card at once, so redrawing it can wait; End uncovers it, so that cannot.
-  const deferred = useDeferredValue(active);
+  const deferred = useFrameLate(active);
   const startedAt = active === undefined ? undefined : deferred;
   const parkHere = async (): Promise<void> => {
     // The second tap of a double tap can land while this screen is still sliding away.

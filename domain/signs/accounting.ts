@@ -42,8 +42,11 @@ export function askDoubtful(
   lines.forEach(({ text, doubtful }, line) => {
     if (!doubtful) return;
     const own = sentences.filter((sentence) => sentence.lines.includes(line));
-    if (own.length > 0 && own.every(({ topic }) => topic === 'notice' || topic === 'unsupported')) return;
-    if (!used.has(line) && own.some(({ topic }) => topic !== 'other')) return;
+    // English passes for a notice when it holds no known word, which is also what a misread condition looks like.
+    const mayBeMisread = /^[ -~]*[a-z]{3} [a-z]{3}[ -~]*$/i.test(text);
+    const isPlain = ({ topic }: Sentence): boolean => topic === 'unsupported' || (topic === 'notice' && !mayBeMisread);
+    if (own.length > 0 && own.every(isPlain)) return;
+    if (!used.has(line) && own.some(({ topic }) => topic !== 'other' && topic !== 'notice')) return;
     inquiry.ask({
       id: `doubt-${line}`,
       text: (quoted) => {

@@ -25,7 +25,7 @@ export const launchProfile = (folder: string, options: BrowserContextOptions): P
 
 /** Serves a folder on a free loopback port, with no special headers. */
 export async function serveFolder(folder: string): Promise<{ url: string; close: () => void }> {
-  const server = createServer(sirv(folder, { dev: true }));
+  const server = createServer(sirv(folder, { dev: true, etag: true }));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,

@@ -108,3 +108,8 @@ describe('the score', () => {
     expect(score({ periods: [period(30, 200, 480, 1200), period(30, 200, 1200, 480)] })).toBe('right');
   });
 });
+
+test('a doubtful line of English is asked about, since it may be a misread condition', () => {
+  const lines = [...toLines('30分 200円;24時間最大 1,000円'), { text: 'WeGkdays only', doubtful: true }];
+  expect(readSign(lines).questions).toMatchObject([{ lines: [2] }]);
+});
