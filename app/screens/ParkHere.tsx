@@ -21,7 +21,8 @@ export function ParkHere(): ReactElement {
   const lastEnded = useSnapshot((state) => state.lastEnded);
   return (
     <View className="flex-1 bg-page">
-      {useIsFocused() && <StatusBar style="dark" />}
+      {/* Always mounted: the first removal from the tree after launch is slow, and it would fall on Park. */}
+      <StatusBar style={useIsFocused() ? 'dark' : 'auto'} />
       <View style={{ height: top }} className="bg-gold" />
       <ScrollView className="flex-1">
         <View className="gap-3 overflow-hidden rounded-b-[50px] bg-gold px-6 pb-20 pt-6">
