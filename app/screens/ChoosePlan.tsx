@@ -11,7 +11,6 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
 import { useRuntime, useSnapshot } from '@/context/runtime';
-import { useFrameLate } from '@/hooks/useAfterPaint';
 import { useAttempt } from '@/hooks/useAttempt';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { ScreenProps } from '@/hooks/useRoutes';
@@ -19,12 +18,13 @@ import type { ScreenProps } from '@/hooks/useRoutes';
 export function ChoosePlan({ navigation }: ScreenProps<'ChoosePlan'>): ReactElement {
   const runtime = useRuntime();
   const attempt = useAttempt();
-  // Choosing leaves this screen, so it is not worth drawing again first.
-  const inUse = useFrameLate(useSnapshot(({ active }) => active?.session.feePlanId));
+  const inUse = useSnapshot(({ active }) => active?.session.feePlanId);
   const version = useSnapshot(({ plansVersion }) => plansVersion);
   const plans = usePagedList(loadPlansPage, version);
-  const choose = async (planId: string | null): Promise<void> => {
-    if (await attempt(() => attachPlan(runtime, planId))) navigation.popTo('ActiveSession');
+  // Nothing typed is at stake, so the screen leaves at once; a failed write still gets its dialog.
+  const choose = (planId: string | null): void => {
+    void attempt(() => attachPlan(runtime, planId));
+    navigation.popTo('ActiveSession');
   };
   return (
     <PageFrame title="料金を設定">
