@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { STATION, useApp } from './support/app';
+import { STATION, serveApp } from './support/app';
 
-const openApp = useApp(() => ['--use-fake-device-for-media-stream']);
+const openApp = serveApp(() => ['--use-fake-device-for-media-stream']);
 const AT_STATION = '35.6812, 139.7671';
 const WALKED_OFF = { latitude: 35.6838, longitude: 139.7702, accuracy: 5 };
 

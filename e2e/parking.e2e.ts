@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { useApp } from './support/app';
+import { serveApp } from './support/app';
 
-const openApp = useApp();
+const openApp = serveApp();
 
 test('park, plan, estimate, end and reload', async (t) => {
   const app = await openApp(t);

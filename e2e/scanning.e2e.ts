@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { useApp } from './support/app';
+import { serveApp } from './support/app';
 
-const openApp = useApp(() => {
+const openApp = serveApp(() => {
   const feed = path.join(mkdtempSync(path.join(tmpdir(), 'parking-memo-')), 'sign.mjpeg');
   copyFileSync('tests/cases/photos/sign-26.jpg', feed);
   return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`];

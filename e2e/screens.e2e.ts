@@ -4,9 +4,9 @@ import { test } from 'node:test';
 
 import axe from 'axe-core';
 
-import { STATION, useApp } from './support/app';
+import { STATION, serveApp } from './support/app';
 
-const openApp = useApp(() => ['--use-fake-device-for-media-stream']);
+const openApp = serveApp(() => ['--use-fake-device-for-media-stream']);
 
 const CONDITIONS = {
   usual: {},

@@ -7,7 +7,7 @@ export const STATION = { latitude: 35.681236, longitude: 139.767125, accuracy: 1
 const MINUTE = 60_000;
 
 /** Starts the built app and a browser for one test file. Returns the way to open the app on a fresh profile. */
-export function useApp(browserArgs = () => []) {
+export function serveApp(browserArgs = () => []) {
   let server;
   let browser;
   before(async () => {

@@ -18,7 +18,7 @@ function startMinutes(plans) {
 }
 
 /** Whether two plans cost the same at every moment of four-day stays from each of those starts. */
-export function sameFees(first, second) {
+function sameFees(first, second) {
   const plans = [first, second].map((plan) => v.parse(feeRulesSchema, plan));
   if (JSON.stringify(plans[0]) === JSON.stringify(plans[1])) return true;
   return FIRST_DAYS.every((date) =>
