@@ -34,7 +34,7 @@ export function SessionBody({ record, onMapCovered }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-card">
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
           // A browser reports a covered screen as having no size and no offset.
           if (layoutMeasurement.height > 0) onMapCovered(contentOffset.y > mapHeight);
