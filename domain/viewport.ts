@@ -1,3 +1,4 @@
+import { clamp } from '@/utils/clamp';
 import { course, degreesAcross, type LatLng, moveBy, offsetBetween } from '@/utils/geo';
 
 /** What a map shows: its centre, and the metres across its shorter side. */
@@ -25,7 +26,7 @@ export const isCloseEnoughToPin = ({ spanM }: Viewport): boolean => spanM <= 500
 
 export const viewAround = (centre: LatLng, accuracyM: number | null): Viewport => ({
   centre,
-  spanM: Math.min(WIDEST_SPAN_M, Math.max(USUAL_SPAN_M, (accuracyM ?? 0) * 2.5)),
+  spanM: clamp((accuracyM ?? 0) * 2.5, USUAL_SPAN_M, WIDEST_SPAN_M),
 });
 
 export function viewOfBoth(a: LatLng, b: LatLng): Viewport {
@@ -35,7 +36,7 @@ export function viewOfBoth(a: LatLng, b: LatLng): Viewport {
 
 export const zoomed = (viewport: Viewport, factor: number): Viewport => ({
   ...viewport,
-  spanM: Math.min(WIDEST_SPAN_M, Math.max(NEAREST_SPAN_M, viewport.spanM / factor)),
+  spanM: clamp(viewport.spanM / factor, NEAREST_SPAN_M, WIDEST_SPAN_M),
 });
 
 /** The largest of 1, 2, 5, 10, 20… metres that is no longer than `metres`. */

@@ -7,6 +7,9 @@ export const DAY_MS = 86_400_000;
 export const DAY_MINUTES = 1440;
 const JST_OFFSET_MS = 9 * HOUR_MS;
 
+/** 令和1年 is the year after this. */
+export const REIWA_BASE_YEAR = 2018;
+
 export interface JstFields {
   year: number;
   /** 1 to 12. */

@@ -1,7 +1,7 @@
 /** Reads figures as people type them. Each reader gives a value, or the cause in the driver's words. */
 import { formatCount } from './format';
 import { isOnEarth, type LatLng } from './geo';
-import { DAY_MINUTES, fromJstFields, jstFields } from './jst';
+import { DAY_MINUTES, fromJstFields, jstFields, REIWA_BASE_YEAR } from './jst';
 
 export type Parsed<Value> = { value: Value } | { error: string };
 
@@ -11,7 +11,6 @@ export interface Bounds {
 }
 
 const REQUIRED = { error: '入力してください' };
-const REIWA_BASE_YEAR = 2018;
 
 const fold = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
 

@@ -7,6 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { FeeOutlook } from '@/domain/fees/estimate';
 import { usePalette } from '@/hooks/usePalette';
 import { useSize } from '@/hooks/useSize';
+import { clamp } from '@/utils/clamp';
 import { formatMoment, formatYen } from '@/utils/format';
 
 const HEIGHT = 140;
@@ -31,8 +32,7 @@ export function StepChart({ outlook, from, to, marked, onPick }: Props): ReactEl
   const stairs = outlook.steps.map(({ at, yen }) => `H${x(at)}V${y(yen)}`).join('');
   const line = `M${x(from)} ${y(outlook.yen)}${stairs}H${x(Math.min(to, outlook.knownUntil))}`;
 
-  const pick = (event: { x: number }): void =>
-    onPick(from + Math.min(1, Math.max(0, (event.x - MARGIN) / width)) * (to - from));
+  const pick = (event: { x: number }): void => onPick(from + clamp((event.x - MARGIN) / width, 0, 1) * (to - from));
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(pick),
     Gesture.Tap().runOnJS(true).maxDistance(8).onStart(pick),

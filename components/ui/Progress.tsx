@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from '@/utils/clamp';
+
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -6,6 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { TextBox } from '@/domain/text/lines';
 import { useDragAndPinch } from '@/hooks/useDragAndPinch';
 import { type Size, useSize } from '@/hooks/useSize';
+import { clamp } from '@/utils/clamp';
 
 import { RoundButton } from './RoundButton';
 
@@ -23,7 +24,6 @@ interface Zoom {
 }
 
 const MOST_ZOOM = 6;
-const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 
 /** Keeps the picture covering the frame, or centred where it is the smaller. */
 function keptInFrame(middle: number, length: number, frame: number): number {

@@ -1,5 +1,6 @@
 /** The dates, times and labels printed on a ticket. */
 import { type Glyph, linesOfPassage, type Passage, slice } from '@/domain/text/passage';
+import { REIWA_BASE_YEAR } from '@/utils/jst';
 
 interface PrintedDate {
   /** The years that the figure could mean; none if no year is printed. */
@@ -18,8 +19,6 @@ type Reading =
 
 export type Stamp = Reading & { row: number; x: number; lines: number[] };
 
-/** 令和1年 is the year after. */
-const REIWA = 2018;
 const CLOCK = '\\d\\d?(?::\\d\\d(?::\\d\\d)?|時 ?\\d\\d?分(?: ?\\d\\d?秒)?)';
 const HALF = '(?:午前|午後|[ap]\\.?m\\.?)';
 const DAY = '(?:\\d\\d?(?![\\d:時])|\\d\\d(?=\\d\\d:))';
@@ -34,7 +33,7 @@ function readDate(text: string): Reading {
   const [day = 0, month = 0, year] = figures.reverse();
   if (year === undefined) return { kind: 'date', date: { years: [], month, day } };
   if (day > 2000) return { kind: 'broken' };
-  const short = /^(?:令和|r)/.test(text) ? [REIWA + year] : [2000 + year, REIWA + year];
+  const short = /^(?:令和|r)/.test(text) ? [REIWA_BASE_YEAR + year] : [2000 + year, REIWA_BASE_YEAR + year];
   return { kind: 'date', date: { years: year > 99 ? [year] : short, month, day } };
 }
 

@@ -1,5 +1,7 @@
+import { clamp } from '@/utils/clamp';
+
 import { ReaderError } from './messages';
-import { clamp, type Picture } from './raster';
+import type { Picture } from './raster';
 
 const WORKING_PIXELS = { least: 1e6, most: 2.6e6 };
 const LONGEST_SIDE = 3000;

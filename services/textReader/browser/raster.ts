@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 /** RGBA pixels, as in `ImageData`. */
 export interface Picture {
   width: number;
@@ -25,7 +27,6 @@ export const gapBetween = (a: Rect, b: Rect): number => Math.max(a.left, b.left)
 export const overlapOf = (a: Rect, b: Rect): number => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 export const holds = (outer: Rect, inner: Rect): boolean =>
   outer.left < inner.left && outer.right > inner.right && outer.top < inner.top && outer.bottom > inner.bottom;
-export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 export function quantile(values: ArrayLike<number>, share: number): number {
   return new Float32Array(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;

@@ -1,9 +1,10 @@
 import type { TextBox, TextLine } from '@/domain/text/lines';
+import { clamp } from '@/utils/clamp';
 
 import { type Candidate, findCandidates, isOnPlainGround, keepWriting } from './candidates';
 import { findEdges } from './edges';
 import type { Engine } from './engine';
-import { clamp, heightOf, type Picture, type Rect, toPlanes, widthOf } from './raster';
+import { heightOf, type Picture, type Rect, toPlanes, widthOf } from './raster';
 import { readView, settle } from './settle';
 
 const UNREADABLE = '〓';

@@ -1,7 +1,9 @@
+import { clamp } from '@/utils/clamp';
+
 import { chainUp, SMALLEST_WRITING } from './chains';
 import type { Edges } from './edges';
 import type { Mark } from './marks';
-import { boundsOf, clamp, gapBetween, heightOf, overlapOf, type Rect, samePaint, widthOf } from './raster';
+import { boundsOf, gapBetween, heightOf, overlapOf, type Rect, samePaint, widthOf } from './raster';
 import { sharpestSlant, sharpestSlope } from './slope';
 
 /** Its `top` and `bottom` hold at x = 0, and fall by `slope` for each pixel to the right. */

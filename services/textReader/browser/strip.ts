@@ -1,9 +1,10 @@
+import { clamp } from '@/utils/clamp';
+
 import { type CutOut, cutOut, HEIGHT, MARGIN, WRITING_HEIGHT } from './cutOut';
 import {
   above,
   blankPlane,
   boundsOf,
-  clamp,
   type Colour,
   colourGap,
   connectedPixels,

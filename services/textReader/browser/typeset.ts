@@ -1,5 +1,7 @@
+import { clamp } from '@/utils/clamp';
+
 import type { Glyph, Phrase } from './phrases';
-import { blankPlane, clamp, heightOf, type Plane, sample, widthOf } from './raster';
+import { blankPlane, heightOf, type Plane, sample, widthOf } from './raster';
 
 /** One way of showing a phrase to the model. Its mistakes differ from one way to the next. */
 export interface View {
