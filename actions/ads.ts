@@ -8,15 +8,19 @@ import type { Runtime } from './runtime';
 /** An ad that takes longer to load would no longer come straight after End. */
 const STRAIGHT_AFTER_MS = 3 * SECOND_MS;
 
-/** The full-screen ad for a session that has just ended, if the rules allow one. */
-export async function claimInterstitial(runtime: Runtime): Promise<Ad | null> {
+/**
+ * The full-screen ad for a session that has just ended, if the rules allow one. `isInPlace` says whether the driver is
+ * still where End left them; an ad that is not shown does not use up the day's one.
+ */
+export async function claimInterstitial(runtime: Runtime, isInPlace = (): boolean => true): Promise<Ad | null> {
   const endedAt = Date.now();
   const allowed = (): boolean => {
     const { active, appState } = runtime.state.get();
     return !active && mayShowInterstitial(appState, Date.now()) && Date.now() - endedAt <= STRAIGHT_AFTER_MS;
   };
   const { ads } = runtime.device;
-  const ad = allowed() && (await ads.loadInterstitial()) && allowed() ? await ads.showInterstitial() : null;
+  const ad =
+    allowed() && (await ads.loadInterstitial()) && allowed() && isInPlace() ? await ads.showInterstitial() : null;
   if (ad) await changeAppState(runtime, () => ({ lastInterstitialDate: toJstDate(endedAt) }));
   return ad;
 }
