@@ -6,8 +6,12 @@ import { BRAND, DARK, FONTS, LIGHT, type Palette } from './constants/palette';
 const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour]));
 
+const colors = { ...BRAND, ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--${name})`])) };
+
 export default {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
+  // Txt and Icon make these class names from a tone.
+  safelist: Object.keys(colors).map((name) => `text-${name}`),
   // With 'media', NativeWind's development build throws in a browser. The palette follows the system either way.
   darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's typings declare no export
@@ -16,7 +20,7 @@ export default {
     // Spacing is in px so that, as on a phone, a larger text size enlarges only the text.
     spacing: Object.fromEntries(Array.from({ length: 161 }, (_, halves) => [halves / 2, `${halves * 2}px`])),
     extend: {
-      colors: { ...BRAND, ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--${name})`])) },
+      colors,
       fontFamily: { text: [FONTS.text], heavy: [FONTS.heavy] },
     },
   },

@@ -1,4 +1,4 @@
-import { changeAppState } from './commit';
+import { changeAppState } from './appState';
 import type { Runtime } from './runtime';
 import { refreshSurfaces } from './surfaces';
 

@@ -10,6 +10,8 @@ export const BRAND = {
   here: '#3B82F6',
   soon: '#F97316',
   alarm: '#DC2626',
+  /** Red text on ink. */
+  'alarm-light': '#FCA5A5',
 } as const;
 
 export const LIGHT = {
@@ -21,7 +23,10 @@ export const LIGHT = {
   muted: '#5B6B82',
   action: '#0F172A',
   'on-action': '#FFD700',
+  header: '#FFD700',
+  'on-header': '#0F172A',
   tint: '#FEF9C3',
+  'on-tint': '#0F172A',
   warn: '#9A3412',
   'warn-tint': '#FFEDD5',
   danger: '#B91C1C',
@@ -43,7 +48,11 @@ export const DARK: Palette = {
   muted: '#B0BDCF',
   action: '#FFD700',
   'on-action': '#0F172A',
-  tint: '#3D3A1C',
+  // Gold glares as a ground at night, and thinned on slate it turns olive, so here it is kept for marks and text.
+  header: '#273449',
+  'on-header': '#FFD700',
+  tint: '#334155',
+  'on-tint': '#FFD700',
   warn: '#FDBA74',
   'warn-tint': '#47291A',
   danger: '#FCA5A5',

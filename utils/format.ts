@@ -1,4 +1,15 @@
-import { DAY_MINUTES, jstDay, jstFields, jstMinute, MINUTE_MS, modulo, SECOND_MS, weekdayOf } from './jst';
+import {
+  DAY_MINUTES,
+  DAY_MS,
+  HOUR_MS,
+  jstDay,
+  jstFields,
+  jstMinute,
+  MINUTE_MS,
+  modulo,
+  SECOND_MS,
+  weekdayOf,
+} from './jst';
 
 const pad = (value: number): string => String(value).padStart(2, '0');
 
@@ -24,21 +35,21 @@ function formatDay(ms: number): string {
 /** `2027年1月6日（水）`. */
 export const formatDate = (ms: number): string => `${jstFields(ms).year}年${formatDay(ms)}`;
 
-/** `1/6`. */
-export function formatMonthDay(ms: number): string {
-  const { month, day } = jstFields(ms);
-  return `${month}/${day}`;
+/** `1/6`, or `2026/12/31` in a year other than that of `now`. */
+export function formatMonthDay(ms: number, now = ms): string {
+  const { year, month, day } = jstFields(ms);
+  return `${year === jstFields(now).year ? '' : `${year}/`}${month}/${day}`;
 }
 
-/** `1/6 14:30`. */
-export const formatDayClock = (ms: number): string => `${formatMonthDay(ms)} ${formatClock(ms)}`;
+/** `1/6 14:30`, with the year as in `formatMonthDay`. */
+export const formatDayClock = (ms: number, now = ms): string => `${formatMonthDay(ms, now)} ${formatClock(ms)}`;
 
 /** A moment as seen from `now`: `14:30`, `明日 8:00` or `1/9 8:00`. */
 export function formatMoment(ms: number, now: number): string {
   const days = jstDay(ms) - jstDay(now);
   if (days === 0) return formatClock(ms);
   if (Math.abs(days) === 1) return `${days > 0 ? '明日' : '昨日'} ${formatClock(ms)}`;
-  return formatDayClock(ms);
+  return formatDayClock(ms, now);
 }
 
 /** `45分`, `2時間`, `1時間30分`. */
@@ -47,17 +58,18 @@ export function formatMinutes(minutes: number): string {
   return `${hours > 0 ? `${hours}時間` : ''}${minutes % 60 > 0 || hours === 0 ? `${minutes % 60}分` : ''}`;
 }
 
-/** A length of time in whole minutes: `1時間30分`, `2日と3時間`. */
+/** A length of time in whole minutes: `1時間30分`, `2日3時間`. */
 export function formatDuration(ms: number): string {
   const minutes = Math.floor(Math.max(0, ms) / MINUTE_MS);
   const days = Math.floor(minutes / DAY_MINUTES);
   const rest = minutes % DAY_MINUTES;
   if (days === 0) return formatMinutes(rest);
-  return rest === 0 ? `${days}日間` : `${days}日と${formatMinutes(rest)}`;
+  return rest === 0 ? `${days}日間` : `${days}日${formatMinutes(rest)}`;
 }
 
-/** `1:05:09`. */
+/** `1:05:09`, and from a day on `4日22時間`. */
 export function formatStopwatch(ms: number): string {
+  if (ms >= DAY_MS) return `${Math.floor(ms / DAY_MS)}日${Math.floor((ms % DAY_MS) / HOUR_MS)}時間`;
   const seconds = Math.floor(Math.max(0, ms) / SECOND_MS);
   return `${Math.floor(seconds / 3600)}:${pad(Math.floor(seconds / 60) % 60)}:${pad(seconds % 60)}`;
 }

@@ -1,16 +1,31 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import type { IconName } from '@/context/dialogs';
-import { type Colours, usePalette } from '@/hooks/usePalette';
+
+import type { Tone } from './Txt';
 
 interface Props {
   name: IconName;
   size?: number;
-  tone?: keyof Colours;
+  tone?: Tone;
 }
 
-/** Decoration only: the control around it carries the label. */
+/**
+ * Decoration only: the control around it carries the label.
+ * The font is loaded before the first screen, so one text stands in for the library's three components.
+ */
 export function Icon({ name, size = 20, tone = 'body' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size }}
+      className={`text-${tone}`}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }

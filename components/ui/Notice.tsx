@@ -6,9 +6,10 @@ import type { IconName } from '@/context/dialogs';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 
-const LOOKS = {
+/** A ground, and the tone of what stands on it. */
+export const LOOKS = {
   plain: ['bg-field', 'body'],
-  gold: ['bg-tint', 'body'],
+  gold: ['bg-tint', 'on-tint'],
   warn: ['bg-warn-tint', 'warn'],
   danger: ['bg-danger-tint', 'danger'],
   good: ['bg-good-tint', 'good'],
@@ -25,9 +26,9 @@ interface Props {
 }
 
 export function Notice({ icon, title, text, look = 'plain', children }: Props): ReactElement {
-  const [surface, tone] = LOOKS[look];
+  const [ground, tone] = LOOKS[look];
   return (
-    <View className={`gap-2 rounded-[18px] p-3 ${surface}`}>
+    <View className={`gap-2 rounded-[18px] p-3 ${ground}`}>
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon} tone={tone} />
         <Txt heavy tone={tone} className="flex-1">
@@ -41,9 +42,9 @@ export function Notice({ icon, title, text, look = 'plain', children }: Props): 
 }
 
 export function Pill({ label, look = 'plain' }: { label: string; look?: Look }): ReactElement {
-  const [surface, tone] = LOOKS[look];
+  const [ground, tone] = LOOKS[look];
   return (
-    <View className={`max-w-full rounded-[14px] px-3 py-1 ${surface}`}>
+    <View className={`max-w-full rounded-[14px] px-3 py-1 ${ground}`}>
       <Txt size="caption" heavy tone={tone}>
         {label}
       </Txt>

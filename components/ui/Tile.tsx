@@ -18,7 +18,7 @@ export function Tile({ icon, label, onPress }: Props): ReactElement {
   return (
     <Tappable onPress={() => onPress()} className="flex-1 items-center gap-1.5 py-1">
       <View className="h-14 w-14 items-center justify-center rounded-full bg-tint">
-        <Icon name={icon} size={24} />
+        <Icon name={icon} size={24} tone="on-tint" />
       </View>
       <Txt size="caption" heavy className="text-center">
         {label}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import type { Colours } from '@/hooks/usePalette';
+
 const SIZES = {
   caption: 'text-xs',
   small: 'text-sm',
@@ -23,20 +25,8 @@ const MOST_GROWTH: Partial<Record<keyof typeof SIZES, number>> = {
   hero: 1,
 };
 
-const TONES = {
-  body: 'text-body',
-  muted: 'text-muted',
-  warn: 'text-warn',
-  danger: 'text-danger',
-  good: 'text-good',
-  'on-action': 'text-on-action',
-  ink: 'text-ink',
-  gold: 'text-gold',
-  white: 'text-white',
-  mist: 'text-mist',
-};
-
-export type Tone = keyof typeof TONES;
+/** Any colour of the palette. Tailwind's configuration keeps a text class for each. */
+export type Tone = keyof Colours;
 
 interface Props extends TextProps {
   size?: keyof typeof SIZES;
@@ -48,7 +38,7 @@ export function Txt({ size = 'body', tone = 'body', heavy = false, className = '
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[size]}
-      className={`${heavy ? 'font-heavy' : 'font-text'} ${SIZES[size]} ${TONES[tone]} ${className}`}
+      className={`${heavy ? 'font-heavy' : 'font-text'} ${SIZES[size]} text-${tone} ${className}`}
       {...text}
     />
   );
