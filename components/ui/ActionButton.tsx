@@ -30,6 +30,7 @@ export function ActionButton({ label, onPress, look = 'main', icon, disabled, cl
   const [surface, tone] = LOOKS[look];
   return (
     <Tappable
+      once
       onPress={() => onPress()}
       disabled={disabled}
       className={`min-h-13 flex-row items-center justify-center gap-2 rounded-[18px] px-4 py-2 ${surface} ${className}`}
