@@ -1,12 +1,15 @@
 import { type Ad, mayShowInterstitial } from '@/domain/ads';
 import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing/contract';
-import { SECOND_MS, toJstDate } from '@/utils/jst';
+import { within } from '@/utils/deadline';
+import { MINUTE_MS, SECOND_MS, toJstDate } from '@/utils/jst';
 
 import { changeAppState } from './commit';
 import type { Runtime } from './runtime';
 
 /** An ad that takes longer to load would no longer come straight after End. */
 const STRAIGHT_AFTER_MS = 3 * SECOND_MS;
+/** Long enough to sign in and pay on the store's own sheet. */
+const STORE_SHEET_MS = MINUTE_MS;
 
 /**
  * The full-screen ad for a session that has just ended, if the rules allow one. `isInPlace` says whether the driver is
@@ -28,16 +31,16 @@ export async function claimInterstitial(runtime: Runtime, isInPlace = (): boolea
 const setAdsRemoved = (runtime: Runtime, adsRemoved: boolean): Promise<void> =>
   changeAppState(runtime, () => ({ adsRemoved }));
 
-export async function buyAdRemoval(runtime: Runtime): Promise<PurchaseOutcome> {
-  const outcome = await runtime.device.billing.purchase();
-  if (outcome === 'purchased') await setAdsRemoved(runtime, true);
-  return outcome;
-}
+export type StoreRequest = 'purchase' | 'restore';
+export type StoreAnswer = PurchaseOutcome | RestoreOutcome | 'silent';
 
-export async function restoreAdRemoval(runtime: Runtime): Promise<RestoreOutcome> {
-  const outcome = await runtime.device.billing.restore();
-  if (outcome === 'purchased') await setAdsRemoved(runtime, true);
-  return outcome;
+/** Buys or restores ad removal. A store that stays silent is given up on, but a purchase that it reports later counts. */
+export async function askStore(runtime: Runtime, request: StoreRequest): Promise<StoreAnswer> {
+  const settling = runtime.device.billing[request]().then(async (outcome) => {
+    if (outcome === 'purchased') await setAdsRemoved(runtime, true);
+    return outcome;
+  });
+  return within<StoreAnswer>(STORE_SHEET_MS, settling, 'silent');
 }
 
 /** Follows the store on a payment that completed later, or a refund. A store that cannot be reached changes nothing. */

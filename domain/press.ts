@@ -6,6 +6,6 @@ export interface Press {
   pressedAt: number;
   /** Every position that the shortcut was given, unjudged, in order of arrival. */
   fixes: Fix[];
-  /** `pending` while the shortcut is still looking, or if it was stopped before it finished. */
+  /** `pending` while the shortcut is looking, if it was stopped, or if it leaves the looking to the app that it opens. */
   search: 'pending' | 'finished' | 'denied';
 }

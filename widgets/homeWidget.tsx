@@ -11,6 +11,7 @@ import {
   minimumScaleFactor,
   monospacedDigit,
   padding,
+  privacySensitive,
   resizable,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -55,7 +56,7 @@ function HomeWidgetLayout(props: HomeWidgetProps | { link?: undefined }): JSX.El
     <HStack
       spacing={12}
       modifiers={[
-        padding({ all: 14 }),
+        padding({ horizontal: 14, vertical: 10 }),
         frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
         // iOS 16 has no container background.
         background(colors.ground),
@@ -63,7 +64,8 @@ function HomeWidgetLayout(props: HomeWidgetProps | { link?: undefined }): JSX.El
         widgetURL(props.link),
       ]}
     >
-      <VStack spacing={4} modifiers={[frame({ width: 124 })]}>
+      {/* A locked phone can show this widget in its Today View, where iOS then hides the car's place. */}
+      <VStack spacing={2} modifiers={[frame({ width: 124 }), privacySensitive()]}>
         {props.mapUri ? (
           // Fitted, not cropped, so that the map keeps its attribution.
           <Image

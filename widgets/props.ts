@@ -4,7 +4,7 @@ import { PARK_LINK, SESSION_LINK } from '@/constants/links';
 import { BRAND } from '@/constants/palette';
 import { PARK_HERE } from '@/constants/wording';
 import { type ActivityWording, feeFrames } from '@/domain/glance/frames';
-import { headingOf, placeOf } from '@/domain/glance/labels';
+import { LOCKED_HEADING, pinLabel, widgetHeading } from '@/domain/glance/labels';
 import type { ParkedCar } from '@/domain/parkedCar';
 
 import type { HomeWidgetProps } from './homeWidget';
@@ -26,7 +26,8 @@ export const widgetTimeline = (
       link: SESSION_LINK,
       colors,
       ...(mapUri && { mapUri }),
-      placeLines: (mapUri ? [headingOf(car)] : [headingOf(car), placeOf(car)]).map(smallLine),
+      // The coordinates stay beside a map, since nothing can tell that its picture came out blank.
+      placeLines: [widgetHeading(car), pinLabel(car)].map(smallLine),
       startedAt: car.startedAt,
       lines: feeLines(frame),
     },
@@ -34,7 +35,7 @@ export const widgetTimeline = (
 
 export const activityProps = (car: ParkedCar, { fresh, stale }: ActivityWording): LiveActivityProps => ({
   colors,
-  heading: smallLine(headingOf(car)),
+  heading: smallLine(LOCKED_HEADING),
   startedAt: car.startedAt,
   fresh: feeLines(fresh),
   stale: feeLines(stale),

@@ -29,7 +29,7 @@ const STATUSES: Record<string, Status> = {
 const NOTIFICATION_STATUSES = {
   granted: STATUSES.precise,
   undetermined: STATUSES.undetermined,
-  denied: { ...STATUSES.denied, effect: '通知が許可されていないため、最大料金の区切りをお知らせできません。' },
+  denied: { ...STATUSES.denied, effect: '通知が許可されていないため、最大料金のリセットや出庫時刻をお知らせできません。' },
 } as Record<string, Status>;
 
 function Permission({ title, status, onAsk }: { title: string; status: Status; onAsk: () => void }): ReactElement {
@@ -59,7 +59,7 @@ export function PermissionCards(): ReactElement | null {
       <Permission title="通知" status={NOTIFICATION_STATUSES[notifications]!} onAsk={askForNotifications} />
       {alarms === 'denied' && (
         <Permission
-          title="正確なアラーム"
+          title="アラームとリマインダー"
           status={{ label: '許可されていません', effect: '許可しないと、通知が1時間ほど遅れることがあります。' }}
           onAsk={openAlarmSettings}
         />

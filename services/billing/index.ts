@@ -11,10 +11,15 @@ import {
   restorePurchases,
 } from 'expo-iap';
 
-import type { Billing, PurchaseOutcome } from './contract';
+import { within } from '@/utils/deadline';
+import { SECOND_MS } from '@/utils/jst';
+
+import type { Billing, PurchaseOutcome, RestoreOutcome } from './contract';
 
 /** The non-consumable product, under the same id in both stores. */
 const PRODUCT_ID = 'remove_ads';
+/** For a query, which waits on no one but the store. */
+const QUERY_MS = 10 * SECOND_MS;
 
 type Holding = 'purchased' | 'pending' | 'none';
 
@@ -42,7 +47,14 @@ async function settle(purchases: readonly Purchase[]): Promise<Holding> {
   return ours.length > 0 ? 'pending' : 'none';
 }
 
-const queryHolding = async (): Promise<Holding> => settle(await getAvailablePurchases());
+/** Null if the store fails or hangs. */
+const query = <Answer>(ask: () => Promise<Answer>): Promise<Answer | null> =>
+  within(QUERY_MS, initConnection().then(ask), null).catch(() => null);
+
+const queryHolding = (): Promise<Holding | null> => query(() => getAvailablePurchases().then(settle));
+
+const queryPrice = (): Promise<string | null> =>
+  query(async () => (await fetchProducts({ skus: [PRODUCT_ID], type: 'in-app' }))?.[0]?.displayPrice ?? null);
 
 /** Shows the store's sheet. Its result comes as an event, and a failure as an event or a rejection. */
 function checkOut(): Promise<Purchase> {
@@ -61,8 +73,9 @@ function checkOut(): Promise<Purchase> {
 async function buy(): Promise<PurchaseOutcome> {
   // A store sends no event for what it has already sold.
   const held = await queryHolding();
-  if (held !== 'none') return held;
-  await fetchProducts({ skus: [PRODUCT_ID], type: 'in-app' });
+  if (held !== 'none') return held ?? 'unreachable';
+  // A store sells only a product that has been fetched.
+  if ((await queryPrice()) === null) return 'unreachable';
   return (await settle([await checkOut()])) === 'purchased' ? 'purchased' : 'pending';
 }
 
@@ -71,16 +84,15 @@ async function outcomeOfError({ code }: { code?: ErrorCode }): Promise<PurchaseO
   return (code && ERROR_OUTCOMES[code]) ?? 'unreachable';
 }
 
+async function restore(): Promise<RestoreOutcome> {
+  if ((await query(async () => 'connected')) === null) return 'unreachable';
+  await restorePurchases();
+  return (await queryHolding()) ?? 'unreachable';
+}
+
 export const billing: Billing = {
-  getAdsRemoved: () =>
-    initConnection()
-      .then(queryHolding)
-      .then((held) => held === 'purchased')
-      .catch(() => null),
-  purchase: () => initConnection().then(buy).catch(outcomeOfError),
-  restore: () =>
-    initConnection()
-      .then(() => restorePurchases())
-      .then(queryHolding)
-      .catch(() => 'unreachable' as const),
+  getAdsRemoved: () => queryHolding().then((held) => held && held === 'purchased'),
+  price: queryPrice,
+  purchase: () => buy().catch(outcomeOfError),
+  restore: () => restore().catch(() => 'unreachable'),
 };

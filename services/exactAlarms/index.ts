@@ -17,7 +17,7 @@ const driverAgrees = (): Promise<boolean> =>
   new Promise((resolve) =>
     Alert.alert(
       'お知らせを時間どおりに届けますか？',
-      '「アラームとリマインダー」を許可しないと、料金が上がる前のお知らせが1時間ほど遅れることがあります。',
+      '「アラームとリマインダー」を許可しないと、最大料金や出庫時刻のお知らせが1時間ほど遅れることがあります。',
       [
         { text: 'あとで', style: 'cancel', onPress: () => resolve(false) },
         { text: '設定を開く', onPress: () => resolve(true) },

@@ -1,10 +1,10 @@
 import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { ParkedCar } from '@/domain/parkedCar';
-import { thumbnailModule } from '@/modules/phone';
 
 import type { Glances } from './contract';
-import { surfaces } from './surfaces';
+import { system } from './system';
 
 let shownCar: ParkedCar | null = null;
 
@@ -14,7 +14,7 @@ const mapName = (car: ParkedCar | null): string | null =>
 
 /** Deletes every map but the shown car's, and returns that one's address. */
 function sweepMaps(): string | null {
-  const folder = surfaces.mapFolder();
+  const folder = system.mapFolder();
   let kept: string | null = null;
   for (const map of folder.exists ? folder.list() : []) {
     if (map.name === mapName(shownCar)) kept = map.uri;
@@ -25,7 +25,7 @@ function sweepMaps(): string | null {
 
 function draw(now: number): Promise<void> {
   const mapUri = sweepMaps();
-  return shownCar ? surfaces.show(shownCar, mapUri, now) : surfaces.clear();
+  return shownCar ? system.show(shownCar, mapUri, now) : system.clear();
 }
 
 export const glances: Glances = {
@@ -37,9 +37,12 @@ export const glances: Glances = {
     const name = mapName(car);
     // The session may have ended, or the pin moved, while the picture was being taken.
     if (name === null || name !== mapName(shownCar)) return;
-    const folder = surfaces.mapFolder();
+    const folder = system.mapFolder();
     folder.create({ idempotent: true });
-    await thumbnailModule().save(pngBase64, surfaces.mapSidePx, new File(folder, name).uri);
+    const picture = ImageManipulator.manipulate(`data:image/png;base64,${pngBase64}`);
+    const small = await picture.resize({ width: system.mapWidthPx }).renderAsync();
+    const { uri } = await small.saveAsync({ format: SaveFormat.PNG });
+    await new File(uri).move(new File(folder, name), { overwrite: true });
     await draw(Date.now());
   },
 };

@@ -6,7 +6,7 @@ export interface PressInbox {
   list(): Promise<Press[]>;
   remove(id: string): Promise<void>;
   /**
-   * Calls `listener` when a press is written or removed, also while the app is in the background.
+   * Calls `listener` at once, and when a press is written or removed, also while the app is in the background.
    * The action button rewrites its press with each fix, even after `remove`. Returns the way to stop listening.
    */
   onChange(listener: () => void): () => void;

@@ -46,6 +46,8 @@ export const pressInbox: PressInbox = {
   },
   onChange(listener) {
     const watch = inbox().watch(() => listener());
+    // A shortcut that opens the app can write its press after launch has looked and before anything listens.
+    listener();
     return () => watch.remove();
   },
 };

@@ -29,7 +29,7 @@ async function permission(): Promise<ReminderPermission> {
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: '最大料金のリセット',
+    name: '最大料金と出庫時刻のお知らせ',
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -8,7 +8,7 @@ import { homeWidget } from '@/widgets/homeWidget';
 import { liveActivity } from '@/widgets/liveActivity';
 import { activityProps, IDLE_WIDGET, widgetTimeline } from '@/widgets/props';
 
-import type { Surfaces } from './contract';
+import type { SystemGlances } from './contract';
 
 async function showActivity(car: ParkedCar, now: number): Promise<void> {
   const wording = activityWording(car, now);
@@ -23,11 +23,11 @@ async function showActivity(car: ParkedCar, now: number): Promise<void> {
   }
 }
 
-/** The iPhone's home widget and Live Activity. Android's are in surfaces.android.ts. */
-export const surfaces: Surfaces = {
+/** The iPhone's home widget and Live Activity. Android's are in system.android.ts. */
+export const system: SystemGlances = {
   mapFolder: () => new Directory(widgetsDirectory, 'maps'),
   // Every timeline entry holds the picture, and the widget's process is killed at 30 MB.
-  mapSidePx: 300,
+  mapWidthPx: 300,
   async show(car, mapUri, now) {
     homeWidget.updateTimeline(widgetTimeline(car, mapUri, now));
     await showActivity(car, now);
