@@ -1,7 +1,7 @@
 /** Reads figures as people type them. Each reader gives a value, or the cause in the driver's words. */
-import { formatCount } from './format';
+import { formatCount, formatDuration } from './format';
 import { isOnEarth, type LatLng } from './geo';
-import { DAY_MINUTES, fromJstFields, jstFields, REIWA_BASE_YEAR } from './jst';
+import { DAY_MINUTES, fromJstFields, jstFields, MINUTE_MS, REIWA_BASE_YEAR } from './jst';
 
 export type Parsed<Value> = { value: Value } | { error: string };
 
@@ -53,6 +53,47 @@ export function parseMinutes(text: string, bounds: Bounds): Parsed<number> {
   if (!withHours) return parseWhole(typed.replace(/(分間?|min)$/, ''), bounds, '分');
   const minutes = Number(withHours[1]) * 60 + (withHours[2] ? 30 : Number(withHours[3] ?? 0));
   return parseWhole(String(Number(minutes.toFixed(6))), bounds, '分');
+}
+
+/** `日目` counts days of a stay from 1, so `4日目` begins after 72 hours. */
+export type LengthUnit = '分' | '時間' | '日' | '日目';
+
+/** A length of time on a number pad: the figure, and the unit chosen beside it. */
+export interface TypedLength {
+  text: string;
+  unit: LengthUnit;
+}
+
+const UNIT_MINUTES: Record<LengthUnit, number> = { 分: 1, 時間: 60, 日: DAY_MINUTES, 日目: DAY_MINUTES };
+const firstOf = (unit: LengthUnit): number => (unit === '日目' ? 1 : 0);
+/** Signs say 60分 and 90分, but 2時間. */
+const LONGEST_IN_MINUTES = 90;
+const ANY_SIZE = { min: 0, max: Number.MAX_SAFE_INTEGER };
+
+/** A length in whichever of `units` a sign would use. With no length, a blank in the first of them. */
+export function typeLength(minutes: number | undefined, units: readonly [LengthUnit, ...LengthUnit[]]): TypedLength {
+  if (minutes === undefined) return { text: '', unit: units[0] };
+  const fits = (unit: LengthUnit): boolean =>
+    units.includes(unit) && minutes % UNIT_MINUTES[unit] === 0 && (units[0] !== '分' || minutes > LONGEST_IN_MINUTES);
+  const unit = (['日目', '時間'] as const).find(fits) ?? '分';
+  return { text: String(minutes / UNIT_MINUTES[unit] + firstOf(unit)), unit };
+}
+
+function readLength(typed: string): Parsed<number> {
+  const days = /^(\d+)日(?:間|(目))?$/.exec(typed);
+  if (days) return { value: (Number(days[1]) - firstOf(days[2] ? '日目' : '日')) * DAY_MINUTES };
+  return /^[-−ー]\d/.test(typed) ? { value: -1 } : parseMinutes(typed.replace(/(\.\d+)日目?$/, '$1'), ANY_SIZE);
+}
+
+/** In minutes. A unit that is typed, as in `3時間まで` or `4日目以降`, comes before the one chosen. */
+export function parseLength({ text, unit }: TypedLength, { min, max }: Bounds): Parsed<number> {
+  const typed = squeeze(text).replace(/(まで|以内|以降|超)$/, '');
+  if (typed === '') return REQUIRED;
+  const length = readLength(/^[\d.,]+$/.test(typed) ? typed + unit : typed);
+  if ('error' in length) return length;
+  if (unit === '分' && max <= DAY_MINUTES) return within(length.value, { min, max }, '分');
+  if (length.value < min) return { error: `${1 + firstOf(unit)}以上で入力してください` };
+  return length.value > max ? { error: `${formatDuration(max * MINUTE_MS)}以内で入力してください` } : length;
 }
 
 export function parseHours(text: string, bounds: Bounds): Parsed<number> {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FieldLabel } from './Field';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -9,12 +10,14 @@ interface ChipProps {
   onPress: () => unknown;
   /** Given only for one of a set of choices. */
   chosen?: boolean;
+  /** Whether several of its set can be chosen at once. */
+  multiple?: boolean;
 }
 
-export function Chip({ label, onPress, chosen }: ChipProps): ReactElement {
+export function Chip({ label, onPress, chosen, multiple = false }: ChipProps): ReactElement {
   return (
     <Tappable
-      role={chosen === undefined ? 'button' : 'radio'}
+      role={chosen === undefined ? 'button' : multiple ? 'checkbox' : 'radio'}
       aria-checked={chosen}
       onPress={() => onPress()}
       className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-[16px] px-2.5 ${chosen ? 'bg-action' : 'bg-field'}`}
@@ -37,9 +40,7 @@ interface ChoicesProps<Value> {
 export function Choices<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactElement {
   return (
     <View className="gap-1.5">
-      <Txt size="caption" heavy tone="muted" className="ml-1">
-        {label}
-      </Txt>
+      <FieldLabel label={label} />
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
         {options.map(([option, text]) => (
           <Chip key={text} label={text} chosen={option === value} onPress={() => onChange(option)} />

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { FieldStatus } from '@/hooks/usePlanForm';
+import { useReveal } from '@/hooks/useReveal';
 
 import { Txt } from './Txt';
 
@@ -10,21 +11,42 @@ interface Props extends Omit<TextInputProps, 'onBlur' | 'onFocus'>, Partial<Fiel
   label: string;
   /** Such as 円, shown inside the field. */
   unit?: string;
+  /** A control inside the field, at its end. */
+  accessory?: ReactNode;
   onBlur?: () => void;
   onFocus?: () => void;
 }
 
-export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
-  if (!error) return null;
+/** The small heading over a field or a set of choices, which carries the same words as its own label. */
+export function FieldLabel({ label }: { label: string }): ReactElement {
   return (
-    <Txt role="alert" size="small" tone="danger" className="ml-1">
-      {error}
+    <Txt aria-hidden size="caption" heavy tone="muted" className="ml-1">
+      {label}
     </Txt>
   );
 }
 
+export function FieldError({ error, revealed = true, focusRequest = 0 }: Partial<FieldStatus>): ReactElement | null {
+  const ref = useReveal(focusRequest);
+  if (!error || !revealed) return null;
+  return (
+    <View ref={ref} collapsable={false}>
+      <Txt role="alert" size="small" tone="danger" className="ml-1">
+        {error}
+      </Txt>
+    </View>
+  );
+}
+
+const borderOf = (wrong: boolean, focused: boolean): string =>
+  wrong ? 'border-danger' : focused ? 'border-body' : 'border-field';
+
+const textOf = ({ multiline, value }: TextInputProps): string =>
+  multiline ? 'min-h-24 py-3 font-text' : `min-h-12 py-0 ${value ? 'font-heavy' : 'font-text'}`;
+
 export function Field(props: Props): ReactElement {
-  const { label, unit, error, revealed = true, focusRequest = 0, onBlur, onFocus, className = '', ...input } = props;
+  const { label, unit, accessory, error, revealed = true, focusRequest = 0, onBlur, onFocus, ...rest } = props;
+  const { className = '', ...input } = rest;
   const palette = usePalette();
   const ref = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
@@ -35,13 +57,13 @@ export function Field(props: Props): ReactElement {
 
   // An empty field that the driver only passed through is not yet a mistake.
   const shown = revealed || (left && input.value !== '') ? error : undefined;
-  const border = shown ? 'border-danger' : focused ? 'border-body' : 'border-field';
+  const whole = useReveal(revealed ? focusRequest : 0);
   return (
-    <View className={`gap-1.5 ${className}`}>
-      <Txt aria-hidden size="caption" heavy tone="muted" className="ml-1">
-        {label}
-      </Txt>
-      <View className={`flex-row items-center rounded-[18px] border-2 bg-field ${border}`}>
+    <View ref={whole} collapsable={false} className={`gap-1.5 ${className}`}>
+      <FieldLabel label={label} />
+      <View
+        className={`flex-row items-center rounded-[18px] border-2 bg-field ${borderOf(shown !== undefined, focused)}`}
+      >
         <TextInput
           ref={ref}
           aria-label={label}
@@ -57,7 +79,7 @@ export function Field(props: Props): ReactElement {
             setLeft(true);
             onBlur?.();
           }}
-          className={`w-0 flex-1 px-3 text-[1rem] text-body web:outline-none ${input.value && !input.multiline ? 'font-heavy' : 'font-text'} ${input.multiline ? 'min-h-24 py-3' : 'min-h-12 py-0'}`}
+          className={`w-0 flex-1 px-3 text-[1rem] text-body web:outline-none ${textOf(input)}`}
           {...input}
         />
         {unit && (
@@ -65,8 +87,9 @@ export function Field(props: Props): ReactElement {
             {unit}
           </Txt>
         )}
+        {accessory}
       </View>
-      <FieldError error={shown} />
+      {shown && <FieldError error={shown} />}
     </View>
   );
 }

@@ -8,12 +8,17 @@ interface Props {
   label: string;
   /** Opens it, for when what is inside has a value or an error that the driver must see. */
   needed?: boolean;
+  /** Opens it again whenever it takes a new value above 0, even if the driver has closed it. */
+  openRequest?: number;
   children: ReactNode;
 }
 
-export function Fold({ label, needed = false, children }: Props): ReactElement {
-  const [state, setState] = useState({ open: needed, needed });
-  if (needed !== state.needed) setState({ open: state.open || needed, needed });
+export function Fold({ label, needed = false, openRequest = 0, children }: Props): ReactElement {
+  const [state, setState] = useState({ open: needed, needed, openRequest });
+  if (needed !== state.needed || openRequest !== state.openRequest) {
+    const asked = (needed && !state.needed) || openRequest > state.openRequest;
+    setState({ open: state.open || asked, needed, openRequest });
+  }
   return (
     <>
       <Tappable

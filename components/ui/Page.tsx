@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createRef, type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { type ScrollParts, ScrollPartsContext } from '@/hooks/useReveal';
 import { useRoutes } from '@/hooks/useRoutes';
 
 import { RoundButton } from './RoundButton';
@@ -19,8 +19,6 @@ interface FrameProps {
   children: ReactNode;
 }
 
-const PAGE_CONTENT = 'grow gap-3 px-4 pb-6 pt-1';
-
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -30,11 +28,10 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A title row and a footer around content that does its own scrolling. The title is drawn a frame ahead of the rest. */
+/** A title row and a footer around content that does its own scrolling. */
 export function PageFrame({ title, tab = false, aside, footer, children }: FrameProps): ReactElement {
   const routes = useRoutes();
   const { top, bottom } = useSafeAreaInsets();
-  const painted = useAfterPaint();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <View style={{ paddingTop: top + 12 }} className="flex-row items-center gap-3 px-4 pb-3">
@@ -50,21 +47,27 @@ export function PageFrame({ title, tab = false, aside, footer, children }: Frame
         </Txt>
         {aside}
       </View>
-      {painted && children}
-      {painted && footer ? <Footer>{footer}</Footer> : <View style={{ height: tab ? 0 : bottom }} />}
+      {children}
+      {footer ? <Footer>{footer}</Footer> : <View style={{ height: tab ? 0 : bottom }} />}
     </KeyboardAvoidingView>
   );
 }
 
+/** A page's scrolling content. What is inside can ask to be brought into view, with `useReveal`. */
 export function Scroller({ children }: { children: ReactNode }): ReactElement {
+  const [parts] = useState((): ScrollParts => ({ scroller: createRef(), content: createRef() }));
+  const { scroller, content } = parts;
   return (
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       className="flex-1"
-      contentContainerClassName={PAGE_CONTENT}
+      contentContainerClassName="grow"
     >
-      {children}
+      <View ref={content} collapsable={false} className="grow gap-3 px-4 pb-6 pt-1">
+        <ScrollPartsContext value={parts}>{children}</ScrollPartsContext>
+      </View>
     </ScrollView>
   );
 }
