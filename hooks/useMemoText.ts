@@ -38,7 +38,7 @@ export function useMemoText(session: Session, field: 'bay' | 'note'): MemoText {
       () => setFailed(false),
       () => {
         setFailed(true);
-        toast(`メモを${SAVE_FAILED}`);
+        toast(`メモを${SAVE_FAILED}`, { lasting: true });
       },
     );
   };

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { resume } from '@/actions/launch';
 import { answerPress, takeInPresses } from '@/actions/presses';
-import { inBackground } from '@/actions/runtime';
+import { inBackground, type Runtime } from '@/actions/runtime';
 import { PARK_LINK, SESSION_LINK } from '@/constants/links';
 import type { StackRoutes } from '@/constants/routes';
 import { PARK_HERE } from '@/constants/wording';
@@ -15,6 +15,9 @@ import { formatMoment } from '@/utils/format';
 
 import { retrying } from './useAttempt';
 import { usePark } from './usePark';
+
+/** The system repeats the launch link when the screens are mounted again, as after a change of text size. */
+const launched = new WeakSet<Runtime>();
 
 /** Answers what reaches the app from outside its screens: coming to the front, links, reminders and shortcut presses. */
 export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>): void {
@@ -35,10 +38,13 @@ export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>
   const follow = useEffectEvent(async (url: string | null) => {
     if (url === SESSION_LINK) showSession();
     if (url !== PARK_LINK) return;
+    await takeInPresses(runtime).catch((error: unknown) => console.warn(error));
+    const { active } = runtime.state.get();
+    // A widget goes on offering Park until the app has taken in the shortcut's press.
+    if (active?.session.startSource === 'shortcut') return showSession();
     // With a session active, parking asks its own question.
     const wanted =
-      runtime.state.get().active ??
-      (await dialogs.confirm({ icon: 'car-sport', title: '駐車を記録しますか？', action: PARK_HERE }));
+      active ?? (await dialogs.confirm({ icon: 'car-sport', title: '駐車を記録しますか？', action: PARK_HERE }));
     if (wanted && (await park())) showSession();
   });
 
@@ -60,7 +66,8 @@ export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>
   useEffect(() => {
     const { lifecycle, reminders, pressInbox } = runtime.device;
     const links = addEventListener('url', ({ url }) => void follow(url));
-    inBackground(getInitialURL().then((url) => follow(url)));
+    if (!launched.has(runtime)) inBackground(getInitialURL().then((url) => follow(url)));
+    launched.add(runtime);
     const stops = [
       () => links.remove(),
       reminders.onOpened(() => showSession()),
@@ -73,6 +80,8 @@ export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>
     ];
     return () => stops.forEach((stop) => stop());
   }, [runtime, navigation]);
+
+  useEffect(() => navigation.addListener('state', dialogs.screenChanged), [navigation, dialogs]);
 
   useEffect(() => {
     if (shortcutSessionId) showSession();

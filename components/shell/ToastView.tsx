@@ -7,8 +7,11 @@ import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
 import { useDialogs } from '@/context/dialogs';
 
+import { Entrance } from './Entrance';
+
 const SHOWN_MS = 2500;
 const READING_MS_PER_CHARACTER = 80;
+const PLACE = { position: 'absolute', left: 16, right: 16, pointerEvents: 'none' } as const;
 
 /** Lets taps through to what is under it. */
 export function ToastView(): ReactElement | null {
@@ -27,15 +30,17 @@ export function ToastView(): ReactElement | null {
   if (!toast) return null;
 
   return (
-    <View
-      role="status"
-      style={[SHADOWS.raised, { top: top + 8 }]}
-      className="pointer-events-none absolute inset-x-4 flex-row items-center gap-3 rounded-[24px] border border-gold/40 bg-ink p-4"
-    >
-      <Icon name="information-circle" size={24} tone="gold" />
-      <Txt size="small" heavy tone="white" className="flex-1">
-        {toast.text}
-      </Txt>
-    </View>
+    <Entrance key={toast.key} motion="slideDown" style={{ ...PLACE, top: top + 8 }}>
+      <View
+        role="status"
+        style={SHADOWS.raised}
+        className="flex-row items-center gap-3 rounded-[24px] border border-gold/40 bg-ink p-4"
+      >
+        <Icon name="information-circle" size={24} tone="gold" />
+        <Txt size="small" heavy tone="white" className="flex-1">
+          {toast.text}
+        </Txt>
+      </View>
+    </Entrance>
   );
 }

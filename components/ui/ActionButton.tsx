@@ -15,6 +15,7 @@ const LOOKS = {
   gold: ['bg-gold', 'ink'],
   alarm: ['bg-alarm', 'white'],
   slate: ['bg-slate', 'white'],
+  quiet: ['border border-slate', 'mist'],
 } as const;
 
 interface Props {

@@ -1,20 +1,29 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { wholeMinute } from '@/domain/stayTimes';
 import { formatClock, formatDate } from '@/utils/format';
-import { fromJstMinute, jstMinute } from '@/utils/jst';
 
 import { ActionButton } from './ActionButton';
 import { FieldError } from './Field';
 import type { MomentFieldProps } from './momentFieldProps';
 
+type Mode = 'date' | 'time';
+
 /** A date and a time in JST, on the system's pickers: a dialog on Android, a wheel under the buttons on iOS. */
 export function MomentField({ value, now, onChange, error }: MomentFieldProps): ReactElement {
-  const [mode, setMode] = useState<'date' | 'time' | null>(null);
-  const toggle = (next: 'date' | 'time'): void => {
+  const [mode, setMode] = useState<Mode | null>(null);
+  const picker = {
+    value: new Date(value ?? now),
+    timeZoneName: 'Asia/Tokyo',
+    onValueChange: (_event: unknown, date: Date) => onChange(wholeMinute(date.getTime())),
+  };
+  const open = (next: Mode): void => {
+    // Android's component would open its dialog again on every render, which undoes what the driver has turned.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, mode: next, is24Hour: true });
     // A wheel reports nothing until it is turned, so what it first shows has to count as chosen.
-    if (value === null && Platform.OS === 'ios') onChange(fromJstMinute(jstMinute(now)));
+    if (value === null) onChange(wholeMinute(now));
     setMode(mode === next ? null : next);
   };
   return (
@@ -23,29 +32,15 @@ export function MomentField({ value, now, onChange, error }: MomentFieldProps): 
         look="soft"
         icon="calendar"
         label={value === null ? '日付を選ぶ' : formatDate(value)}
-        onPress={() => toggle('date')}
+        onPress={() => open('date')}
       />
       <ActionButton
         look="soft"
         icon="time"
         label={value === null ? '時刻を選ぶ' : formatClock(value)}
-        onPress={() => toggle('time')}
+        onPress={() => open('time')}
       />
-      {mode && (
-        <DateTimePicker
-          mode={mode}
-          value={new Date(value ?? now)}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          locale="ja-JP"
-          timeZoneName="Asia/Tokyo"
-          is24Hour
-          onDismiss={() => setMode(null)}
-          onValueChange={(_event, date) => {
-            if (Platform.OS === 'android') setMode(null);
-            onChange(fromJstMinute(jstMinute(date.getTime())));
-          }}
-        />
-      )}
+      {mode && <DateTimePicker {...picker} mode={mode} display="spinner" locale="ja-JP" />}
       <FieldError error={error} />
     </View>
   );
