@@ -19,11 +19,11 @@ export async function claimInterstitial(runtime: Runtime, isInPlace = (): boolea
   const endedAt = Date.now();
   const allowed = (): boolean => {
     const { active, appState } = runtime.state.get();
-    return !active && mayShowInterstitial(appState, Date.now()) && Date.now() - endedAt <= STRAIGHT_AFTER_MS;
+    const straightAfter = Date.now() - endedAt <= STRAIGHT_AFTER_MS && isInPlace();
+    return !active && straightAfter && mayShowInterstitial(appState, Date.now());
   };
   const { ads } = runtime.device;
-  const ad =
-    allowed() && (await ads.loadInterstitial()) && allowed() && isInPlace() ? await ads.showInterstitial() : null;
+  const ad = allowed() && (await ads.loadInterstitial()) && allowed() ? await ads.showInterstitial() : null;
   if (ad) await changeAppState(runtime, () => ({ lastInterstitialDate: toJstDate(endedAt) }));
   return ad;
 }

@@ -1,6 +1,6 @@
 import { type Fix, improves, isGoodFix, missingPlace, placeFromFix, STILL_AT_CAR_MS } from '@/domain/fixes';
 import type { Press } from '@/domain/press';
-import { newSession, PENDING_PLACE, type Place } from '@/domain/sessions';
+import { newSession, PENDING_PLACE, pinOf, type Place } from '@/domain/sessions';
 import { isPressTaken, markPressTaken } from '@/storage/presses';
 import { getActiveRecord, insertSession } from '@/storage/sessions';
 import { SECOND_MS } from '@/utils/jst';
@@ -21,6 +21,14 @@ function placeOfPress(runtime: Runtime, press: Press): { place: Place; lookFurth
   const lookFurther = !(best && isGoodFix(best)) && isRecent(press) && runtime.device.lifecycle.isInForeground();
   const missing = lookFurther ? PENDING_PLACE : missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
   return { place: labelled(runtime, best ? placeFromFix(best) : missing), lookFurther };
+}
+
+/** The active session's id, if `press` began it and it has neither a pin nor a search for one. */
+function unplacedSessionOf(runtime: Runtime, press: Press): string | null {
+  const { active, search } = runtime.state.get();
+  if (!active || search || pinOf(active.session)) return null;
+  const { id, startSource, startedAt } = active.session;
+  return startSource === 'shortcut' && startedAt === Math.round(press.pressedAt) ? id : null;
 }
 
 type Answer = 'replace' | 'ignore';
@@ -46,18 +54,19 @@ async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<
     },
     answer === 'replace' ? 'historyVersion' : undefined,
   );
-  if (outcome === 'started' && lookFurther) {
-    inBackground(locate(runtime, session.id, press.pressedAt));
-  }
+  const toLocate = outcome === 'started' ? session.id : unplacedSessionOf(runtime, press);
+  if (toLocate && lookFurther) inBackground(locate(runtime, toLocate, press.pressedAt));
   if (ended) await countCompleted(runtime);
-  if (outcome !== 'waiting') await runtime.device.pressInbox.remove(press.id).catch(() => undefined);
+  // A press that found no position stays, so that a driver who now opens the app at the car still gets a pin.
+  const mayYetLocate = !lookFurther && isRecent(press) && unplacedSessionOf(runtime, press) !== null;
+  if (outcome !== 'waiting' && !mayYetLocate) await runtime.device.pressInbox.remove(press.id).catch(() => undefined);
   return outcome;
 }
 
 /** Takes in the shortcut's presses, oldest first, as far as the first that needs the driver's answer. */
 export async function takeInPresses(runtime: Runtime): Promise<void> {
   for (const press of await runtime.device.pressInbox.list()) {
-    // With the app in the background, only the shortcut can find the position, so it is left to finish.
+    // The app cannot locate from the background. The shortcut is still looking, or is about to bring the app forward.
     if (press.search === 'pending' && isRecent(press) && !runtime.device.lifecycle.isInForeground()) return;
     if ((await takeIn(runtime, press)) !== 'waiting') continue;
     if (runtime.state.get().waitingPress?.id !== press.id) runtime.state.update({ waitingPress: press });

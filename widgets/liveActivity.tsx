@@ -55,7 +55,11 @@ function ParkedCarActivityLayout(props: LiveActivityProps, environment: LiveActi
   const lines = (environment.isStale ? props.stale : props.fresh).map(draw);
   return {
     banner: (
-      <VStack alignment="leading" spacing={2} modifiers={[padding({ horizontal: 14, vertical: 10 }), activityBackgroundTint(colors.ground)]}>
+      <VStack
+        alignment="leading"
+        spacing={2}
+        modifiers={[padding({ horizontal: 14, vertical: 10 }), activityBackgroundTint(colors.ground)]}
+      >
         <HStack spacing={6}>
           {symbol}
           {draw(props.heading)}

@@ -29,7 +29,10 @@ const STATUSES: Record<string, Status> = {
 const NOTIFICATION_STATUSES = {
   granted: STATUSES.precise,
   undetermined: STATUSES.undetermined,
-  denied: { ...STATUSES.denied, effect: '通知が許可されていないため、最大料金のリセットや出庫時刻をお知らせできません。' },
+  denied: {
+    ...STATUSES.denied,
+    effect: '通知が許可されていないため、最大料金のリセットや出庫時刻をお知らせできません。',
+  },
 } as Record<string, Status>;
 
 function Permission({ title, status, onAsk }: { title: string; status: Status; onAsk: () => void }): ReactElement {

@@ -1,4 +1,7 @@
+import fs from 'node:fs';
+
 import { resume } from '@/actions/launch';
+import { movePin } from '@/actions/locate';
 import { park } from '@/actions/parking';
 import { answerPress, takeInPresses } from '@/actions/presses';
 
@@ -101,4 +104,51 @@ test('a press taken in with only a rough fix so far is improved on', async () =>
   phone.fix(8);
   await pass();
   expect(activeSession(runtime)).toMatchObject({ ...CAR, accuracyM: 8 });
+});
+
+describe('with the app alive in the background', () => {
+  async function pressBehind(search) {
+    const { phone, runtime } = await freshInstall();
+    phone.inForeground = false;
+    phone.presses = [press('a', Date.now(), { search })];
+    await takeInPresses(runtime);
+    await pass();
+    return { phone, runtime };
+  }
+  async function comeForward({ phone, runtime }, afterMs, place) {
+    await pass(afterMs);
+    phone.inForeground = true;
+    await resume(runtime);
+    await pass();
+    phone.fix(5, place);
+    await pass();
+  }
+  const kotlin = fs.readFileSync('modules/phone/android/src/main/java/jp/parkingmemo/phone/ParkActivity.kt', 'utf8');
+
+  test("Android's press, seen before the app is in front, is located once it is", async () => {
+    const app = await pressBehind(kotlin.match(/\.put\("search", "(\w+)"\)/)[1]);
+    expect(activeSession(app.runtime)).toBeUndefined();
+    await comeForward(app, 400, CAR);
+    expect(activeSession(app.runtime)).toMatchObject({ ...CAR, startSource: 'shortcut' });
+  });
+
+  test.each([
+    [10_000, CAR.lat],
+    [60_000, null],
+  ])('a press that was refused a position, with the app opened %d ms later, has latitude %s', async (afterMs, lat) => {
+    const app = await pressBehind('finished');
+    expect(app.phone.glance).toMatchObject({ startedAt: Date.now(), pin: null });
+    await comeForward(app, afterMs, CAR);
+    expect([activeSession(app.runtime).lat, app.phone.presses]).toEqual([lat, []]);
+  });
+
+  test('a press whose file comes back does not move the pin', async () => {
+    const app = await pressBehind('finished');
+    const files = app.phone.presses;
+    await comeForward(app, 1000, CAR);
+    await movePin(app.runtime, CAR);
+    app.phone.presses = files;
+    await comeForward(app, 1000, ELSEWHERE);
+    expect(activeSession(app.runtime)).toMatchObject(CAR);
+  });
 });

@@ -12,11 +12,7 @@ import { DRAWABLE, loadRuntime, nodesOf, textsOf } from './support/widgetRuntime
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fileSystem'));
 jest.mock('expo-widgets/build/ExpoWidgets', () => jest.requireActual('./support/widgetKit'));
-jest.mock('@/modules/phone', () => ({
-  thumbnailModule: () => ({
-    save: async (_png, _side, uri) => jest.requireActual('node:fs').writeFileSync(uri.slice(7), ''),
-  }),
-}));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./support/imageManipulator'));
 
 const NOW = START + 45 * MINUTE_MS;
 const PLACE = ['駐車中 3F C-12', '35.6812, 139.7671'];
@@ -49,7 +45,7 @@ describe.each([
 
   test('the lock screen and the opened island show the fee, and the small forms show none', () => {
     const { banner, expandedBottom, ...small } = activityAt(now);
-    expect(textsOf(banner)).toEqual([PLACE[0], ...fee]);
+    expect(textsOf(banner)).toEqual(['駐車中', ...fee]);
     expect(textsOf(expandedBottom)).toEqual(fee);
     expect(Object.values(small).flatMap(textsOf)).toEqual([]);
   });
@@ -89,14 +85,23 @@ test('where the steps run out, the widget sends the driver to the app', async ()
   ]);
 });
 
-test('the map takes the place of the coordinates', async () => {
+test('the coordinates stay beside the map', async () => {
   await glances.show(car({ rules: null }), NOW);
   await glances.keepMapSnapshot(car(), 'cG5n');
   const widget = widgetAt(Infinity);
   expect(nodesOf(widget).flatMap(({ props }) => props.uiImage ?? [])).toEqual([
     expect.stringMatching(/^file:.*\.png$/),
   ]);
-  expect(textsOf(widget)).toEqual([PLACE[0], '料金プランが未設定です']);
+  expect(textsOf(widget)).toEqual([...PLACE, '料金プランが未設定です']);
+});
+
+test("a locked phone is told nothing of the car's place", async () => {
+  await glances.show(car(), NOW);
+  expect(JSON.stringify(system.activities)).not.toMatch(/C-12|35\.68/);
+  const hidden = nodesOf(widgetAt(NOW)).filter(({ props }) =>
+    props.modifiers?.some(({ $type, sensitive }) => $type === 'privacySensitive' && sensitive),
+  );
+  expect(hidden.flatMap(textsOf)).toEqual(PLACE);
 });
 
 test('with no pin the widget says so', async () => {

@@ -84,8 +84,11 @@ describe("Android's resources", () => {
   });
 
   test("use the app's palette and wording", () => {
-    const colors = [...xml.matchAll(/<color name="parking_(\w+)">(.*)</g)].map(([, name, value]) => [name, value]);
-    expect(colors).toHaveLength(4);
+    const colors = [...xml.matchAll(/<color name="parking_(\w+)">(.*)</g)].map(([, name, value]) => [
+      name.replace('_', '-'),
+      value,
+    ]);
+    expect(colors).toHaveLength(5);
     expect(BRAND).toMatchObject(Object.fromEntries(colors));
     expect(xml).toContain(`<string name="parking_park_here">${PARK_HERE}<`);
   });

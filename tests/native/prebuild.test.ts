@@ -31,7 +31,7 @@ describe.each([
   describe('the Xcode project', () => {
     const plist = (file) => jest.requireActual('@expo/plist').default.parse(read(app.root, 'ios', file));
 
-    test('is Japanese, with the intent in the app and the widget in an extension', () => {
+    test('is Japanese, with the intents in the app and the widget in an extension', () => {
       const project = IOSConfig.XcodeUtils.getPbxproj(app.root);
       const phases = project.hash.project.objects.PBXSourcesBuildPhase;
       const targets = IOSConfig.Target.getNativeTargets(project).map(([, { productType, buildPhases }]) => [
@@ -46,6 +46,19 @@ describe.each([
         ['com.apple.product-type.app-extension', ['ParkedCarWidget.swift', 'index.swift']],
       ]);
       expect(project.getFirstProject().firstProject.developmentRegion).toBe('ja');
+    });
+
+    test('starts React Native from a scene, as builds from Xcode 27 on must', () => {
+      const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+        plist('app/Info.plist').UIApplicationSceneManifest;
+      const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+      expect(UIApplicationSupportsMultipleScenes).toBe(false);
+      expect(read(ROOT, 'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+        `@objc(${UISceneDelegateClassName})`,
+      );
+      const appDelegate = read(app.root, 'ios/app/AppDelegate.swift');
+      expect(appDelegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+      expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
     });
 
     test('has the widget that the app writes to, and the Live Activity', () => {
@@ -121,6 +134,16 @@ describe.each([
         'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
       ]);
+    });
+
+    test('refuses the permissions that libraries fetched at build time bring', () => {
+      expect(attribute(manifest['uses-permission'].filter(isRemoved), 'name')).toEqual(
+        expect.arrayContaining([
+          'com.google.android.c2dm.permission.RECEIVE',
+          'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+          'com.google.android.gms.permission.AD_ID',
+        ]),
+      );
     });
 
     test('keeps everything out of backups and transfers', async () => {

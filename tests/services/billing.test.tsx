@@ -50,7 +50,9 @@ beforeEach(() => {
   jest.resetAllMocks();
   mockStore.initConnection.mockResolvedValue(true);
   mockStore.syncIOS.mockResolvedValue(true);
-  mockStore.fetchProducts.mockResolvedValue([]);
+  mockStore.fetchProducts.mockResolvedValue([
+    { id: 'remove_ads', displayPrice: '¥480', platform: 'ios', type: 'in-app' },
+  ]);
   holds();
 });
 afterEach(() => expect(mockStore.listeners.size).toBe(0));
@@ -85,6 +87,29 @@ test.each(['initConnection', 'getAvailableItems'])('a failure of %s is never tak
     'unreachable',
   ]);
 });
+
+test("the price is the store's own, and a product that it lacks is not offered for payment", async () => {
+  expect(await billing.price()).toBe('¥480');
+  mockStore.fetchProducts.mockResolvedValue([]);
+  expect([await billing.price(), await billing.purchase()]).toEqual([null, 'unreachable']);
+  expect(mockStore.requestPurchase).not.toHaveBeenCalled();
+});
+
+test.each(['initConnection', 'getAvailableItems', 'fetchProducts'])(
+  'a store that hangs in %s is given up on, and opens no sheet when it wakes',
+  async (call) => {
+    jest.useFakeTimers();
+    const answer = await mockStore[call]();
+    mockStore[call].mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 30_000, answer)));
+    const told = jest.fn();
+    void billing.purchase().then(told);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(told).toHaveBeenCalledWith('unreachable');
+    await jest.advanceTimersByTimeAsync(120_000);
+    jest.useRealTimers();
+    expect(mockStore.requestPurchase).not.toHaveBeenCalled();
+  },
+);
 
 test('a failed acknowledgement does not take the purchase away', async () => {
   holds(item());

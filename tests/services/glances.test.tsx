@@ -2,9 +2,8 @@ import fs from 'node:fs';
 
 import { Platform } from 'react-native';
 
-import { exactAlarms } from '@/services/exactAlarms';
 import { glances } from '@/services/glances';
-import { surfaces as android } from '@/services/glances/surfaces.android';
+import { system as android } from '@/services/glances/system.android';
 import { privacy } from '@/services/privacy';
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -13,29 +12,21 @@ import { appGroup, pathOf, Paths } from '../glance/support/fileSystem';
 import { system } from '../glance/support/widgetKit';
 
 const mockNative = {
-  save: jest.fn(async (base64, _side, uri) => fs.writeFileSync(pathOf(uri), base64, 'base64')),
   publish: jest.fn(async () => {}),
   exclude: jest.fn(async () => {}),
-  isAllowed: jest.fn(),
-  openSettings: jest.fn(async () => {}),
 };
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: () => mockNative }));
 jest.mock('expo-file-system', () => jest.requireActual('../glance/support/fileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('../glance/support/imageManipulator'));
 jest.mock('expo-widgets/build/ExpoWidgets', () => jest.requireActual('../glance/support/widgetKit'));
 
 const NOW = START + 45 * MINUTE_MS;
 const widgetMap = () => system.timeline[0].props.mapUri;
 
-function runOn(os, version) {
-  jest.replaceProperty(Platform, 'OS', os);
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-}
-
 beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(Date, 'now').mockReturnValue(NOW);
 });
-afterEach(() => runOn('ios', '18.0'));
 
 describe('the Live Activity', () => {
   test('starts once, is updated after that, and ends with the session', async () => {
@@ -77,6 +68,11 @@ describe("the widget's map", () => {
     expect(fs.readFileSync(pathOf(widgetMap()), 'utf8')).toBe('the map');
   });
 
+  test('can be taken again, and leaves no copy in the cache', async () => {
+    await glances.keepMapSnapshot(car(), btoa('a newer map'));
+    expect([fs.readFileSync(pathOf(widgetMap()), 'utf8'), Paths.cache.list()]).toEqual(['a newer map', []]);
+  });
+
   describe.each([
     ['the pin moves', car({ pin: { lat: 35.681241, lng: 139.76712 } })],
     ['the pin is lost', car({ pin: null })],
@@ -93,20 +89,42 @@ describe("the widget's map", () => {
   });
 });
 
-test("Android's board has exactly the fields that Board.kt reads", async () => {
-  await android.show(car(), null, NOW);
-  await android.clear();
-  const [[json], [cleared]] = mockNative.publish.mock.calls;
-  const board = JSON.parse(json);
-  expect(board).toMatchObject({ startedAt: START, link: 'parkingmemo://session', place: '35.6812, 139.7671' });
-  expect(board.frames[0]).toMatchObject({ from: NOW, when: '1/6 14:30まで', amount: '¥400' });
-  expect(cleared).toBeNull();
+describe("Android's glance", () => {
+  const kotlin = (name) =>
+    fs.readFileSync(`modules/phone/android/src/main/java/jp/parkingmemo/phone/${name}.kt`, 'utf8');
+  const fieldsRead = [...kotlin('Glance').matchAll(/json\.(get|opt)(\w+)\("(\w+)"\)/g)];
+  async function published() {
+    await android.show(car(), null, NOW);
+    return JSON.parse(mockNative.publish.mock.lastCall[0]);
+  }
 
-  const kotlin = fs.readFileSync('modules/phone/android/src/main/java/jp/parkingmemo/phone/Board.kt', 'utf8');
-  const types = { Long: 'number', String: 'string', JSONArray: 'object' };
-  const read = [...kotlin.matchAll(/json\.get(\w+)\("(\w+)"\)/g)].map(([, type, key]) => [key, types[type]]);
-  const written = Object.entries({ ...board, ...board.frames[0] }).map(([key, value]) => [key, typeof value]);
-  expect(Object.fromEntries(written)).toEqual(Object.fromEntries(read));
+  test('has exactly the fields that Kotlin reads, and is cleared at the end', async () => {
+    const glance = await published();
+    expect(glance).toMatchObject({ startedAt: START, link: 'parkingmemo://session', place: '35.6812, 139.7671' });
+    expect(glance.frames[0]).toMatchObject({ from: NOW, when: '1/6 14:30まで', amount: '¥400' });
+    const types = { Long: 'number', String: 'string', Boolean: 'boolean', JSONArray: 'object' };
+    const written = Object.entries({ ...glance, ...glance.frames[0] }).map(([key, value]) => [key, typeof value]);
+    const read = fieldsRead.map(([, , type, key]) => [key, types[type]]);
+    expect(Object.fromEntries(written)).toEqual(Object.fromEntries(read));
+    await android.clear();
+    expect(mockNative.publish).toHaveBeenLastCalledWith(null);
+  });
+
+  test("gives the notification nothing of the car's place", async () => {
+    const glance = await published();
+    const shown = [...kotlin('OngoingNotification').matchAll(/\bglance\.(\w+)/g)].map(([, key]) => glance[key]);
+    expect(shown).toContain('駐車中');
+    expect(JSON.stringify([shown, glance.frames])).not.toMatch(/C-12|35\.68/);
+  });
+
+  test('can read what version 1.0.0 stored, under the names that it used', () => {
+    const stored = 'from when amount note disclaimer startedAt link heading place mapUri frames'.split(' ');
+    const required = fieldsRead.filter(([, how]) => how === 'get').map(([, , , key]) => key);
+    expect(stored).toEqual(expect.arrayContaining(required));
+    for (const name of ['"parking_board"', '"board"', 'class BoardReceiver ']) {
+      expect(kotlin('InstalledNames')).toContain(name);
+    }
+  });
 });
 
 describe('backup', () => {
@@ -120,21 +138,9 @@ describe('backup', () => {
   });
 
   test('on Android is left to the manifest', async () => {
-    runOn('android', 34);
+    const os = jest.replaceProperty(Platform, 'OS', 'android');
     await privacy.excludeFromBackup();
+    os.restore();
     expect(mockNative.exclude).not.toHaveBeenCalled();
   });
-});
-
-test.each([
-  ['ios', '18.0', false, 'notNeeded'],
-  ['android', 30, false, 'notNeeded'],
-  ['android', 31, true, 'allowed'],
-  ['android', 34, false, 'denied'],
-])('exact alarms on %s %s, allowed %s, are %s', async (os, version, allowed, status) => {
-  runOn(os, version);
-  mockNative.isAllowed.mockResolvedValue(allowed);
-  expect(await exactAlarms.status()).toBe(status);
-  await exactAlarms.openSettings();
-  expect(mockNative.openSettings).toHaveBeenCalledTimes(status === 'notNeeded' ? 0 : 1);
 });

@@ -33,6 +33,11 @@ export class File extends Entry {
     return path.extname(this.path);
   }
 
+  async move(target, { overwrite = false } = {}) {
+    if (target.exists && !overwrite) throw new Error(`${target.uri} exists`);
+    fs.renameSync(this.path, target.path);
+  }
+
   textSync() {
     return fs.readFileSync(this.path, 'utf8');
   }
@@ -55,11 +60,11 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { document: new Directory(root, 'Documents') };
+export const Paths = { document: new Directory(root, 'Documents'), cache: new Directory(root, 'Caches') };
 export const appGroup = new Directory(root, 'Group');
 
 beforeEach(() => {
-  for (const folder of [Paths.document.path, path.join(appGroup.path, 'ExpoWidgets')]) {
+  for (const folder of [Paths.document.path, Paths.cache.path, path.join(appGroup.path, 'ExpoWidgets')]) {
     fs.rmSync(folder, { recursive: true, force: true });
     fs.mkdirSync(folder, { recursive: true });
   }

@@ -1,31 +1,18 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import vm from 'node:vm';
 
+const ROOT = path.join(__dirname, '../../..');
 const LIBRARY = path.dirname(require.resolve('expo-widgets/package.json'));
 
-/** Builds the script that the widget's process runs, as expo-widgets does in an Xcode build. */
+/** Runs the step with which Xcode builds the script for the widget's process. */
 function buildBundle() {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'widget-runtime-'));
-  const output = path.join(folder, 'runtime.js');
-  const options = ['--platform', 'ios', '--dev', 'false', '--skip-server', '--max-workers', '2'];
-  const files = ['--entry-file', path.join(LIBRARY, 'bundle/index.ts'), '--bundle-output', output];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export:embed', ...options, ...files], {
-    cwd: path.join(__dirname, '../../..'),
+  execFileSync(process.execPath, [path.join(LIBRARY, 'scripts/build-bundle.mjs'), ROOT, '--max-workers', '2'], {
     stdio: 'pipe',
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_OVERRIDE_METRO_CONFIG: path.join(LIBRARY, 'metro.config.js'),
-    },
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  const bundle = fs.readFileSync(output, 'utf8');
-  fs.rmSync(folder, { recursive: true });
-  return bundle;
+  return fs.readFileSync(path.join(LIBRARY, 'bundle/build/ExpoWidgets.bundle'), 'utf8');
 }
 
 /** Renders a layout's source in a context that holds the runtime and nothing of the app. */
