@@ -30,6 +30,7 @@ export async function launch(device: Device): Promise<Runtime> {
     search: null,
     placeToRestore: null,
     waitingPress: null,
+    deletedId: null,
     historyVersion: 0,
     plansVersion: 0,
   });
@@ -40,6 +41,7 @@ export async function launch(device: Device): Promise<Runtime> {
     surfaceQueue: createQueue(),
     appStateQueue: createQueue(),
     askedToNotify: false,
+    fixesInHand: [],
   };
 
   // The app was killed while locating. The driver has moved on since, so it does not look again.

@@ -1,6 +1,6 @@
 import { planContentOf } from '@/domain/fees/rules';
 import { missingPlace } from '@/domain/fixes';
-import { finalEstimate, newSession } from '@/domain/sessions';
+import { finalEstimate, newSession, stayOf } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getActiveRecord, insertSession, updateSession } from '@/storage/sessions';
 
@@ -30,7 +30,7 @@ export async function closeActive(sql: Sql, at: number): Promise<boolean> {
   await updateSession(sql, session.id, {
     endedAt,
     frozenPlan: plan && planContentOf(plan),
-    ...finalEstimate(plan, session.startedAt, endedAt),
+    ...finalEstimate(stayOf(active), endedAt),
     ...(session.locationStatus === 'pending' && missingPlace('interrupted')),
   });
   return true;

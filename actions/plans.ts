@@ -1,4 +1,4 @@
-import { describeRules } from '@/domain/fees/describe';
+import { sameRules } from '@/domain/fees/compare';
 import { type PlanContent, planContentOf } from '@/domain/fees/rules';
 import { getPlan, plansNamed, putPlan, removePlan } from '@/storage/plans';
 import { setActivePlan } from '@/storage/sessions';
@@ -9,15 +9,6 @@ import type { Runtime } from './runtime';
 /** Puts a saved plan on the active session; null takes its plan off. */
 export const attachPlan = (runtime: Runtime, planId: string | null): Promise<void> =>
   commit(runtime, (sql) => setActivePlan(sql, planId));
-
-const termsOf = (plan: PlanContent): string =>
-  JSON.stringify([
-    describeRules(plan),
-    plan.periods.map((period) => period.unitMinutes),
-    plan.rounding,
-    plan.hasUnsupported,
-    plan.unsupportedNote,
-  ]);
 
 /** Saves a confirmed plan and gives its id. A new plan that repeats a saved one, name and all, is not stored twice. */
 export const savePlan = (
@@ -30,7 +21,7 @@ export const savePlan = (
     async (sql) => {
       const existing = options.id
         ? await getPlan(sql, options.id)
-        : (await plansNamed(sql, content.name)).find((plan) => termsOf(plan) === termsOf(content));
+        : (await plansNamed(sql, content.name)).find((plan) => sameRules(plan, content));
       const id = existing?.id ?? runtime.device.newId();
       const now = Date.now();
       const createdAt = existing?.createdAt ?? now;

@@ -1,4 +1,5 @@
 import type { AppState } from '@/domain/appState';
+import type { Fix } from '@/domain/fixes';
 import type { Press } from '@/domain/press';
 import type { HistoryEntry, Place, SessionRecord } from '@/domain/sessions';
 import type { AddressLabeler } from '@/services/addressLabeler/contract';
@@ -62,6 +63,8 @@ export interface Snapshot {
   placeToRestore: Place | null;
   /** A shortcut press made during the active session, waiting for the driver's answer. */
   waitingPress: Press | null;
+  /** The session last deleted, whose screen has to go whatever its fields hold. */
+  deletedId: string | null;
   /** These count the changes, so that a list knows to load again. */
   historyVersion: number;
   plansVersion: number;
@@ -77,6 +80,8 @@ export interface Runtime {
   /** Orders the writes of `appState`. */
   appStateQueue: Queue;
   askedToNotify: boolean;
+  /** What the receiver has reported while a Park button is in view, so that the tap finds a position waiting. */
+  fixesInHand: Fix[];
 }
 
 /** For work that no one waits on and that is done again at the next launch or change, so a failure loses nothing. */

@@ -1,10 +1,11 @@
-import { finalEstimate, type Memo, memoError, type Session, type Times, timesError } from '@/domain/sessions';
+import { type Memo, memoError, type Session, type Times, timesError } from '@/domain/sessions';
 import { getRecord, removeSession, updateSession } from '@/storage/sessions';
 
 import { commitToSession } from './commit';
 import { cancelSearch } from './locate';
 import { removeFiles } from './photos';
 import type { Runtime } from './runtime';
+import { changeStay } from './stay';
 
 /** Changes a session's times. An ended one is priced again from the plan that was frozen with it. */
 export const changeTimes = (
@@ -18,12 +19,7 @@ export const changeTimes = (
     if (!record) return;
     const error = timesError(record.session, change, Date.now());
     if (error) throw new RangeError(error);
-    const { startedAt, endedAt } = { ...record.session, ...change };
-    await updateSession(sql, id, {
-      ...change,
-      ...(change.startedAt !== undefined && { startSource: source }),
-      ...(endedAt !== null && finalEstimate(record.plan, startedAt, endedAt)),
-    });
+    await changeStay(sql, id, { ...change, ...(change.startedAt !== undefined && { startSource: source }) });
   });
 
 export async function saveMemo(runtime: Runtime, id: string, field: keyof Memo, text: string): Promise<void> {

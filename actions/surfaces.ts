@@ -1,7 +1,7 @@
 /** The one place that rebuilds what lives outside the app: cap reminders, the lock screen and the widgets. */
 import type { ParkedCar } from '@/domain/parkedCar';
 import { capReminders } from '@/domain/reminders';
-import { pinOf, type SessionRecord, spotOf } from '@/domain/sessions';
+import { pinOf, type SessionRecord, spotOf, stayOf } from '@/domain/sessions';
 
 import { inBackground, type Runtime } from './runtime';
 
@@ -10,15 +10,15 @@ const parkedCar = ({ session, plan }: SessionRecord): ParkedCar => ({
   startedAt: session.startedAt,
   pin: pinOf(session),
   spot: spotOf(session),
-  rules: plan,
+  stay: stayOf({ session, plan }),
 });
 
 async function refreshReminders(runtime: Runtime): Promise<void> {
   const { reminders, lifecycle, glancesNotify } = runtime.device;
   const { active, appState, search } = runtime.state.get();
   const lead = appState.reminderLeadMin;
-  const due =
-    active?.plan && lead !== null ? capReminders(active.plan, active.session.startedAt, Date.now(), lead) : [];
+  const stay = active && stayOf(active);
+  const due = stay && lead !== null ? capReminders(stay, Date.now(), lead) : [];
   const needed = due.length > 0 || (glancesNotify && active !== null && active.session.locationStatus !== 'pending');
   const permission = needed && (await reminders.permission());
   await reminders.replaceAll(permission === 'granted' ? due : []);

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { QuickForm } from './quickForm';
+
 export type TabRoutes = {
   ParkHere: undefined;
   PastSessions: undefined;
@@ -15,15 +17,21 @@ export type StackRoutes = {
   ActiveSession: undefined;
   CarDirection: undefined;
   FullMap: { sessionId: string; moving?: boolean };
-  ChoosePlan: undefined;
+  SpotEditor: { sessionId: string };
+  ChoosePlan: { sessionId: string };
   FeeDetails: undefined;
-  PlanEditor: { planId?: string; attach?: boolean };
+  PlanEditor: { planId?: string; sessionId?: string; atGap?: boolean; quick?: QuickForm };
   Capture: CapturePurpose;
   /** A null `uri` opens the review with blank fields. */
   SignReview: { uri: string | null; attach: boolean };
   TicketReview: { uri: string | null; sessionId: string };
   PastSession: { sessionId: string };
-  EditTime: { sessionId: string; field: 'startedAt' | 'endedAt' };
+  EditTime: {
+    sessionId: string;
+    field: 'startedAt' | 'endedAt';
+    /** Ending the active session makes way for one that starts then. */
+    next?: { at: number; by: 'tap' | 'shortcut' };
+  };
   MemoPhoto: { sessionId: string; photoId: string };
   Interstitial: { title: string; body: string };
 };

@@ -7,14 +7,6 @@ export const DISCLAIMER = '金額は目安です。実際の料金は現地で�
 export const SHORT_DISCLAIMER = '目安です。料金は現地で確認';
 export const NO_LOCATION = '位置情報を取得できません';
 
-export const DAY_TYPE_LABELS = {
-  all: '全日',
-  weekday: '平日',
-  weekendHoliday: '土日祝',
-  monToSat: '月〜土',
-  sundayHoliday: '日祝',
-} as const;
-
 export const ELAPSED = '経過時間';
 export const SAVE_FAILED = '保存できませんでした';
 export const SAVE_FAILED_ADVICE = '端末の空き容量を確認して、もう一度お試しください。';

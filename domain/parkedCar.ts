@@ -1,4 +1,4 @@
-import type { FeeRules } from './fees/rules';
+import type { Stay } from './fees/stay';
 
 /** What the lock screen and the widgets are told about the active session. */
 export interface ParkedCar {
@@ -7,5 +7,5 @@ export interface ParkedCar {
   pin: { lat: number; lng: number } | null;
   /** Floor and bay, such as `3F C-12`; empty when neither is set. */
   spot: string;
-  rules: FeeRules | null;
+  stay: Stay | null;
 }

@@ -1,9 +1,9 @@
 import { formatMoment } from '@/utils/format';
 import { DAY_MS, jstMinute, MINUTE_MS } from '@/utils/jst';
 
-import { type CapEnd, capResets } from './fees/breakdown';
+import { type CapEnd, capResets } from './fees/capState';
 import { describeCap } from './fees/describe';
-import type { FeeRules } from './fees/rules';
+import type { Stay } from './fees/stay';
 
 /** iOS keeps 64 waiting notifications, and drops the soonest ones past that. */
 const MOST_REMINDERS = 30;
@@ -17,10 +17,10 @@ interface CapReminder {
 }
 
 /** One reminder `leadMin` before each coming reset. The text names the clock time, so it stays true if it comes late. */
-export function capReminders(rules: FeeRules, startedAt: number, now: number, leadMin: number): CapReminder[] {
+export function capReminders(stay: Stay, now: number, leadMin: number): CapReminder[] {
   const lead = leadMin * MINUTE_MS;
   const byMinute = new Map<number, CapEnd[]>();
-  for (const reset of capResets(rules, startedAt, now + lead, now + HORIZON_MS)) {
+  for (const reset of capResets(stay, now + lead, now + HORIZON_MS)) {
     const minute = jstMinute(reset.at);
     byMinute.set(minute, [...(byMinute.get(minute) ?? []), reset]);
   }

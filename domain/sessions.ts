@@ -6,6 +6,7 @@ import { countCharacters } from '@/utils/typed';
 import { describeNoAmount } from './fees/describe';
 import { feeAt } from './fees/estimate';
 import type { PlanContent } from './fees/rules';
+import { type Discount, newStay, NO_DISCOUNT, type Stay } from './fees/stay';
 
 /** Why there is no pin, or why it is rough. */
 export type LocationProblem = 'denied' | 'servicesOff' | 'approximate' | 'noFix' | 'interrupted';
@@ -24,6 +25,8 @@ export interface Place {
 
 export interface FinalEstimate {
   finalEstimateYen: number | null;
+  /** The higher amount, for as long as a cap that made a difference is unsettled. */
+  finalOnceYen: number | null;
   finalEstimateReason: string | null;
 }
 
@@ -41,11 +44,18 @@ export interface Session extends Place, Memo, FinalEstimate {
   feePlanId: string | null;
   /** The plan as it stood at End. Later edits to the plan, or its deletion, leave this alone. */
   frozenPlan: PlanContent | null;
+  /** True when a frozen plan was stored and cannot be read. */
+  planDamaged: boolean;
+  discount: Discount;
+  /** The time by which the driver has chosen to leave. */
+  leaveBy: number | null;
 }
 
 export interface Photo {
   id: string;
   sessionId: string;
+  /** `sign` is the fee sign, kept as evidence of the price. */
+  kind: 'spot' | 'sign';
   /** Relative to the private photo folder, whose own path changes when iOS updates the app. */
   filePath: string;
   createdAt: number;
@@ -64,6 +74,10 @@ export interface HistoryEntry extends FinalEstimate {
   endedAt: number;
   addressLabel: string | null;
   planName: string | null;
+  floor: string;
+  bay: string;
+  /** The start of the note's first line. */
+  noteLine: string;
 }
 
 export const FLOORS = ['B3', 'B2', 'B1', '1F', '2F', '3F', '4F', '5F', '6F', '7F', '8F', '屋上'] as const;
@@ -90,7 +104,11 @@ export const newSession = (id: string, startedAt: number, startSource: Session['
   note: '',
   feePlanId: null,
   frozenPlan: null,
+  planDamaged: false,
+  discount: NO_DISCOUNT,
+  leaveBy: null,
   finalEstimateYen: null,
+  finalOnceYen: null,
   finalEstimateReason: null,
 });
 
@@ -105,11 +123,20 @@ export const placeOf = (from: Place): Place => {
 /** `3F C-12`, or empty. */
 export const spotOf = ({ floor, bay }: Memo): string => `${floor} ${bay.normalize('NFKC').trim()}`.trim();
 
-export function finalEstimate(plan: PlanContent | null, startedAt: number, endedAt: number): FinalEstimate {
-  const fee = feeAt(plan, startedAt, endedAt);
+/** What the engine is given for a session; null while it has no plan. */
+export const stayOf = ({
+  session,
+  plan,
+}: {
+  session: Pick<Session, 'startedAt' | 'discount'>;
+  plan: PlanContent | null;
+}): Stay | null => plan && newStay(plan, session.startedAt, session.discount);
+
+export function finalEstimate(stay: Stay | null, endedAt: number): FinalEstimate {
+  const fee = feeAt(stay, endedAt);
   return 'yen' in fee
-    ? { finalEstimateYen: fee.yen, finalEstimateReason: null }
-    : { finalEstimateYen: null, finalEstimateReason: describeNoAmount(fee) };
+    ? { finalEstimateYen: fee.yen, finalOnceYen: fee.onceYen, finalEstimateReason: null }
+    : { finalEstimateYen: null, finalOnceYen: null, finalEstimateReason: describeNoAmount(fee) };
 }
 
 export function memoError(field: keyof Memo, text: string): string | undefined {

@@ -4,7 +4,7 @@ import { deleteSession } from '@/actions/sessions';
 import { DISCLAIMER } from '@/constants/wording';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime } from '@/context/runtime';
-import { finalEstimate, type SessionRecord } from '@/domain/sessions';
+import { finalEstimate, type SessionRecord, stayOf } from '@/domain/sessions';
 import { formatDuration, formatYen } from '@/utils/format';
 
 import { useAttempt } from './useAttempt';
@@ -22,7 +22,7 @@ export function useSessionEnding({ session, plan }: SessionRecord): Record<'end'
     async end() {
       // The moment of the tap, so that the amount asked about is the amount kept.
       const endedAt = Date.now();
-      const { finalEstimateYen: yen } = finalEstimate(plan, session.startedAt, endedAt);
+      const { finalEstimateYen: yen } = finalEstimate(stayOf({ session, plan }), endedAt);
       const fee = yen === null ? '' : `・${formatYen(yen)}\n${DISCLAIMER}`;
       const message = `${formatDuration(endedAt - session.startedAt)}${fee}`;
       if (!(await dialogs.confirm({ icon: 'flag', title: '駐車を終了しますか？', message, action: '終了する' })))

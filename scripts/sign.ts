@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
+import { withShorthand } from '@/domain/fees/schema';
 import { readSign } from '@/domain/signs/readSign';
 import type { TextLine } from '@/domain/text/lines';
 
@@ -27,7 +28,11 @@ async function readPhoto(file: string): Promise<TextLine[]> {
 
 void answerJsonLines(inputSchema, async ({ lines, photo }) => {
   const { plan, questions, remarks } = readSign(photo ? await readPhoto(photo) : (lines ?? []));
-  return { plan, questions: questions.map(({ text }) => text), remarks: remarks.map(({ text }) => text) };
+  return {
+    plan: plan && withShorthand(plan),
+    questions: questions.map(({ text }) => text),
+    remarks: remarks.map(({ text }) => text),
+  };
 }).finally(() =>
   reader?.then(
     (opened) => opened.close(),

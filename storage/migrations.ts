@@ -81,4 +81,42 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE takenPresses (id TEXT PRIMARY KEY NOT NULL);
   `,
+  // A plan's rules become one JSON value, in the spec's shorthand. Patching onto {} drops what a cap's kind leaves null.
+  `
+  ALTER TABLE feePlans ADD COLUMN rules TEXT NOT NULL DEFAULT '';
+  ALTER TABLE feePlans ADD COLUMN autoNamed INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE feePlans ADD COLUMN madeFor TEXT;
+  UPDATE feePlans SET
+    autoNamed = name GLOB '*¥*' AND trim(name, '0123456789分 ¥,・最大') = '',
+    rules = json_object(
+      'freeMinutes', freeMinutes,
+      'freeKind', freeKind,
+      'firstBlock', json(iif(firstBlockMinutes IS NULL, 'null', json_object('minutes', firstBlockMinutes, 'yen', firstBlockYen))),
+      'rounding', rounding,
+      'hasUnsupported', json(iif(hasUnsupported, 'true', 'false')),
+      'periods', json((
+        SELECT json_group_array(json_object('dayType', dayType, 'startMin', startMin, 'endMin', endMin,
+          'unitMinutes', unitMinutes, 'unitYen', unitYen))
+        FROM (SELECT * FROM ratePeriods WHERE planId = feePlans.id ORDER BY position))),
+      'caps', json((
+        SELECT json_group_array(json_patch('{}', json_object('kind', kind, 'hours', hours,
+          'windowStartMin', windowStartMin, 'windowEndMin', windowEndMin,
+          'amountYen', amountYen, 'dayType', dayType, 'repeats', json(iif(repeats, 'true', 'false')))))
+        FROM (SELECT * FROM caps WHERE planId = feePlans.id ORDER BY position))));
+  DROP TABLE ratePeriods;
+  DROP TABLE caps;
+  ALTER TABLE feePlans DROP COLUMN freeMinutes;
+  ALTER TABLE feePlans DROP COLUMN freeKind;
+  ALTER TABLE feePlans DROP COLUMN firstBlockMinutes;
+  ALTER TABLE feePlans DROP COLUMN firstBlockYen;
+  ALTER TABLE feePlans DROP COLUMN rounding;
+  ALTER TABLE feePlans DROP COLUMN hasUnsupported;
+
+  ALTER TABLE sessions ADD COLUMN discountMinutes INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sessions ADD COLUMN discountYen INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sessions ADD COLUMN leaveBy INTEGER;
+  ALTER TABLE sessions ADD COLUMN finalOnceYen INTEGER;
+
+  ALTER TABLE photos ADD COLUMN kind TEXT NOT NULL DEFAULT 'spot';
+  `,
 ];

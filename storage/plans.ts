@@ -1,38 +1,33 @@
-import type { Cap, FeePlan, RatePeriod } from '@/domain/fees/rules';
+import { BLANK_RULES, type FeePlan, type FeeRules, rulesOf } from '@/domain/fees/rules';
+import { feeRulesSchema } from '@/domain/fees/schema';
 import { GOOD_ACCURACY_M } from '@/domain/fixes';
 import { degreesAcross, type LatLng } from '@/utils/geo';
 
 import { insertRow, type Sql, type SqlValue } from './database';
+import { parseStored } from './parseStored';
 
-type PlanRow = Omit<FeePlan, 'firstBlock' | 'hasUnsupported' | 'isDraft' | 'periods' | 'caps'> & {
-  firstBlockMinutes: number | null;
-  firstBlockYen: number;
-  hasUnsupported: number;
-  periods: string;
-  caps: string;
+type PlanRow = Pick<FeePlan, 'id' | 'name' | 'unsupportedNote' | 'createdAt' | 'updatedAt'> & {
+  autoNamed: number;
+  rules: string;
 };
 
-/** A plan with its rows in one statement. Patching onto `{}` drops the columns that a cap's kind leaves null. */
-const SELECT_PLANS = `
-  SELECT *,
-    (SELECT json_group_array(json_object('dayType', dayType, 'startMin', startMin, 'endMin', endMin,
-        'unitMinutes', unitMinutes, 'unitYen', unitYen))
-      FROM (SELECT * FROM ratePeriods WHERE planId = feePlans.id ORDER BY position)) AS periods,
-    (SELECT json_group_array(json_patch('{}', json_object('kind', kind, 'hours', hours,
-        'windowStartMin', windowStartMin, 'windowEndMin', windowEndMin,
-        'amountYen', amountYen, 'dayType', dayType, 'repeats', repeats)))
-      FROM (SELECT * FROM caps WHERE planId = feePlans.id ORDER BY position)) AS caps
-  FROM feePlans`;
+/** A damaged plan gives no amount, and can still be seen, typed again or deleted. */
+const DAMAGED: FeeRules & Pick<FeePlan, 'unsupportedNote'> = {
+  ...BLANK_RULES,
+  hasUnsupported: true,
+  unsupportedNote: '保存された料金を読み込めませんでした。入力し直してください。',
+};
 
 async function selectPlans(sql: Sql, clauses: string, params: SqlValue[]): Promise<FeePlan[]> {
-  const rows = await sql.getAllAsync<PlanRow>(`${SELECT_PLANS} ${clauses}`, params);
-  return rows.map(({ firstBlockMinutes, firstBlockYen, ...row }) => ({
+  const rows = await sql.getAllAsync<PlanRow>(
+    `SELECT id, name, autoNamed, unsupportedNote, rules, createdAt, updatedAt FROM feePlans ${clauses}`,
+    params,
+  );
+  return rows.map(({ rules, autoNamed, ...row }) => ({
     ...row,
-    firstBlock: firstBlockMinutes === null ? null : { minutes: firstBlockMinutes, yen: firstBlockYen },
-    hasUnsupported: row.hasUnsupported === 1,
+    ...(parseStored(feeRulesSchema, rules) ?? DAMAGED),
+    autoNamed: autoNamed === 1,
     isDraft: false,
-    periods: JSON.parse(row.periods) as RatePeriod[],
-    caps: (JSON.parse(row.caps) as Cap[]).map((cap) => ({ ...cap, repeats: Boolean(cap.repeats) })),
   }));
 }
 
@@ -63,17 +58,22 @@ export async function planLastUsedNear(sql: Sql, place: LatLng, metres: number):
   return plan ?? null;
 }
 
-/** Creates or replaces a plan. Call inside a transaction. */
-export async function putPlan(sql: Sql, { firstBlock, periods, caps, ...plan }: FeePlan): Promise<void> {
-  const row = { ...plan, firstBlockMinutes: firstBlock?.minutes ?? null, firstBlockYen: firstBlock?.yen ?? null };
+/** Creates or replaces a plan. */
+export async function putPlan(sql: Sql, plan: FeePlan): Promise<void> {
+  const { id, name, autoNamed, unsupportedNote, createdAt, updatedAt, isDraft } = plan;
+  const rules = JSON.stringify(rulesOf(plan));
+  const row: Record<Exclude<keyof FeePlan, keyof FeeRules> | 'rules', SqlValue> = {
+    id,
+    name,
+    autoNamed,
+    unsupportedNote,
+    rules,
+    createdAt,
+    updatedAt,
+    isDraft,
+  };
   const updates = Object.keys(row).flatMap((column) => (column === 'id' ? [] : `${column} = excluded.${column}`));
   await insertRow(sql, 'feePlans', row, `ON CONFLICT (id) DO UPDATE SET ${updates.join()}`);
-  for (const [table, parts] of Object.entries({ ratePeriods: periods, caps })) {
-    await sql.runAsync(`DELETE FROM ${table} WHERE planId = ?`, [plan.id]);
-    for (const [position, part] of parts.entries()) {
-      await insertRow(sql, table, { id: `${plan.id}/${position}`, planId: plan.id, position, ...part });
-    }
-  }
 }
 
 export async function removePlan(sql: Sql, id: string): Promise<void> {

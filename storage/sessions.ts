@@ -1,30 +1,43 @@
-import type { PlanContent } from '@/domain/fees/rules';
+import { planContentSchema } from '@/domain/fees/schema';
 import type { HistoryEntry, Photo, Session, SessionRecord } from '@/domain/sessions';
 
 import { insertRow, type Sql, type SqlValue } from './database';
+import { parseStored } from './parseStored';
 import { getPlan } from './plans';
 
-type SessionRow = Omit<Session, 'pinByHand' | 'frozenPlan'> & {
+type SessionRow = Omit<Session, 'pinByHand' | 'frozenPlan' | 'planDamaged' | 'discount'> & {
+  discountMinutes: number;
+  discountYen: number;
   pinByHand: number;
   frozenPlan: string | null;
   photos: string;
 };
 
-const toRow = ({ frozenPlan, ...columns }: Partial<Session>): Record<string, SqlValue> =>
-  frozenPlan === undefined ? columns : { ...columns, frozenPlan: frozenPlan && JSON.stringify(frozenPlan) };
+const toRow = ({ frozenPlan, discount, planDamaged, ...columns }: Partial<Session>): Record<string, SqlValue> => ({
+  ...columns,
+  ...(frozenPlan !== undefined && { frozenPlan: frozenPlan && JSON.stringify(frozenPlan) }),
+  ...(discount && { discountMinutes: discount.minutes, discountYen: discount.yen }),
+});
 
 async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Promise<SessionRecord | null> {
   const [found] = await sql.getAllAsync<SessionRow>(
     `SELECT *,
-       (SELECT json_group_array(json_object('id', id, 'sessionId', sessionId, 'filePath', filePath, 'createdAt', createdAt))
+       (SELECT json_group_array(json_object('id', id, 'sessionId', sessionId, 'kind', kind, 'filePath', filePath,
+          'createdAt', createdAt))
         FROM (SELECT * FROM photos WHERE sessionId = sessions.id ORDER BY createdAt)) AS photos
      FROM sessions ${clauses}`,
     params,
   );
   if (!found) return null;
-  const { photos, ...row } = found;
-  const frozenPlan = row.frozenPlan === null ? null : (JSON.parse(row.frozenPlan) as PlanContent);
-  const session = { ...row, pinByHand: row.pinByHand === 1, frozenPlan };
+  const { photos, discountMinutes, discountYen, ...row } = found;
+  const frozenPlan = row.frozenPlan === null ? null : parseStored(planContentSchema, row.frozenPlan);
+  const session: Session = {
+    ...row,
+    pinByHand: row.pinByHand === 1,
+    discount: { minutes: discountMinutes, yen: discountYen },
+    frozenPlan,
+    planDamaged: row.frozenPlan !== null && frozenPlan === null,
+  };
   const plan = session.endedAt === null && session.feePlanId ? await getPlan(sql, session.feePlanId) : frozenPlan;
   return { session, plan, photos: JSON.parse(photos) as Photo[] };
 }
@@ -62,8 +75,9 @@ export async function removeSession(sql: Sql, id: string): Promise<void> {
 /** Ended sessions, newest first. Each page starts from the last entry of the one before, so depth costs nothing. */
 export const listHistory = (sql: Sql, after: HistoryEntry | undefined, limit: number): Promise<HistoryEntry[]> =>
   sql.getAllAsync<HistoryEntry>(
-    `SELECT id, startedAt, endedAt, addressLabel, finalEstimateYen, finalEstimateReason,
-       json_extract(frozenPlan, '$.name') AS planName
+    `SELECT id, startedAt, endedAt, addressLabel, floor, bay, finalEstimateYen, finalOnceYen, finalEstimateReason,
+       substr(ltrim(note, ' 　' || char(10)), 1, min(80, instr(ltrim(note, ' 　' || char(10)) || char(10), char(10)) - 1)) AS noteLine,
+       iif(json_valid(frozenPlan), json_extract(frozenPlan, '$.name'), NULL) AS planName
      FROM sessions WHERE endedAt IS NOT NULL AND (startedAt, id) < (?, ?)
      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],

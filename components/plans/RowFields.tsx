@@ -7,14 +7,14 @@ import { Field, FieldError } from '@/components/ui/Field';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
-import { DAY_TYPE_LABELS } from '@/constants/wording';
-import { DAY_TYPES } from '@/domain/fees/rules';
+import { DAY_TYPE_LABELS } from '@/domain/fees/describe';
+import { NAMED_DAY_TYPES } from '@/domain/fees/rules';
 import type { CapRow, PeriodRow } from '@/domain/plans/form';
 import type { FieldStatus } from '@/hooks/usePlanForm';
 import { formatTimeOfDay } from '@/utils/format';
 import { parseTimeOfDay } from '@/utils/typed';
 
-const DAYS = DAY_TYPES.map((dayType) => [dayType, DAY_TYPE_LABELS[dayType]] as const);
+const DAYS = NAMED_DAY_TYPES.map((dayType) => [dayType, DAY_TYPE_LABELS[dayType]] as const);
 const CAP_KINDS = [
   ['rolling', '入庫後の時間'],
   ['calendarDay', '当日24時まで'],

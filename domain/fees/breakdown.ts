@@ -1,143 +1,145 @@
-import { DAY_MINUTES, fromJstMinute, jstDay, jstMinute, MINUTE_MS } from '@/utils/jst';
+import { DAY_MINUTES, DAY_MS, jstMinute, MINUTE_MS } from '@/utils/jst';
 
-import { appliedBlocks, blockFrom } from './capBlocks';
-import { dayKindOf, holdsOnDay } from './days';
-import { costOfUnits, Meter, type Run, unitsOwed } from './meter';
-import { nextEdge, periodAt } from './periods';
-import type { Cap, FeeRules, RatePeriod } from './rules';
+import { type CapBlocks, capBlocksOf } from './capBlocks';
+import { feeAt } from './estimate';
+import { isTier, type Run } from './meter';
+import { periodAt } from './periods';
+import type { Cap, Opening, RatePeriod, Tier } from './rules';
+import type { Stay } from './stay';
+import { NO_OPENING, type Tariff, tariffOf } from './tariff';
+import { recentRuns } from './walk';
 
-// Everything here expects rules that `feeOutlook` gives an amount for.
+/** What a longer stay owed before its last lines, or its last days, is one subtotal. */
+const MOST_CHARGES = 30;
+const LISTED_MS = 32 * DAY_MS;
 
 /** A boundary that a unit ran across, where operators differ on what to charge. */
 export type Crossing = 'rate' | 'dayType' | 'capBlock';
 
-export interface FeeLine {
+/** A stretch of the stay under one price. */
+export type Charge = {
   from: number;
   to: number;
-  units: number;
-  unitMinutes: number;
-  unitYen: number;
-  isFirstBlock: boolean;
-  /** After caps. The lines add up to the amount. */
   yen: number;
-  /** The cap that made the line cheaper than its units. */
+  /** The cap that made the line cheaper than its price. */
   cappedBy: Cap | null;
   /** What the line's last unit ran across. */
   crossings: Crossing[];
-}
+} & (
+  | { kind: 'tier'; tier: Tier }
+  | { kind: 'flat'; period: RatePeriod }
+  | { kind: 'units'; period: RatePeriod; units: number }
+);
 
-/** The runs that are owed, the last one cut to its owed units. */
-function owedRuns(rules: FeeRules, startedAt: number, now: number): Run[] {
-  const meter = new Meter(rules, startedAt);
-  const runs: Run[] = [];
-  for (;;) {
-    const run = meter.next();
-    const units = unitsOwed(rules, run, now - startedAt);
-    if (units > 0) runs.push({ ...run, units, yen: costOfUnits(run, units) });
-    if (units < run.units) return runs;
-  }
-}
+/** The lines add up to the amount. */
+export type FeeLine =
+  | Charge
+  | { kind: 'freeTime'; opening: Opening; yen: 0 }
+  | { kind: 'discountTime'; minutes: number; yen: 0 }
+  | { kind: 'subtotal'; to: number; yen: number }
+  /** `yen` is what came off, and so not above zero. */
+  | { kind: 'discountYen'; offered: number; yen: number }
+  /** What was worked out at End, where today's engine and holiday list no longer give the same. */
+  | { kind: 'stored'; yen: number };
 
 const sameRate = (a: RatePeriod | undefined, b: RatePeriod | undefined): boolean =>
   a?.unitMinutes === b?.unitMinutes && a?.unitYen === b?.unitYen;
 
-/** The boundaries strictly inside the JST minutes `from` to `to`. */
-function crossingsWithin({ periods, caps }: FeeRules, start: number, from: number, to: number): Crossing[] {
+/** The changes of rate strictly inside the JST minutes `from` to `to`, for a unit begun `sinceEntry` minutes in. */
+function rateCrossings(tariff: Tariff, own: RatePeriod, from: number, to: number, sinceEntry: number): Crossing[] {
   const found = new Set<Crossing>();
-  const kindAt = (minute: number) => dayKindOf(Math.floor(minute / DAY_MINUTES));
-  const edgeAfter = (minute: number) => minute - (minute % DAY_MINUTES) + nextEdge(periods, minute % DAY_MINUTES);
-  const opening = periodAt(periods, kindAt(from), from % DAY_MINUTES);
-  for (let edge = edgeAfter(from); edge < to; edge = edgeAfter(edge)) {
-    if (sameRate(opening, periodAt(periods, kindAt(edge), edge % DAY_MINUTES))) continue;
-    found.add(sameRate(opening, periodAt(periods, kindAt(from), edge % DAY_MINUTES)) ? 'dayType' : 'rate');
+  const ownKind = tariff.kindOf(Math.floor(from / DAY_MINUTES));
+  for (let minute = from; minute < to;) {
+    const { period, until } = tariff.periodFrom(minute, sinceEntry + minute - from);
+    const onOwnDay = periodAt(tariff.rules.periods, ownKind, minute % DAY_MINUTES, sinceEntry);
+    if (!sameRate(own, period)) found.add(sameRate(own, onOwnDay) ? 'dayType' : 'rate');
+    minute = until;
   }
-  const blocks = caps.flatMap((cap) => appliedBlocks(cap, start, from, to - 1));
-  if (blocks.some((block) => block.from > from || block.to < to)) found.add('capBlock');
   return [...found];
 }
 
-/** The owed units, grouped for as long as the rate and the cap blocks stay the same. */
-export function feeBreakdown(rules: FeeRules, startedAt: number, now: number): FeeLine[] {
-  const start = jstMinute(startedAt);
-  const lines: FeeLine[] = [];
-  let previous: { period: RatePeriod | null; blocks: string } | undefined;
-  for (const { offset, units, unitMinutes, unitYen, yen, period, tightestCap } of owedRuns(rules, startedAt, now)) {
-    const end = offset + units * unitMinutes;
-    const blocks = rules.caps.map((cap) => appliedBlocks(cap, start, start + offset, start + offset)[0]?.from).join();
-    const line: FeeLine = {
-      from: startedAt + offset * MINUTE_MS,
-      to: startedAt + end * MINUTE_MS,
-      units,
-      unitMinutes,
-      unitYen,
-      isFirstBlock: period === null,
-      yen,
-      cappedBy: yen < units * unitYen ? tightestCap : null,
-      crossings: crossingsWithin(rules, start, start + end - unitMinutes, Math.min(start + end, jstMinute(now) + 1)),
-    };
-    const last = lines.at(-1);
-    if (last && previous?.period === period && previous.blocks === blocks && last.crossings.length === 0) {
-      const merged = { from: last.from, units: last.units + units, yen: last.yen + yen };
-      Object.assign(last, line, merged, { cappedBy: line.cappedBy ?? last.cappedBy });
-    } else {
-      lines.push(line);
+/** What the last unit of a run has run across by `now`. A flat fee covers its span whatever happens in it. */
+function crossingsOf(stay: Stay, caps: CapBlocks[], run: Run, now: number): Crossing[] {
+  const { source } = run;
+  if (!isTier(source) && typeof source.unitMinutes !== 'number') return [];
+  const start = jstMinute(stay.startedAt);
+  const offset = run.offset + (run.units - 1) * run.unitMinutes;
+  const from = start + offset;
+  const to = Math.min(start + run.endOffset, jstMinute(now) + 1);
+  const found = isTier(source)
+    ? []
+    : rateCrossings(tariffOf(stay.rules), source, from, to, offset - stay.discount.minutes);
+  const crossesBlock = caps.some((blocks) =>
+    blocks.applied(from, to - 1).some((each) => each.from > from || each.to < to),
+  );
+  return crossesBlock ? [...found, 'capBlock'] : found;
+}
+
+function chargeOf({ startedAt }: Stay, run: Run, crossings: Crossing[], now: number): Charge {
+  const { source, units, unitYen, yen } = run;
+  const from = startedAt + run.offset * MINUTE_MS;
+  const to = startedAt + run.endOffset * MINUTE_MS;
+  const charge = { from, to, yen, cappedBy: yen < units * unitYen ? run.tightestCap : null, crossings };
+  if (isTier(source)) return { ...charge, kind: 'tier', tier: source };
+  if (typeof source.unitMinutes === 'number') return { ...charge, kind: 'units', period: source, units };
+  return { ...charge, to: source.unitMinutes === 'stay' ? Math.min(to, now) : to, kind: 'flat', period: source };
+}
+
+/** A tier, or a flat fee for the stay, is the whole fee so far, so its line takes in everything before it. */
+const isWholeFee = ({ source, unitYen }: Run): boolean =>
+  isTier(source) || (source.unitMinutes === 'stay' && unitYen > 0);
+
+/** The last charges, grouped for as long as the rate and the cap blocks stay the same. */
+function lastCharges(stay: Stay, runs: Run[], now: number): Charge[] {
+  const caps = capBlocksOf(tariffOf(stay.rules), jstMinute(stay.startedAt));
+  const charges: Charge[] = [];
+  for (let index = runs.length - 1; index >= 0 && charges.length <= MOST_CHARGES; index--) {
+    const run = runs[index]!;
+    const charge = chargeOf(stay, run, crossingsOf(stay, caps, run, now), now);
+    if (isWholeFee(run)) {
+      const cappedBy =
+        charge.cappedBy ?? runs.slice(0, index).find((each) => each.yen < each.units * each.unitYen)?.tightestCap;
+      return [{ ...charge, from: stay.startedAt, yen: run.before + run.yen, cappedBy: cappedBy ?? null }, ...charges];
     }
-    previous = { period, blocks };
+    const [later] = charges;
+    const following = runs[index + 1];
+    const goesOn = following?.source === run.source && following.capChanges === run.capChanges;
+    if (goesOn && later?.kind === 'units' && charge.crossings.length === 0) {
+      const cappedBy = later.cappedBy ?? charge.cappedBy;
+      charges[0] = { ...later, from: charge.from, units: later.units + run.units, yen: later.yen + run.yen, cappedBy };
+    } else {
+      charges.unshift(charge);
+    }
   }
+  return charges.slice(-MOST_CHARGES);
+}
+
+const sumOf = (lines: readonly FeeLine[]): number => lines.reduce((sum, { yen }) => sum + yen, 0);
+
+/** The lines behind `feeAt(stay, now).yen`. The rules must give an amount. */
+export function feeBreakdown(stay: Stay, now: number): FeeLine[] {
+  const { startedAt, discount, rules } = stay;
+  const { runs, total } = recentRuns(stay, Math.max(0, now - startedAt), LISTED_MS);
+  const charges = lastCharges(stay, runs, now);
+  const opening = tariffOf(rules).openingFor(startedAt) ?? NO_OPENING;
+  const earlier = total - sumOf(charges);
+  const lines: FeeLine[] = [];
+  if (
+    opening.freeMinutes > 0 &&
+    (opening.freeKind === 'deduct' || now - startedAt <= opening.freeMinutes * MINUTE_MS)
+  ) {
+    lines.push({ kind: 'freeTime', opening, yen: 0 });
+  }
+  if (discount.minutes > 0) lines.push({ kind: 'discountTime', minutes: discount.minutes, yen: 0 });
+  if (earlier > 0) lines.push({ kind: 'subtotal', to: charges[0]?.from ?? now, yen: earlier });
+  lines.push(...charges);
+  if (discount.yen > 0)
+    lines.push({ kind: 'discountYen', offered: discount.yen, yen: 0 - Math.min(total, discount.yen) });
   return lines;
 }
 
-/** When a cap's block ends. A rolling block keeps the seconds of the start. */
-const blockEnd = (cap: Cap, startedAt: number, to: number): number =>
-  cap.kind === 'rolling' ? startedAt + (to - jstMinute(startedAt)) * MINUTE_MS : fromJstMinute(to);
-
-export interface CapEnd {
-  cap: Cap;
-  at: number;
-}
-
-/** The cap that is used up now, and when its block ends; of several, the one that lasts longest. */
-export function reachedCap(rules: FeeRules, startedAt: number, now: number): CapEnd | null {
-  const start = jstMinute(startedAt);
-  const runs = rules.caps.length > 0 ? owedRuns(rules, startedAt, now) : [];
-  let reached: CapEnd | null = null;
-  for (const cap of rules.caps) {
-    const minute = cap.kind === 'rolling' ? start + Math.floor((now - startedAt) / MINUTE_MS) : jstMinute(now);
-    const block = blockFrom(cap, start, Math.max(start, minute));
-    if (!block.applies || block.from > minute) continue;
-    const used = runs.reduce((sum, run) => (start + run.offset >= block.from ? sum + run.yen : sum), 0);
-    const at = blockEnd(cap, startedAt, block.to);
-    if (used >= cap.amountYen && (!reached || at > reached.at)) reached = { cap, at };
-  }
-  return reached;
-}
-
-/** Every end of a block that a cap limits, after `now` and up to `until`, soonest first. */
-export function capResets(rules: FeeRules, startedAt: number, now: number, until: number): CapEnd[] {
-  const start = jstMinute(startedAt);
-  return rules.caps
-    .flatMap((cap) =>
-      appliedBlocks(cap, start, Math.max(start, jstMinute(now) - 1), jstMinute(until)).map((block) => ({
-        cap,
-        at: blockEnd(cap, startedAt, block.to),
-      })),
-    )
-    .filter(({ at }) => at > now && at <= until)
-    .sort((a, b) => a.at - b.at);
-}
-
-/** Whether a block that has opened by `now` runs, by `through`, into a day on which its cap does not hold. */
-export function capOutlastsItsDay(rules: FeeRules, startedAt: number, now: number, through: number): boolean {
-  const start = jstMinute(startedAt);
-  return rules.caps.some(
-    (cap) =>
-      cap.dayType !== 'all' &&
-      appliedBlocks(cap, start, start, jstMinute(now)).some((block) => {
-        const lastDay = jstDay(Math.min(blockEnd(cap, startedAt, block.to) - 1, through));
-        for (let day = Math.floor(block.from / DAY_MINUTES) + 1; day <= lastDay; day++) {
-          if (!holdsOnDay(cap.dayType, day)) return true;
-        }
-        return false;
-      }),
-  );
+/** The lines behind an ended stay's stored amount, which they add up to whatever has changed since. */
+export function endedBreakdown(stay: Stay, endedAt: number, storedYen: number): FeeLine[] {
+  const fee = feeAt(stay, endedAt);
+  return 'yen' in fee && fee.yen === storedYen ? feeBreakdown(stay, endedAt) : [{ kind: 'stored', yen: storedYen }];
 }

@@ -1,31 +1,45 @@
-import { DAY_MINUTES, jstMinute, MINUTE_MS } from '@/utils/jst';
+import { DAY_MINUTES, jstMinute, MINUTE_MS, modulo } from '@/utils/jst';
 
-import { blockFrom } from './capBlocks';
-import { dayKindOf, isListedDay, isUndecidable } from './days';
-import { nextEdge, periodAt } from './periods';
-import type { Cap, FeeRules, RatePeriod } from './rules';
+import { type CapBlocks, capBlocksOf } from './capBlocks';
+import { isUndecidable } from './days';
+import type { Cap, Opening, RatePeriod, Tier } from './rules';
+import type { Stay } from './stay';
+import { NO_OPENING, type Tariff, tariffOf } from './tariff';
 
-/** Equal units, back to back, that all start under one period and in the same cap blocks. */
+/** Longer than any stay that is priced. */
+const FOREVER_MINUTES = 200 * 366 * DAY_MINUTES;
+/** Whatever could cut a unit short does so within a year of the last threshold, holidays included. */
+const CUT_SEARCH_MINUTES = 366 * DAY_MINUTES;
+
+/** Equal units, back to back, that all start under one price and in the same cap blocks. A tier or a flat fee is one unit. */
 export interface Run {
+  source: Tier | RatePeriod;
   /** Minutes from the start of the stay to the first unit. */
   offset: number;
+  /** The same to the end of the last unit, which may have been cut short. */
+  endOffset: number;
   units: number;
   unitMinutes: number;
   unitYen: number;
+  /** Whether a unit is owed once it has begun, or only as it ends. */
+  dueAtStart: boolean;
+  /** What the runs before this one cost. */
+  before: number;
   /** What the whole run costs after caps. Its first n units cost `min(n * unitYen, yen)`. */
   yen: number;
-  /** Null for the first block. */
-  period: RatePeriod | null;
-  /** The cap with the least room when the run began. */
+  /** The cap with the least room when the run began, and that room. */
   tightestCap: Cap | null;
+  room: number;
+  /** Counts the openings and closings of cap blocks so far. */
+  capChanges: number;
   /** Whether the price hangs on a date beyond the holiday list. */
   undecidable: boolean;
 }
 
-interface CapRoom {
-  cap: Cap;
-  /** Infinite while no block of the cap applies. */
-  room: number;
+interface CapGauge {
+  blocks: CapBlocks;
+  /** The total at which the cap is used up; infinite while no block of it applies. */
+  ceiling: number;
   /** The JST minute at which the block opens or closes. */
   until: number;
   undecidable: boolean;
@@ -37,73 +51,182 @@ interface CapRoom {
  * The rules must have no gap.
  */
 export class Meter {
-  private readonly rules: FeeRules;
-  private readonly start: number;
-  private readonly rooms: CapRoom[];
-  private firstBlock: FeeRules['firstBlock'];
-  /** Minutes from the start of the stay to the next run. */
-  offset: number;
+  readonly opening: Opening;
+  /** Nothing at all is owed up to and including this many minutes. */
+  readonly graceMinutes: number;
+  /** The run that the meter has come to. */
+  run!: Run;
+  /** Whether a run that was passed, or the opening itself, hangs on a date beyond the holiday list. */
+  undecided: boolean;
 
-  constructor(rules: FeeRules, startedAt: number) {
-    this.rules = rules;
+  private readonly tariff: Tariff;
+  private readonly start: number;
+  /** The discount's minutes, by which the tariff's own clock runs behind the stay's. */
+  private readonly delay: number;
+  private gauges: CapGauge[];
+  private tightest: CapGauge | null = null;
+  private capsUntil = -Infinity;
+  private capsUndecidable = false;
+  private capChanges = 0;
+  private tiersTaken = 0;
+
+  constructor({ rules, startedAt, discount }: Stay) {
+    this.tariff = tariffOf(rules);
     this.start = jstMinute(startedAt);
-    this.rooms = rules.caps.map((cap) => ({ cap, room: Infinity, until: -Infinity, undecidable: false }));
-    this.firstBlock = rules.firstBlock;
-    this.offset = rules.freeKind === 'deduct' ? rules.freeMinutes : 0;
+    this.delay = discount.minutes;
+    const opening = this.tariff.openingFor(startedAt);
+    this.undecided = opening === null;
+    this.opening = opening ?? NO_OPENING;
+    const { freeKind, freeMinutes } = this.opening;
+    this.graceMinutes = freeKind === 'grace' ? freeMinutes : -1;
+    this.gauges = capBlocksOf(this.tariff, this.start).map((blocks) => ({
+      blocks,
+      ceiling: Infinity,
+      until: -Infinity,
+      undecidable: false,
+    }));
+    this.begin(this.delay + (freeKind === 'deduct' ? freeMinutes : 0), 0);
+  }
+
+  /** A meter that goes on from here by itself. */
+  copy(): Meter {
+    const copy: Meter = Object.assign(Object.create(Meter.prototype), this);
+    copy.gauges = this.gauges.map((gauge) => ({ ...gauge }));
+    copy.tightest = this.tightest && copy.gauges[this.gauges.indexOf(this.tightest)]!;
+    return copy;
   }
 
   next(): Run {
-    const { offset, firstBlock, rooms } = this;
-    const { periods } = this.rules;
+    const { run } = this;
+    if (run.undecidable) this.undecided = true;
+    return this.begin(run.endOffset, run.before + run.yen);
+  }
+
+  /** How many units of the current run are owed after `elapsedMs`. */
+  unitsOwed(elapsedMs: number): number {
+    const { offset, endOffset, units, unitMinutes, dueAtStart } = this.run;
+    const elapsed = elapsedMs / MINUTE_MS;
+    if (elapsed <= offset || elapsed <= this.graceMinutes) return 0;
+    if (elapsed >= endOffset) return units;
+    const used = (elapsedMs - offset * MINUTE_MS) / (unitMinutes * MINUTE_MS);
+    return dueAtStart ? Math.ceil(used) : Math.floor(used);
+  }
+
+  /** Minutes from the start of the stay to when a unit of the current run falls due. */
+  dueOffset(unit: number): number {
+    const { offset, endOffset, unitMinutes, dueAtStart } = this.run;
+    const due = dueAtStart ? offset + unit * unitMinutes : Math.min(offset + (unit + 1) * unitMinutes, endOffset);
+    return Math.max(due, this.graceMinutes);
+  }
+
+  /** Moves on to the first run that is not wholly owed after `elapsedMs`. */
+  advanceTo(elapsedMs: number): this {
+    while (this.unitsOwed(elapsedMs) === this.run.units) this.next();
+    return this;
+  }
+
+  private begin(offset: number, before: number): Run {
     const minute = this.start + offset;
-    const day = Math.floor(minute / DAY_MINUTES);
-    const midnight = day * DAY_MINUTES;
-    let edge = midnight + nextEdge(periods, minute - midnight);
-    let undecidable = !firstBlock && !isListedDay(day) && periods.some(({ dayType }) => isUndecidable(dayType, day));
+    if (minute >= this.capsUntil) this.enterBlocks(minute, before);
+    const { tightest } = this;
+    const run: Run = {
+      source: NO_TIER,
+      offset,
+      endOffset: offset,
+      units: 1,
+      unitMinutes: 0,
+      unitYen: 0,
+      dueAtStart: this.tariff.rules.rounding === 'up',
+      before,
+      yen: 0,
+      tightestCap: tightest && tightest.blocks.cap,
+      room: tightest ? tightest.ceiling - before : Infinity,
+      capChanges: this.capChanges,
+      undecidable: this.capsUndecidable,
+    };
+    if (this.tiersTaken < this.opening.tiers.length) this.priceAsTier(run);
+    else this.priceByPeriod(run, minute);
+    run.yen = Math.min(run.units * run.unitYen, run.room);
+    return (this.run = run);
+  }
 
-    let room = Infinity;
-    let tightestCap: Cap | null = null;
-    for (const state of rooms) {
-      if (minute >= state.until) this.enterBlock(state, minute);
-      if (state.until < edge) edge = state.until;
-      if (state.undecidable) undecidable = true;
-      if (state.room < room) {
-        room = state.room;
-        tightestCap = state.cap;
-      }
+  private priceAsTier(run: Run): void {
+    const { tiers } = this.opening;
+    const index = this.tiersTaken++;
+    const tier = tiers[index]!;
+    run.source = tier;
+    run.endOffset = this.delay + tier.untilMinutes;
+    run.unitMinutes = run.endOffset - run.offset;
+    run.unitYen = tier.yen - (index > 0 ? tiers[index - 1]!.yen : 0);
+  }
+
+  private priceByPeriod(run: Run, minute: number): void {
+    const { tariff } = this;
+    const { period, until } = tariff.periodFrom(minute, run.offset - this.delay);
+    const { unitMinutes, unitYen } = period;
+    run.source = period;
+    // A flat fee for the stay is its whole fee, so it adds only what is still missing.
+    run.unitYen = unitMinutes === 'stay' ? Math.max(0, unitYen - run.before) : unitYen;
+    if (typeof unitMinutes === 'number') {
+      run.unitMinutes = unitMinutes;
+      run.units = Math.ceil((Math.min(until, this.capsUntil) - minute) / unitMinutes);
+    } else {
+      run.unitMinutes =
+        unitMinutes === 'stay' ? FOREVER_MINUTES : modulo(period.endMin - minute, DAY_MINUTES) || DAY_MINUTES;
+      run.dueAtStart = true;
     }
-
-    const period = firstBlock ? null : (periodAt(periods, dayKindOf(day), minute - midnight) as RatePeriod);
-    const unitMinutes = period ? period.unitMinutes : firstBlock!.minutes;
-    const unitYen = period ? period.unitYen : firstBlock!.yen;
-    const units = period ? Math.ceil((edge - minute) / unitMinutes) : 1;
-    const yen = Math.min(units * unitYen, room);
-
-    for (const state of rooms) state.room -= yen;
-    this.firstBlock = null;
-    this.offset = offset + units * unitMinutes;
-    return { offset, units, unitMinutes, unitYen, yen, period, tightestCap, undecidable };
+    run.endOffset = this.cutShort(period, until, minute + run.units * run.unitMinutes) - this.start;
+    run.undecidable ||= isUndecidable(tariff.rules.periods, Math.floor(minute / DAY_MINUTES), tariff.holidaysApart);
   }
 
-  private enterBlock(state: CapRoom, minute: number): void {
-    const { cap } = state;
-    const block = blockFrom(cap, this.start, minute);
-    const inside = block.eligible && minute >= block.from;
-    state.room = inside && block.applies ? cap.amountYen : Infinity;
-    state.until = inside ? block.to : block.eligible ? block.from : Infinity;
-    state.undecidable = inside && isUndecidable(cap.dayType, Math.floor(block.from / DAY_MINUTES));
+  /** Where a unit that would last until `end` really ends. Only a later rate, or a flat fee's window, cuts it short. */
+  private cutShort(own: RatePeriod, from: number, end: number): number {
+    const { tariff } = this;
+    const { thresholds } = tariff;
+    const lastThreshold = thresholds.length > 0 ? thresholds[thresholds.length - 1]! : 0;
+    if (!tariff.hasFlatWindow && own.fromMinutes === lastThreshold) return end;
+    const searchEnd = Math.min(end, from + lastThreshold + CUT_SEARCH_MINUTES);
+    for (let minute = from; minute < searchEnd;) {
+      const { period, until } = tariff.periodFrom(minute, minute - this.start - this.delay);
+      const opensFlat = period.unitMinutes === 'window' && period.startMin === modulo(minute, DAY_MINUTES);
+      if (opensFlat || period.fromMinutes > own.fromMinutes) return minute;
+      minute = until;
+    }
+    return end;
+  }
+
+  /** The tightest cap can change only where a block opens or closes, so the caps are looked at only there. */
+  private enterBlocks(minute: number, total: number): void {
+    const { gauges } = this;
+    let tightest: CapGauge | null = null;
+    let until = Infinity;
+    let undecidable = false;
+    for (let index = 0; index < gauges.length; index++) {
+      const gauge = gauges[index]!;
+      if (minute >= gauge.until) this.enterBlock(gauge, minute, total);
+      if (gauge.until < until) until = gauge.until;
+      if (gauge.undecidable) undecidable = true;
+      if (gauge.ceiling < (tightest ? tightest.ceiling : Infinity)) tightest = gauge;
+    }
+    this.tightest = tightest;
+    this.capsUntil = until;
+    this.capsUndecidable = undecidable;
+  }
+
+  private enterBlock(gauge: CapGauge, minute: number, total: number): void {
+    const block = gauge.blocks.from(minute);
+    const inside = minute >= block.from;
+    const applies = inside && block.applies;
+    if (applies || gauge.ceiling !== Infinity) this.capChanges++;
+    gauge.ceiling = applies ? total + gauge.blocks.cap.amountYen : Infinity;
+    gauge.until = block.spent ? Infinity : inside ? block.to : block.from;
+    gauge.undecidable = inside && block.undecidable;
   }
 }
 
-/** Whether the stay is still inside its grace time, when nothing at all is owed. */
-const isInGrace = (rules: FeeRules, elapsedMs: number): boolean =>
-  rules.freeKind === 'grace' && elapsedMs <= rules.freeMinutes * MINUTE_MS;
+const NO_TIER: Tier = { untilMinutes: 0, yen: 0 };
 
-/** How many of a run's units are owed after `elapsedMs`. */
-export function unitsOwed(rules: FeeRules, run: Run, elapsedMs: number): number {
-  if (isInGrace(rules, elapsedMs)) return 0;
-  const used = (elapsedMs - run.offset * MINUTE_MS) / (run.unitMinutes * MINUTE_MS);
-  return Math.max(0, Math.min(run.units, rules.rounding === 'up' ? Math.ceil(used) : Math.floor(used)));
-}
+export const isTier = (source: Run['source']): source is Tier => 'untilMinutes' in source;
 
-export const costOfUnits = (run: Run, units: number): number => Math.min(units * run.unitYen, run.yen);
+/** The total once the first `units` of a run are owed. */
+export const totalAfter = (run: Run, units: number): number => run.before + Math.min(units * run.unitYen, run.yen);

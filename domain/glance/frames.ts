@@ -64,8 +64,8 @@ const untilWording = (yen: number, until: number, next: readonly FeeStep[]): Fee
 });
 
 /** The total just after `at`, as the least that is owed from then on. */
-function asOfWording({ rules, startedAt }: ParkedCar, at: number, next: readonly FeeStep[]): FeeWording {
-  const fee = feeAt(rules, startedAt, at + 1);
+function asOfWording({ stay }: ParkedCar, at: number, next: readonly FeeStep[]): FeeWording {
+  const fee = feeAt(stay, at + 1);
   if ('reason' in fee) return reasonWording(fee);
   return {
     when: `${formatDayClock(at)}時点`,
@@ -75,8 +75,8 @@ function asOfWording({ rules, startedAt }: ParkedCar, at: number, next: readonly
   };
 }
 
-const lookAhead = ({ rules, startedAt }: ParkedCar, now: number): ReturnType<typeof feeOutlook> =>
-  feeOutlook(rules, startedAt, now, { forMs: LOOKAHEAD_MS, maxSteps: MAX_STEPS });
+const lookAhead = ({ stay }: ParkedCar, now: number): ReturnType<typeof feeOutlook> =>
+  feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: MAX_STEPS });
 
 /** A frame for `now` and one for each increase, in order. The last one holds for good. */
 export function feeFrames(car: ParkedCar, now: number): FeeFrame[] {

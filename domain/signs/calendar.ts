@@ -1,6 +1,6 @@
 /** The days and hours that a term holds for, in the words of a plan. */
-import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from '@/domain/fees/days';
-import { DAY_TYPES, type DayType } from '@/domain/fees/rules';
+import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from './dayMasks';
+import { NAMED_DAY_TYPES as DAY_TYPES, type NamedDayType as DayType } from '@/domain/fees/rules';
 
 import type { Inquiry } from './inquiry';
 import { distinct, phrasesOf, type Term } from './terms';

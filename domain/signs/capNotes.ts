@@ -1,5 +1,5 @@
 /** Small print about caps: 繰り返し, 1回限り, 平日のみ, 土日祝は適用なし. */
-import { DAY_MASKS } from '@/domain/fees/days';
+import { DAY_MASKS } from './dayMasks';
 import type { CapSpan } from '@/domain/fees/rules';
 import { linesOf } from '@/domain/text/passage';
 

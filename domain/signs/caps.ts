@@ -1,5 +1,5 @@
 /** The caps of a sign, with the small print that limits them. */
-import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from '@/domain/fees/days';
+import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from './dayMasks';
 import { describeCap } from '@/domain/fees/describe';
 import type { Cap, CapSpan } from '@/domain/fees/rules';
 import { linesOf } from '@/domain/text/passage';

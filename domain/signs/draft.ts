@@ -1,4 +1,5 @@
 import type { Cap, PlanContent, RatePeriod } from '@/domain/fees/rules';
+import type { Discount } from '@/domain/fees/stay';
 
 /** Indexes into the lines that were read. */
 export type LineRefs = number[];
@@ -18,21 +19,29 @@ export interface SignQuestion {
   blank?: { period: Partial<RatePeriod> } | { cap: Partial<Cap> };
 }
 
+/** Where a row of the plan came from. `id` stays the same for the same price on the sign, whatever is answered. */
+export interface RowSource {
+  id: string;
+  lines: LineRefs;
+}
+
 export interface SignDraft {
   /** As much as was understood; null when nothing on the sign is an hourly tariff. */
   plan: PlanContent | null;
-  /** The questions that are still open. */
+  /** What the driver has said applies today. It belongs to the stay, not the plan. */
+  discount: Discount;
+  /** The questions that are still open, in the order to ask them. */
   questions: SignQuestion[];
-  /** Worth knowing, with no answer needed. `cap` indexes `plan.caps` when the remark is that it was drafted as repeating. */
-  remarks: { text: string; lines: LineRefs; cap?: number }[];
-  /** The words that each part of the plan came from. `periods` and `caps` run parallel to the plan's. */
+  /** Worth knowing, with no answer needed. */
+  remarks: { text: string; lines: LineRefs }[];
+  /** The words that each part of the plan came from. The lists run parallel to the plan's. */
   sources: {
     name: LineRefs;
-    free: LineRefs;
-    firstBlock: LineRefs;
+    limit: LineRefs;
     unsupported: LineRefs;
-    periods: LineRefs[];
-    caps: LineRefs[];
+    openings: RowSource[];
+    periods: RowSource[];
+    caps: RowSource[];
   };
   unusedLines: LineRefs;
 }

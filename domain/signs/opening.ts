@@ -1,5 +1,5 @@
 /** The start of a stay: free time, grace time and the first block. Anything with more steps is a tier table. */
-import { DAY_MASKS } from '@/domain/fees/days';
+import { DAY_MASKS } from './dayMasks';
 import type { FeeRules } from '@/domain/fees/rules';
 import { formatMinutes } from '@/utils/format';
 

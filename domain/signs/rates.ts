@@ -1,5 +1,5 @@
 /** The rate periods of a sign, with every overlap and gap put to the driver. */
-import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from '@/domain/fees/days';
+import { DAY_MASKS, SATURDAY, SUNDAY_OR_HOLIDAY, WEEKDAY } from './dayMasks';
 import { describeHours, describeRate } from '@/domain/fees/describe';
 import { dayStretches, findGaps, findOverlaps, type PeriodHours } from '@/domain/fees/periods';
 import type { RatePeriod } from '@/domain/fees/rules';

@@ -1,6 +1,8 @@
 import { is } from 'valibot';
 
 import { suggestPlanName } from '@/domain/fees/describe';
+import { fromShorthand } from '@/domain/fees/openings';
+import { NO_DISCOUNT } from '@/domain/fees/stay';
 import { type FeeRules, PLAN_LIMITS } from '@/domain/fees/rules';
 import { feeRulesSchema } from '@/domain/fees/schema';
 import { exceedsLimits, layOut, TEXT_LIMITS } from '@/domain/text/layout';
@@ -36,8 +38,9 @@ const NO_TARIFF = '時間貸しの料金が見つかりませんでした。撮�
 const withoutPlan = (id: string, text: string, unusedLines: LineRefs): SignDraft => ({
   plan: null,
   questions: [{ id, text, lines: [], choices: [] }],
+  discount: NO_DISCOUNT,
   remarks: [],
-  sources: { name: [], free: [], firstBlock: [], unsupported: [], periods: [], caps: [] },
+  sources: { name: [], limit: [], openings: [], unsupported: [], periods: [], caps: [] },
   unusedLines,
 });
 
@@ -84,17 +87,19 @@ export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}):
   askLeftovers(sentences, used, inquiry);
   askDoubtful(lines, sentences, new Set(linesOf(used)), inquiry);
   const rules: FeeRules = {
-    ...opening,
+    openings: fromShorthand(opening),
+    limitMinutes: null,
     rounding: 'up',
     hasUnsupported: inquiry.unsupported.length > 0,
     periods: periods.map(({ dayType, startMin, endMin, unitMinutes, unitYen }) => ({
       dayType,
       startMin,
       endMin,
+      fromMinutes: 0,
       unitMinutes,
       unitYen,
     })),
-    caps: caps.map(({ cap }) => cap),
+    caps: caps.map(({ cap }) => ({ ...cap, fromMinutes: 0 })),
   };
   askUnlessSavable(rules, inquiry);
 
@@ -104,17 +109,19 @@ export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}):
     plan: {
       ...rules,
       name: (name?.written ?? suggestPlanName(rules)).slice(0, PLAN_LIMITS.name.max),
+      autoNamed: !name,
       unsupportedNote: [...conditions].join('\n').slice(0, PLAN_LIMITS.unsupportedNote.max),
     },
+    discount: NO_DISCOUNT,
     questions: inquiry.questions,
     remarks: inquiry.remarks,
     sources: {
       name: name?.lines ?? [],
-      free: freeLines,
-      firstBlock: firstBlockLines,
+      limit: [],
+      openings: rules.openings.map(() => ({ id: 'opening', lines: [...freeLines, ...firstBlockLines] })),
       unsupported: linesOf(inquiry.unsupported),
-      periods: periods.map((period) => period.lines),
-      caps: caps.map((cap) => cap.lines),
+      periods: periods.map(({ lines }) => ({ id: `period-${lines.join()}`, lines })),
+      caps: caps.map(({ lines }) => ({ id: `cap-${lines.join()}`, lines })),
     },
     unusedLines: linesExcept(lines, new Set(linesOf([...used, ...inquiry.unsupported, ...(name ? [name] : [])]))),
   };

@@ -108,7 +108,7 @@ export function createPhone() {
           discardAll: async () => phone.captures.clear(),
         },
         compass: { watch: events.heading.add },
-        exactAlarms: { status: async () => 'notNeeded', openSettings: async () => {} },
+        exactAlarms: { status: async () => 'notNeeded', openSettings: async () => {}, askOnce: async () => {} },
         glances: { show: whileAlive((car) => (phone.glance = car)), keepMapSnapshot: async () => {} },
         lifecycle: { isInForeground: () => phone.inForeground, subscribe: events.lifecycle.add },
         location: {
