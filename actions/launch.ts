@@ -30,7 +30,6 @@ export async function launch(device: Device): Promise<Runtime> {
     search: null,
     placeToRestore: null,
     waitingPress: null,
-    deletedId: null,
     historyVersion: 0,
     plansVersion: 0,
   });

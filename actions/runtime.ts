@@ -63,8 +63,6 @@ export interface Snapshot {
   placeToRestore: Place | null;
   /** A shortcut press made during the active session, waiting for the driver's answer. */
   waitingPress: Press | null;
-  /** The session last deleted, whose screen has to go whatever its fields hold. */
-  deletedId: string | null;
   /** These count the changes, so that a list knows to load again. */
   historyVersion: number;
   plansVersion: number;
