@@ -10,5 +10,3 @@ export const widgetHeading = ({ spot }: ParkedCar): string => `${LOCKED_HEADING}
 
 /** The pin in words, for a home widget. */
 export const pinLabel = ({ pin }: ParkedCar): string => (pin ? formatCoordinates(pin) : '位置情報なし');
-
-export { widgetHeading as headingOf, pinLabel as placeOf };
