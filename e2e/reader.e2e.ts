@@ -96,6 +96,11 @@ test('small print that is too blurred to read comes back doubtful', async () => 
   assert.ok(lines.some(({ doubtful, box }) => doubtful && box.y > 0.65));
 });
 
+test('a price line that runs into the line below it comes back doubtful', async () => {
+  const lines = await photos.read(readFileSync('tests/cases/photos/lost-line.jpg'));
+  assert.equal(lines.find(({ text }) => text.includes('1,500円'))?.doubtful, true);
+});
+
 test('pictures with no writing give no lines, whatever their size', async () => {
   for (const [width, height] of [
     [1, 1],

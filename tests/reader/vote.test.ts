@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { respell, spellOut } from '@/services/textReader/browser/spelling';
-import { vote } from '@/services/textReader/browser/vote';
+import { respell, spellOut } from '@/services/textReader/browser/reading/spelling';
+import { vote } from '@/services/textReader/browser/reading/vote';
 
 import { letters } from './ink';
 

@@ -6,6 +6,7 @@ import type { Picture } from './raster';
 const WORKING_PIXELS = { least: 1e6, most: 2.6e6 };
 const LONGEST_SIDE = 3000;
 const SHORTEST_SIDE = 8;
+const MOST_ENLARGEMENT = 2;
 
 /** Opens a picture upright, by its EXIF orientation, and at the size that the reader works at. */
 export async function decode(imageUri: string): Promise<Picture> {
@@ -17,7 +18,7 @@ export async function decode(imageUri: string): Promise<Picture> {
   const scale = Math.min(
     Math.sqrt(clamp(pixels, WORKING_PIXELS.least, WORKING_PIXELS.most) / pixels),
     LONGEST_SIDE / Math.max(bitmap.width, bitmap.height),
-    2,
+    MOST_ENLARGEMENT,
   );
   const scaled = (side: number) => Math.max(SHORTEST_SIDE, Math.round(side * scale));
   const [width, height] = [scaled(bitmap.width), scaled(bitmap.height)];

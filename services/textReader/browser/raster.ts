@@ -77,14 +77,18 @@ export const blankPlane = (width: number, height: number): Plane => ({
   values: new Float32Array(width * height),
 });
 
-/** Brightness and two colour differences. Cameras and JPEG blur colour, so it counts for less. */
+/** Cameras and JPEG blur colour, so it counts for less than brightness. */
+const COLOUR_WEIGHT = { blue: 0.35, red: 0.45 };
+const SAME_PAINT_GAP = 22;
+
+/** Brightness and two colour differences. */
 export function toPlanes({ width, height, data }: Picture): Plane[] {
   const [light, blue, red] = [blankPlane(width, height), blankPlane(width, height), blankPlane(width, height)];
   for (let i = 0; i < width * height; i++) {
     const y = 0.299 * data[i * 4]! + 0.587 * data[i * 4 + 1]! + 0.114 * data[i * 4 + 2]!;
     light.values[i] = y;
-    blue.values[i] = 0.35 * (data[i * 4 + 2]! - y);
-    red.values[i] = 0.45 * (data[i * 4]! - y);
+    blue.values[i] = COLOUR_WEIGHT.blue * (data[i * 4 + 2]! - y);
+    red.values[i] = COLOUR_WEIGHT.red * (data[i * 4]! - y);
   }
   return [light, blue, red];
 }
@@ -103,7 +107,7 @@ export const medianColour = (colours: Colour[]): Colour =>
 /** Brightness counts for half, since shade and glare change it. */
 export const colourGap = (a: Colour, b: Colour): number =>
   Math.hypot(0.5 * (a[0]! - b[0]!), a[1]! - b[1]!, a[2]! - b[2]!);
-export const samePaint = (a: Colour, b: Colour): boolean => colourGap(a, b) < 22;
+export const samePaint = (a: Colour, b: Colour): boolean => colourGap(a, b) < SAME_PAINT_GAP;
 
 /** Interpolates between pixels, whose centres lie at half steps. Outside the plane, its border carries on. */
 export function sample({ width, height, values }: Plane, x: number, y: number): number {

@@ -1,6 +1,6 @@
 /** The entry of the reader's Web Worker: a picture's URI in, `ReaderReply` messages out. */
 import { decode } from './decode';
-import { startEngine } from './engine';
+import { startEngine } from './reading/engine';
 import { ReaderError, type ReaderReply } from './messages';
 import { readPicture } from './readPicture';
 

@@ -1,7 +1,7 @@
 import { clamp } from '@/utils/clamp';
 
-import type { Glyph, Phrase } from './phrases';
-import { blankPlane, heightOf, type Plane, sample, widthOf } from './raster';
+import type { Glyph, Phrase } from '../phrases/phrases';
+import { blankPlane, heightOf, type Plane, sample, widthOf } from '../raster';
 
 /** One way of showing a phrase to the model. Its mistakes differ from one way to the next. */
 export interface View {
@@ -17,7 +17,12 @@ export interface View {
 }
 
 const MARGIN = 12;
+/** In heights of the writing. */
 const SPACE = 0.35;
+const GAP_BESIDE_SHAPE = 0.13;
+/** A glyph narrower than `width` gets `bearing` of what it lacks on each side. */
+const THIN = { width: 0.32, bearing: 0.8 };
+const CONTRAST = 1.7;
 
 /** In heights of the writing. `ink` is positive inside the shape, with x and y from its top left. */
 interface StandIn {
@@ -37,7 +42,7 @@ const standInFor = (glyph: Glyph) => glyph.shape && STAND_INS[glyph.shape];
 
 /** Room around a bare 1, which the model skips when it stands close to its neighbours. */
 const bearingOf = (glyph: Glyph) =>
-  standInFor(glyph)?.bearing ?? Math.max(0, 0.32 - widthOf(glyph) / heightOf(glyph.band)) * 0.8;
+  standInFor(glyph)?.bearing ?? Math.max(0, THIN.width - widthOf(glyph) / heightOf(glyph.band)) * THIN.bearing;
 
 function paint(page: Plane, left: number, width: number, inkAt: (across: number, y: number) => number) {
   for (let y = 0; y < page.height; y++) {
@@ -49,7 +54,7 @@ function place(phrase: Phrase, glyph: Glyph, before: Glyph | undefined, view: Vi
   const band = view.evenSizes ? glyph.band : phrase;
   const scale = view.height / heightOf(band);
   const seenGap = ((glyph.left - (before?.right ?? 0)) * scale) / view.height;
-  const gap = glyph.shape || before?.shape ? 0.13 : clamp(seenGap, view.gap / 3, view.gap);
+  const gap = glyph.shape || before?.shape ? GAP_BESIDE_SHAPE : clamp(seenGap, view.gap / 3, view.gap);
   const spacing = glyph.spaceBefore ? SPACE + view.gap : gap + bearingOf(glyph) + (before ? bearingOf(before) : 0);
   const standIn = standInFor(glyph);
   const width = standIn ? standIn.width * view.height : (widthOf(glyph) + 2) * scale;
@@ -73,7 +78,7 @@ export function typeset(ink: Plane, phrase: Phrase, view: View): Plane {
       const standIn = standInFor(glyph);
       if (standIn) return clamp(0.5 + standIn.ink(across * standIn.width, y / view.height) * view.height, 0, 1);
       const level = sample(ink, glyph.left - 1 + across * (widthOf(glyph) + 2), middle + (y - view.height / 2) / scale);
-      return clamp(0.5 + (level - view.weight) * 1.7, 0, 1);
+      return clamp(0.5 + (level - view.weight) * CONTRAST, 0, 1);
     });
     left += gap + width;
   }

@@ -1,9 +1,12 @@
-import { blankPlane, heightOf, type Plane, type Rect, sample, widthOf } from './raster';
-import type { Row } from './rows';
+import { blankPlane, heightOf, type Plane, type Rect, sample, widthOf } from '../raster';
+import type { Row } from '../rows/rows';
 
 export const WRITING_HEIGHT = 48;
 export const MARGIN = 14;
 export const HEIGHT = WRITING_HEIGHT + 2 * MARGIN;
+
+/** Writing that shrinks by more than this is sampled twice a pixel, so that thin strokes do not fall between samples. */
+const COARSE_STEP = 1.5;
 
 /** A row of the picture with a margin around it, levelled, stood upright and brought to one height. */
 export interface CutOut {
@@ -19,8 +22,7 @@ export function cutOut(picture: Plane[], row: Row): CutOut {
   const width = Math.ceil(widthOf(row) / step) + 2 * MARGIN;
   const toX = (x: number, y: number) => row.left + (x - MARGIN) * step + (y - HEIGHT / 2) * step * row.slant;
   const toY = (x: number, y: number) => row.top + (y - MARGIN) * step + row.slope * toX(x, y);
-  // Large writing is sampled twice a pixel, so that thin strokes do not fall between samples.
-  const offsets = step > 1.5 ? [0.25, 0.75] : [0.5];
+  const offsets = step > COARSE_STEP ? [0.25, 0.75] : [0.5];
 
   const planes = picture.map((source) => {
     const cut = blankPlane(width, HEIGHT);

@@ -1,5 +1,5 @@
 import { bandsOf, isNarrow } from './bands';
-import { enclose, heightOf, type Plane, quantile, type Rect, widthOf } from './raster';
+import { enclose, heightOf, type Plane, quantile, type Rect, widthOf } from '../raster';
 import { findShapes, type Shaped } from './shapes';
 
 /** Glyphs that read as one stretch of text, such as a table's cell. */
@@ -14,6 +14,15 @@ export interface Glyph extends Shaped {
   /** The extent of the writing of this glyph's own size. Signs set prices larger than the words around them. */
   band: Rect;
 }
+
+/** In heights of the writing: a gap that is `always` a space, the `least` that can be, and its `lead` over the usual. */
+const SPACE = { always: 1.2, least: 0.22, lead: 0.1 };
+/** In heights: the room that a digit is set in, the gap between full-width ones, and the share of spare room on a side. */
+const DIGIT = { cell: 0.5, gap: 0.55, bearing: 0.6 };
+/** A letter's least height against the writing's, and its least width against its own height. */
+const LETTER = { height: 0.6, width: 0.45 };
+/** A gutter between cells: in heights, and against the usual gap. */
+const GUTTER = { least: 0.55, timesUsual: 3, usualQuantile: 0.6 };
 
 const gapBefore = (glyphs: Rect[], at: number) =>
   at > 0 && at < glyphs.length ? glyphs[at]!.left - glyphs[at - 1]!.right : 0;
@@ -30,32 +39,36 @@ function isSpace(glyphs: Rect[], at: number): boolean {
   const gap = gapBefore(glyphs, at);
   const pairAt = (index: number) => [glyphs[index - 1]!, glyphs[index]!];
   const betweenDigits = (index: number) =>
-    index > 0 && pairAt(index).every((glyph) => isNarrow(glyph) && heightOf(glyph) > 0.6 * size);
+    index > 0 && pairAt(index).every((glyph) => isNarrow(glyph) && heightOf(glyph) > LETTER.height * size);
   const digitGaps = glyphs.flatMap((_, index) =>
     index !== at && betweenDigits(index) ? [gapBefore(glyphs, index)] : [],
   );
   const usual = Math.max(
     gapBefore(glyphs, at - 1),
     gapBefore(glyphs, at + 1),
-    betweenDigits(at) ? quantile(digitGaps.length > 0 ? digitGaps : [0.55 * size], 0.5) : 0,
+    betweenDigits(at) ? quantile(digitGaps.length > 0 ? digitGaps : [DIGIT.gap * size], 0.5) : 0,
   );
   // A bare 1 sits in the middle of a cell as wide as any other digit's.
-  const cell = Math.max(0.5 * size, ...(betweenDigits(at) ? pairAt(at).map(widthOf) : []));
+  const cell = Math.max(DIGIT.cell * size, ...(betweenDigits(at) ? pairAt(at).map(widthOf) : []));
   const bearings = pairAt(at).reduce(
-    (sum, glyph) => sum + (isNarrow(glyph) ? Math.max(0, cell - widthOf(glyph)) * 0.6 : 0),
+    (sum, glyph) => sum + (isNarrow(glyph) ? Math.max(0, cell - widthOf(glyph)) * DIGIT.bearing : 0),
     0,
   );
-  return gap > 1.2 * size || gap - bearings > Math.max(0.22 * size, usual + 0.1 * size);
+  return gap > SPACE.always * size || gap - bearings > Math.max(SPACE.least * size, usual + SPACE.lead * size);
 }
 
 function startsCell(glyphs: Rect[], at: number): boolean {
   const size = sizeAround(glyphs, at);
   const gap = gapBefore(glyphs, at);
-  const usualGap = quantile(glyphs.map((_, index) => gapBefore(glyphs, index)).slice(1), 0.6);
-  const isLetter = (glyph: Rect) => heightOf(glyph) > 0.6 * size && widthOf(glyph) > 0.45 * heightOf(glyph);
+  const usualGap = quantile(glyphs.map((_, index) => gapBefore(glyphs, index)).slice(1), GUTTER.usualQuantile);
+  const isLetter = (glyph: Rect) =>
+    heightOf(glyph) > LETTER.height * size && widthOf(glyph) > LETTER.width * heightOf(glyph);
   const roomOnBothSides = at >= 2 && at <= glyphs.length - 2;
   return (
-    roomOnBothSides && isLetter(glyphs[at - 1]!) && isLetter(glyphs[at]!) && gap > Math.max(0.55 * size, 3 * usualGap)
+    roomOnBothSides &&
+    isLetter(glyphs[at - 1]!) &&
+    isLetter(glyphs[at]!) &&
+    gap > Math.max(GUTTER.least * size, GUTTER.timesUsual * usualGap)
   );
 }
 

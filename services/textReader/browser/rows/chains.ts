@@ -1,4 +1,4 @@
-import type { Mark } from './marks';
+import type { Mark } from '../outlines/marks';
 import {
   boundsOf,
   type Colour,
@@ -9,7 +9,7 @@ import {
   type Rect,
   samePaint,
   widthOf,
-} from './raster';
+} from '../raster';
 
 interface Link extends Rect {
   mark: Mark;
@@ -26,10 +26,25 @@ export const SMALLEST_WRITING = 7;
 const WIDEST_GAP = 1.25;
 const ALIKE_IN_SIZE = 0.58;
 
+/** The share of the smaller writing's height that must be level with the larger. */
+const LEVEL_SHARE = 0.6;
+/** A piece clings across `gap` to a letter at least `host` high, sharing `overlap` of itself or within `float` of it. */
+const CLING = { gap: 0.3, overlap: 0.3, float: 0.15, host: 0.5 };
+/** Against the larger writing: under `tiny` it may be a word of its own, unless it is a `detail` inside a character. */
+const PIECE = { tiny: 0.37, detail: 0.2 };
+/** An outline that winds more than this is a character. */
+const LETTER_WINDING = 1.2;
+const BAR = { flatness: 1.6, winding: 1.3 };
+/** In heights: a word is this long and has this much outline, counting only its letters of `full` height. */
+const WORD = { full: 0.45, length: 1.7, outline: 9 };
+/** In heights: how far a mark's band reaches sideways, and how far below it a neighbour is looked for. */
+const REACH = { sideways: 1.5, below: 0.2, pixels: 4 };
+const PASSES = 4;
+
 function inLine(small: Link, large: Link): boolean {
   return (
     gapBetween(small, large) <= WIDEST_GAP * heightOf(large.band) &&
-    overlapOf(small.band, large.band) >= 0.6 * heightOf(small.band) &&
+    overlapOf(small.band, large.band) >= LEVEL_SHARE * heightOf(small.band) &&
     samePaint(small.ground, large.ground)
   );
 }
@@ -38,18 +53,19 @@ function inLine(small: Link, large: Link): boolean {
 function clingsTo(small: Link, large: Link): boolean {
   const [low, high] = [heightOf(small.band), heightOf(large.band)];
   const touches =
-    gapBetween(small, large) < 0.3 * high &&
-    overlapOf(small.band, large.band) >= Math.min(0.3 * low, low - 0.15 * high);
-  return touches && large.chain.length > 1 && heightOf(large) > 0.5 * high;
+    gapBetween(small, large) < CLING.gap * high &&
+    overlapOf(small.band, large.band) >= Math.min(CLING.overlap * low, low - CLING.float * high);
+  return touches && large.chain.length > 1 && heightOf(large) > CLING.host * high;
 }
 
 /** A small 円 beside huge digits is no loose piece: it is read by itself, at its own size. */
 function isLoose(small: Link, large: Link): boolean {
   if (small.standsAlone) return false;
-  const isTiny = heightOf(small.band) < 0.37 * heightOf(large.band) && heightOf(small.band) > SMALLEST_WRITING;
+  const isTiny = heightOf(small.band) < PIECE.tiny * heightOf(large.band) && heightOf(small.band) > SMALLEST_WRITING;
   const isInside =
-    gapBetween(small.band, large) < -0.5 * widthOf(small.band) && heightOf(small.band) > 0.2 * heightOf(large.band);
-  return !isTiny || isInside || !small.chain.some(({ mark }) => mark.winding > 1.2);
+    gapBetween(small.band, large) < -0.5 * widthOf(small.band) &&
+    heightOf(small.band) > PIECE.detail * heightOf(large.band);
+  return !isTiny || isInside || !small.chain.some(({ mark }) => mark.winding > LETTER_WINDING);
 }
 
 function join(a: Link, b: Link) {
@@ -62,15 +78,18 @@ function join(a: Link, b: Link) {
 
 function measure(chain: Link[]) {
   const tallest = Math.max(...chain.map(heightOf));
-  const full = chain.filter((link) => heightOf(link) > 0.45 * tallest);
+  const full = chain.filter((link) => heightOf(link) > WORD.full * tallest);
   const outline = full.reduce((sum, { mark }) => sum + mark.pixels.length, 0);
   // A dash, or the bars of に and こ.
-  const bars = full.filter((link) => widthOf(link) > 1.6 * heightOf(link) && link.mark.winding < 1.3);
+  const bars = full.filter((link) => widthOf(link) > BAR.flatness * heightOf(link) && link.mark.winding < BAR.winding);
   const isBars = bars.reduce((sum, bar) => sum + widthOf(bar), 0) > 0.5 * widthOf(enclose(full));
   const standsAlone =
-    !isBars && tallest >= SMALLEST_WRITING && widthOf(enclose(full)) > 1.7 * tallest && outline > 9 * tallest;
+    !isBars &&
+    tallest >= SMALLEST_WRITING &&
+    widthOf(enclose(full)) > WORD.length * tallest &&
+    outline > WORD.outline * tallest;
   for (const link of chain) {
-    const near = chain.filter((other) => gapBetween(link, other) < 1.5 * heightOf(other));
+    const near = chain.filter((other) => gapBetween(link, other) < REACH.sideways * heightOf(other));
     link.band = enclose(near);
     link.ground = near.reduce((a, b) => (heightOf(b) > heightOf(a) ? b : a)).mark.ground;
     link.standsAlone = standsAlone;
@@ -82,7 +101,7 @@ function joinNeighbours(links: Link[], adopt: boolean) {
   const homes = new Map<Link[], Link>();
   links.sort((a, b) => a.band.top - b.band.top);
   links.forEach((a, index) => {
-    const reach = a.band.bottom + 0.2 * heightOf(a.band) + 4;
+    const reach = a.band.bottom + REACH.below * heightOf(a.band) + REACH.pixels;
     for (let next = index + 1; next < links.length && links[next]!.band.top < reach; next++) {
       const b = links[next]!;
       if (a.chain === b.chain) continue;
@@ -110,7 +129,7 @@ export function chainUp(marks: Mark[], width: number, slope: number): Mark[][] {
     return link;
   });
   const chains = () => [...new Set(links.map((link) => link.chain))];
-  for (let pass = 0; pass < 4; pass++) {
+  for (let pass = 0; pass < PASSES; pass++) {
     joinNeighbours(links, pass > 0);
     chains().forEach(measure);
   }

@@ -1,15 +1,17 @@
-import { type Edges, LEVEL, UPRIGHT } from './edges';
-import { everyNth } from './raster';
+import { type Edges, LEVEL, UPRIGHT } from '../outlines/edges';
+import { everyNth } from '../raster';
 
 const STEPS = 50;
 const MOST_POINTS = 3000;
+/** In leeways to each side: how far gradients are tried, and what one that is a leeway off loses. */
+const AWAY = { most: 1.5, cost: 0.1 };
 
 /** A few characters line up by chance too, so a gradient counts for less the more `leeway`s it lies from `expected`. */
 function sharpestGradient(along: number[], across: number[], expected: number, leeway: number): number {
   const offsets = new Float32Array(along.length);
   let best = { gradient: expected, sharpness: 0 };
   for (let step = -STEPS; step <= STEPS && along.length > 0; step++) {
-    const away = (1.5 * step) / STEPS;
+    const away = (AWAY.most * step) / STEPS;
     const gradient = expected + away * leeway;
     let [least, most] = [Infinity, -Infinity];
     for (let i = 0; i < offsets.length; i++) {
@@ -28,7 +30,7 @@ function sharpestGradient(along: number[], across: number[], expected: number, l
     // Smoothed, or a gradient of exactly 0 would win by falling on whole pixels.
     for (let bin = 2; bin < counts.length; bin++)
       sharpness += (counts[bin - 2]! + 2 * counts[bin - 1]! + counts[bin]!) ** 2;
-    sharpness *= 1 - 0.1 * away ** 2;
+    sharpness *= 1 - AWAY.cost * away ** 2;
     if (sharpness > best.sharpness) best = { gradient, sharpness };
   }
   return best.gradient;

@@ -1,4 +1,4 @@
-import { blur, connectedPixels, everyNth, type Plane, quantile } from './raster';
+import { blur, connectedPixels, everyNth, type Plane, quantile } from '../raster';
 
 /** Thin outlines. They are the same for dark on light, light on dark and colour on colour. */
 export interface Edges {
@@ -21,6 +21,11 @@ const TILE = 4;
 /** An edge this much weaker than one beside it is JPEG ringing or a sharpening halo. */
 const RINGING = 0.25;
 
+/** tan 67.5°, which parts level and upright edges from diagonal ones. */
+const STEEP = 2.414;
+/** The noise is the gradient at `quantile`. An edge starts at `times` that, and is followed down to `floor` of it. */
+const NOISE = { samples: 4999, quantile: 0.25, times: 6, floor: 0.6 };
+
 function gradients(planes: Plane[]) {
   const { width, height } = planes[0]!;
   const strength = new Float32Array(width * height);
@@ -33,8 +38,8 @@ function gradients(planes: Plane[]) {
       const size = Math.sqrt(dx * dx + dy * dy) / 2;
       if (size <= strength[i]!) continue;
       strength[i] = size;
-      if (Math.abs(dy) > 2.414 * Math.abs(dx)) kinds[i] = LEVEL;
-      else if (Math.abs(dx) > 2.414 * Math.abs(dy)) kinds[i] = UPRIGHT;
+      if (Math.abs(dy) > STEEP * Math.abs(dx)) kinds[i] = LEVEL;
+      else if (Math.abs(dx) > STEEP * Math.abs(dy)) kinds[i] = UPRIGHT;
       else kinds[i] = dx * dy > 0 ? DIAGONAL : DIAGONAL + 1;
     }
   }
@@ -57,8 +62,8 @@ function nearbyPeaks({ width, height, strength }: Omit<Edges, 'floor'>): (x: num
 export function findEdges(planes: Plane[]): Edges {
   const all = gradients(planes);
   const { width, height, strength } = all;
-  const strong = Math.max(FAINTEST_EDGE, 6 * quantile(everyNth(strength, 4999), 0.25));
-  const floor = 0.6 * strong;
+  const strong = Math.max(FAINTEST_EDGE, NOISE.times * quantile(everyNth(strength, NOISE.samples), NOISE.quantile));
+  const floor = NOISE.floor * strong;
   const peakNear = nearbyPeaks(all);
   const across = [0, width, 1, width + 1, width - 1];
 

@@ -1,6 +1,6 @@
 import { createScheduler, createWorker, OEM, PSM, type WorkerOptions } from 'tesseract.js';
 
-import type { Plane } from './raster';
+import type { Plane } from '../raster';
 
 export interface Letter {
   text: string;
@@ -8,6 +8,9 @@ export interface Letter {
   certainty: number;
   spaceBefore: boolean;
 }
+
+/** The model's certainty of a letter that it has read cleanly. */
+export const SURE = 0.96;
 
 /** Reads one level line of ink. */
 export type Engine = (line: Plane) => Promise<Letter[]>;

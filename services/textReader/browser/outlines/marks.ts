@@ -14,7 +14,7 @@ import {
   samePaint,
   sample,
   widthOf,
-} from './raster';
+} from '../raster';
 
 interface Outline extends Rect {
   pixels: number[];
@@ -28,14 +28,43 @@ export interface Mark extends Outline {
   ground: Colour;
 }
 
+const FEWEST_PIXELS = 5;
+const DIAGONAL_STEP = 0.85;
+/** One side of a shadow or of a broken rule winds less than `closed`, unlike the thinnest stroke. */
+const WINDING = { closed: 0.62, intricate: 1.1 };
+/** In pixels: the least heights of a part of a character, a character, the usual character and a frame. */
+const LEAST = { part: 6, letter: 9, usual: 16, frame: 20 };
+const USUAL_QUANTILE = 0.6;
+/** In usual characters' heights. */
+const LETTERS = { heldInFrame: 0.6, offcut: 1.5, large: 2.5, rule: 3 };
+/** A rule's longest run against its height, or its height against its width. */
+const RULE = { flat: 1.6, upright: 10 };
+/** A run of `run` of an outline's shorter side is straight. The rest are shares of the outline in such runs. */
+const STRAIGHT = { run: 0.6, partly: 0.4, mostly: 0.75 };
+/** What a frame holds: outlines of at least `least` of its height; a `crowd`, a `few` or one `small` letter. */
+const HELD = { least: 0.2, crowd: 40, few: 4, timesSmaller: 4, small: 0.45 };
+const WIDE_FRAME = 1.4;
+/** No character is this share of the picture's height, and no stroke of one that touches a frame this share of it. */
+const TALLEST = 0.6;
+/** Of points on a character: the share around it that is ground, that is ink, and of the ink that is one colour. */
+const PAINTED = { ground: 0.55, ink: 0.1, onePaint: 0.55 };
+
 function outlinesIn(mask: Uint8Array, { width, kinds }: Edges): Outline[] {
   return connectedPixels(mask, width)
-    .filter((pixels) => pixels.length >= 5)
+    .filter((pixels) => pixels.length >= FEWEST_PIXELS)
     .map((pixels) => {
       const { left, right, top, bottom } = boundsOf(pixels, width);
-      const length = pixels.reduce((sum, pixel) => sum + (kinds[pixel] === DIAGONAL ? 0.85 : 1), 0);
+      const length = pixels.reduce((sum, pixel) => sum + (kinds[pixel] === DIAGONAL ? DIAGONAL_STEP : 1), 0);
       const winding = length / (2 * (right - left + bottom - top));
-      return { left, right, top, bottom, pixels, winding, intricate: bottom - top >= 6 && winding > 1.1 };
+      return {
+        left,
+        right,
+        top,
+        bottom,
+        pixels,
+        winding,
+        intricate: bottom - top >= LEAST.part && winding > WINDING.intricate,
+      };
     });
 }
 
@@ -55,20 +84,22 @@ function runLengths({ width, kinds }: Edges): Uint16Array {
 function isFrame(outline: Outline, runs: Uint16Array, others: Outline[], letterHeight: number): boolean {
   const [width, height] = [widthOf(outline), heightOf(outline)];
   const longestRun = outline.pixels.reduce((longest, pixel) => Math.max(longest, runs[pixel]!), 0);
-  if (longestRun > 3 * letterHeight && (longestRun > 1.6 * height || height > 10 * width)) return true;
+  if (longestRun > LETTERS.rule * letterHeight && (longestRun > RULE.flat * height || height > RULE.upright * width))
+    return true;
   const straight =
-    outline.pixels.filter((pixel) => runs[pixel]! > 0.6 * Math.min(width, height)).length / outline.pixels.length;
-  if (height < 20 || (straight <= 0.4 && height < 2.5 * letterHeight)) return false;
+    outline.pixels.filter((pixel) => runs[pixel]! > STRAIGHT.run * Math.min(width, height)).length /
+    outline.pixels.length;
+  if (height < LEAST.frame || (straight <= STRAIGHT.partly && height < LETTERS.large * letterHeight)) return false;
 
   // The holes in a character are simple and few. What a frame holds is intricate, or spread out in a line.
-  const least = Math.min(0.2 * height, 0.6 * letterHeight);
+  const least = Math.min(HELD.least * height, LETTERS.heldInFrame * letterHeight);
   const held = others.filter((other) => holds(outline, other) && heightOf(other) > least);
-  if (held.length > 40) return true;
+  if (held.length > HELD.crowd) return true;
   const letters = held.filter((other) => other.intricate || held.some((hole) => holds(other, hole)));
-  if (letters.length >= 4 && height > 4 * quantile(letters.map(heightOf), 0.75)) return true;
-  if (width > 1.4 * height) return straight > 0.4 && (letters.length > 0 || held.length >= 4);
-  if (letters.some((a) => letters.some((b) => gapBetween(a, b) >= 0))) return straight > 0.4;
-  return straight > 0.75 && letters.some((letter) => heightOf(letter) < 0.45 * height);
+  if (letters.length >= HELD.few && height > HELD.timesSmaller * quantile(letters.map(heightOf), 0.75)) return true;
+  if (width > WIDE_FRAME * height) return straight > STRAIGHT.partly && (letters.length > 0 || held.length >= HELD.few);
+  if (letters.some((a) => letters.some((b) => gapBetween(a, b) >= 0))) return straight > STRAIGHT.partly;
+  return straight > STRAIGHT.mostly && letters.some((letter) => heightOf(letter) < HELD.small * height);
 }
 
 function colourAround(planes: Plane[], box: Rect): Colour {
@@ -91,31 +122,32 @@ function isPainted(planes: Plane[], mark: Mark): boolean {
   const ink = steps.flatMap((x) => steps.map((y) => colourAt(x, y))).filter((colour) => !isGround(colour));
   const paint = medianColour(ink);
   return (
-    around.filter(isGround).length > 0.55 * around.length &&
-    ink.length > 0.1 * steps.length ** 2 &&
-    ink.filter((colour) => samePaint(colour, paint)).length > 0.55 * ink.length
+    around.filter(isGround).length > PAINTED.ground * around.length &&
+    ink.length > PAINTED.ink * steps.length ** 2 &&
+    ink.filter((colour) => samePaint(colour, paint)).length > PAINTED.onePaint * ink.length
   );
 }
 
 /** The outlines that may be writing. Frames are left out, but a character that touches one is cut free and kept. */
 export function findMarks(planes: Plane[], edges: Edges): Mark[] {
   const outlines = outlinesIn(above(edges.kinds, 0), edges);
-  const letters = outlines.filter((outline) => outline.intricate && heightOf(outline) >= 9);
-  const letterHeight = Math.max(16, quantile(letters.map(heightOf), 0.6));
+  const letters = outlines.filter((outline) => outline.intricate && heightOf(outline) >= LEAST.letter);
+  const letterHeight = Math.max(LEAST.usual, quantile(letters.map(heightOf), USUAL_QUANTILE));
   const runs = runLengths(edges);
-  const sizeable = outlines.filter((outline) => heightOf(outline) > 6);
+  const sizeable = outlines.filter((outline) => heightOf(outline) > LEAST.part);
 
   const offcuts = new Uint8Array(runs.length);
   const whole = outlines.filter((outline) => {
-    if (heightOf(outline) < 0.6 * edges.height && !isFrame(outline, runs, sizeable, letterHeight)) return true;
-    const rule = Math.min(1.5 * letterHeight, 0.6 * heightOf(outline));
+    if (heightOf(outline) < TALLEST * edges.height && !isFrame(outline, runs, sizeable, letterHeight)) return true;
+    const rule = Math.min(LETTERS.offcut * letterHeight, TALLEST * heightOf(outline));
     for (const pixel of outline.pixels) if (runs[pixel]! < rule) offcuts[pixel] = 1;
     return false;
   });
-  const freed = outlinesIn(offcuts, edges).filter((cut) => cut.intricate && heightOf(cut) < 3 * letterHeight);
-  // One side of a shadow or of a broken rule has no thickness, unlike the thinnest stroke.
-  const isClosed = (outline: Outline) => outline.winding > 0.62;
+  const freed = outlinesIn(offcuts, edges).filter(
+    (cut) => cut.intricate && heightOf(cut) < LETTERS.rule * letterHeight,
+  );
+  const isClosed = (outline: Outline) => outline.winding > WINDING.closed;
   return [...whole.filter(isClosed), ...freed]
     .map((outline) => ({ ...outline, ground: colourAround(planes, outline) }))
-    .filter((mark) => heightOf(mark) < 2.5 * letterHeight || isPainted(planes, mark));
+    .filter((mark) => heightOf(mark) < LETTERS.large * letterHeight || isPainted(planes, mark));
 }

@@ -1,7 +1,16 @@
-import { enclose, heightOf, type Plane, quantile, type Rect, widthOf } from './raster';
+import { enclose, heightOf, type Plane, quantile, type Rect, widthOf } from '../raster';
+
+/** A glyph's width against its height: below `digit` it is no kanji, and below `stroke` only a bar or a bracket. */
+const WIDTH = { digit: 0.85, stroke: 0.4 };
+/** Down a column of a glyph, ink reaches `inked`, dips to a share of that peak, and comes back to another. */
+const CROSSING = { inked: 0.4, dip: 0.7, back: 0.85 };
+/** How far kanji reach beyond the digits beside them, in the digits' heights. */
+const KANJI_REACH = { above: 0.13, below: 0.1 };
+/** Against the tallest glyph: a price's digits start within `drop` of the top, and under `speck` is punctuation. */
+const SIZE = { price: 0.8, drop: 0.07, full: 0.75, speck: 0.33 };
 
 /** As a digit is, and a kanji is not. */
-export const isNarrow = (glyph: Rect): boolean => widthOf(glyph) < 0.85 * heightOf(glyph);
+export const isNarrow = (glyph: Rect): boolean => widthOf(glyph) < WIDTH.digit * heightOf(glyph);
 
 /** True of 円, 分 and most kanji; false of a dot, a dash, m and n. */
 function hasCrossStrokes({ width, values }: Plane, glyph: Rect): boolean {
@@ -11,9 +20,9 @@ function hasCrossStrokes({ width, values }: Plane, glyph: Rect): boolean {
     let peak = 0;
     let dipped = false;
     return column.some((level) => {
-      dipped ||= peak > 0.4 && level < 0.7 * peak;
+      dipped ||= peak > CROSSING.inked && level < CROSSING.dip * peak;
       peak = Math.max(peak, level);
-      return dipped && level > 0.85 * peak;
+      return dipped && level > CROSSING.back * peak;
     });
   });
 }
@@ -21,19 +30,20 @@ function hasCrossStrokes({ width, values }: Plane, glyph: Rect): boolean {
 /** The band that kanji would fill beside digits of this extent. */
 const bandAroundDigits = (digits: Rect): Rect => ({
   ...digits,
-  top: digits.top - 0.13 * heightOf(digits),
-  bottom: digits.bottom + 0.1 * heightOf(digits),
+  top: digits.top - KANJI_REACH.above * heightOf(digits),
+  bottom: digits.bottom + KANJI_REACH.below * heightOf(digits),
 });
 
 /** Prices that are set large get a band of their own, and so do the words between them. */
 export function bandsOf(ink: Plane, glyphs: Rect[]): Rect[] {
   const whole = enclose(glyphs);
   const bands = glyphs.map(() => whole);
-  const solid = glyphs.filter((glyph) => widthOf(glyph) > 0.4 * heightOf(glyph));
+  const solid = glyphs.filter((glyph) => widthOf(glyph) > WIDTH.stroke * heightOf(glyph));
   const tall = quantile(solid.map(heightOf), 1);
-  const ceiling = enclose(solid).top + 0.07 * tall;
-  const isLarge = (glyph?: Rect) => !!glyph && glyph.top <= ceiling && heightOf(glyph) > 0.8 * tall;
-  const isSquare = (glyph: Rect) => !isNarrow(glyph) && heightOf(glyph) > 0.33 * tall && hasCrossStrokes(ink, glyph);
+  const ceiling = enclose(solid).top + SIZE.drop * tall;
+  const isLarge = (glyph?: Rect) => !!glyph && glyph.top <= ceiling && heightOf(glyph) > SIZE.price * tall;
+  const isSquare = (glyph: Rect) =>
+    !isNarrow(glyph) && heightOf(glyph) > SIZE.speck * tall && hasCrossStrokes(ink, glyph);
   const large = glyphs.filter(isLarge);
   const isDigits = large.length >= 2 && large.filter(isNarrow).length >= large.length / 2;
   if (!isDigits || !glyphs.some((glyph) => !isLarge(glyph) && isSquare(glyph))) return bands;
@@ -44,9 +54,9 @@ export function bandsOf(ink: Plane, glyphs: Rect[]): Rect[] {
     if (inPrice[to] === inPrice[from]) continue;
     const stretch = glyphs.slice(from, to);
     const tallest = quantile(stretch.map(heightOf), 1);
-    const full = stretch.filter((glyph) => heightOf(glyph) > 0.75 * tallest);
+    const full = stretch.filter((glyph) => heightOf(glyph) > SIZE.full * tallest);
     if (!inPrice[from] && full.some(isSquare)) bands.fill(enclose(full), from, to);
-    else if (tallest > 0.33 * tall) bands.fill(bandAroundDigits(enclose(full)), from, to);
+    else if (tallest > SIZE.speck * tall) bands.fill(bandAroundDigits(enclose(full)), from, to);
     from = to;
   }
   return bands;

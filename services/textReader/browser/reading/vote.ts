@@ -18,13 +18,20 @@ interface Ballot extends Letter {
 }
 
 const FAMILIAR_WEIGHT = 2.5;
-/** The model's certainty is about 0.99 for a clear letter and 0.9 for a guess. */
-const weightOf = (certainty: number) => Math.max(0.05, Math.exp((certainty - 0.99) * 18));
+/** The vote of a reading that has nothing in a place. */
+const GAP_WEIGHT = 0.7;
+/** What lining up costs: a different letter, or a gap where another reading has one too. Any other gap costs 1. */
+const COST = { swap: 1.2, knownGap: 0.5 };
+/** The model's certainty is about 0.99 for a clear letter and 0.9 for a guess, so a vote falls steeply with it. */
+const CERTAINTY = { clear: 0.99, steepness: 18, leastWeight: 0.05 };
+const weightOf = (certainty: number) =>
+  Math.max(CERTAINTY.leastWeight, Math.exp((certainty - CERTAINTY.clear) * CERTAINTY.steepness));
 
 /** Lines a reading up with the columns so far, by the fewest edits, and adds it to them. */
 function align(columns: (Ballot | undefined)[][], reading: Ballot[], earlier: number): (Ballot | undefined)[][] {
-  const swap = (i: number, j: number) => (columns[i]!.some((ballot) => ballot?.text === reading[j]!.text) ? 0 : 1.2);
-  const skip = (i: number) => (columns[i]!.includes(undefined) ? 0.5 : 1);
+  const swap = (i: number, j: number) =>
+    columns[i]!.some((ballot) => ballot?.text === reading[j]!.text) ? 0 : COST.swap;
+  const skip = (i: number) => (columns[i]!.includes(undefined) ? COST.knownGap : 1);
   const costs = Array.from({ length: columns.length + 1 }, () => new Array<number>(reading.length + 1).fill(0));
   const moves = (i: number, j: number) => [
     i > 0 && j > 0 ? costs[i - 1]![j - 1]! + swap(i - 1, j - 1) : Infinity,
@@ -58,7 +65,7 @@ export function vote(readings: Letter[][]): Slot[] {
   return columns.map((column) => {
     const tally = new Map<string, number>();
     for (const ballot of column)
-      tally.set(ballot?.text ?? '', (tally.get(ballot?.text ?? '') ?? 0) + (ballot?.weight ?? 0.7));
+      tally.set(ballot?.text ?? '', (tally.get(ballot?.text ?? '') ?? 0) + (ballot?.weight ?? GAP_WEIGHT));
     const ranked = [...tally].sort((a, b) => b[1] - a[1]);
     const [text, weight] = ranked[0]!;
     const backers = column.flatMap((ballot) => (ballot?.text === text ? [ballot] : []));

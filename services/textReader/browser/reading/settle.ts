@@ -1,6 +1,6 @@
-import type { Engine, Letter } from './engine';
-import type { Glyph, Phrase } from './phrases';
-import { heightOf, type Plane, widthOf } from './raster';
+import { type Engine, type Letter, SURE } from './engine';
+import type { Glyph, Phrase } from '../phrases/phrases';
+import { heightOf, type Plane, widthOf } from '../raster';
 import { respell, spellOut } from './spelling';
 import { typeset, type View } from './typeset';
 import { type Slot, vote } from './vote';
@@ -13,43 +13,50 @@ const VIEWS: View[] = [
   { height: 32, stretch: 1.06, gap: 0.12, weight: 0.35, evenSizes: true },
 ];
 
-const SURE = 0.96;
+/** Below this certainty the model is guessing. */
+const GUESSED = 0.93;
+/** Shares of the vote: a `firm` letter has more, and a shaky one less than `letter`, `gap` or, between figures, `rivals`. */
+const SHARE = { firm: 0.8, letter: 0.6, gap: 0.7, rivals: 0.7 };
+const MOST_SHAKY = 0.34;
+const AGREEING = { words: 2, figures: 3 };
+/** Width against height. */
+const THIN = 0.7;
 /** Letters on which a fee or a time turns. */
 const DECISIVE = /[\d平休祝土日月金全終昼夜前後APa-z]/;
 
 export const readView = async (engine: Engine, ink: Plane, phrase: Phrase, view = VIEWS[0]!): Promise<Letter[]> =>
   respell(await engine(typeset(ink, phrase, view)));
 
-const isFirm = (slot: Slot) => slot.share > 0.8 && slot.certainty >= SURE;
+const isFirm = (slot: Slot) => slot.share > SHARE.firm && slot.certainty >= SURE;
 
 function isDoubtful(slots: Slot[]): boolean {
   const kept = slots.filter((slot) => slot.text !== '');
-  const shaky = slots.filter((slot) => slot.share < (slot.text ? 0.6 : 0.7) || slot.certainty < 0.93);
+  const shaky = slots.filter((slot) => slot.share < (slot.text ? SHARE.letter : SHARE.gap) || slot.certainty < GUESSED);
   const contested = (slot: Slot) => {
     const decisive = [slot.text, ...slot.rivals].filter((text) => DECISIVE.test(text)).length;
-    return decisive > 0 && (slot.share < (decisive > 1 ? 0.7 : 0.6) || slot.certainty < 0.93);
+    return decisive > 0 && (slot.share < (decisive > 1 ? SHARE.rivals : SHARE.letter) || slot.certainty < GUESSED);
   };
   const isNoise = kept.every((slot) => !isFirm(slot)) && slots.length > 2 * kept.length;
-  return kept.length === 0 || isNoise || shaky.length > 0.34 * kept.length || slots.some(contested);
+  return kept.length === 0 || isNoise || shaky.length > MOST_SHAKY * kept.length || slots.some(contested);
 }
 
 /** If not, a space after a 1 is only the room that it was given. */
 const hasSpaceAfterThin = ({ glyphs }: Phrase) =>
-  glyphs.some((glyph, at) => glyphs[at + 1]?.spaceBefore && widthOf(glyph) < 0.7 * heightOf(glyph));
+  glyphs.some((glyph, at) => glyphs[at + 1]?.spaceBefore && widthOf(glyph) < THIN * heightOf(glyph));
 
 /** Reads a phrase in further views until two readings agree (three, for figures) or the views run out. */
 export async function settle(
   engine: Engine,
   ink: Plane,
   phrase: Phrase,
-  glance?: Letter[],
+  firstReading?: Letter[],
 ): Promise<{ text: string; doubtful: boolean }> {
-  const readings = [glance ?? (await readView(engine, ink, phrase))];
+  const readings = [firstReading ?? (await readView(engine, ink, phrase))];
   let slots: Slot[] = [];
   for (const view of VIEWS.slice(1)) {
     readings.push(await readView(engine, ink, phrase, view));
     slots = vote(readings);
-    const enough = slots.some((slot) => /\d/.test(slot.text)) ? 3 : 2;
+    const enough = slots.some((slot) => /\d/.test(slot.text)) ? AGREEING.figures : AGREEING.words;
     if (readings.length >= enough && slots.length > 0 && slots.every(isFirm)) break;
   }
   const text = hasSpaceAfterThin(phrase) ? spellOut(slots) : spellOut(slots).replace(/(?<=1) (?=\d)/g, '');

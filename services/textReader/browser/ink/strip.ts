@@ -16,8 +16,8 @@ import {
   quantile,
   type Rect,
   widthOf,
-} from './raster';
-import type { Row } from './rows';
+} from '../raster';
+import type { Row } from '../rows/rows';
 
 /** A row's cut-out as ink from 0 to 1 whatever its colours. */
 export interface Strip {
@@ -40,6 +40,24 @@ const GROUND_STEP = 6;
 /** Against the strongest ink of the row. */
 const FAINTEST_INK = 0.28;
 
+/** The grounds above and below are one paint in shadow while they differ by this much, and by this share of the light. */
+const SHADOW = { gap: 8, share: 0.2 };
+/** In heights: a level rule is this long, and this far from the middle. */
+const RULE = { length: 2, offCentre: 0.3 };
+/** In pixels: how far into the margin writing may `spill` and only a rule `reach`, and how wide an upright rule is. */
+const INTRUDER = { spill: 2, side: 3, reach: 7, ruleWidth: 12 };
+/** The share of a blob that lies level with the writing if it is part of it. */
+const LEAST_IN_BAND = 0.4;
+/** A glyph's own ink counts as at least `faintest` of the row's, and its outline lies at `edge` of that. */
+const GLYPH_INK = { faintest: 0.5, edge: 0.45 };
+/** A mark of this height in the row's, and width in its own height, is a hole when less than `inked` of it is. */
+const HOLE = { height: 0.45, width: 0.15, inked: 0.4 };
+/** Against the row's height. */
+const LEAST_LETTER = 0.3;
+const INTRICATE = { winding: 1.15, height: 0.4 };
+/** The quantiles that stand for the writing's ink and for what strays into the margin. */
+const LEVELS = { samples: 3000, ink: 0.97, stray: 0.8 };
+
 /** The colour of some rows of the margin, every few columns. It follows glare and changes of panel. */
 function colourAlong(cuts: Plane[], rows: number[]): Colour[] {
   const { width } = cuts[0]!;
@@ -59,7 +77,7 @@ function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
   const { width, values } = contrast;
   for (let x = 0; x < width; x++) {
     let [top, bottom] = [over[Math.floor(x / GROUND_STEP)]!, under[Math.floor(x / GROUND_STEP)]!];
-    const isShadow = colourGap(top, bottom) < 8 + 0.2 * Math.max(top[0]!, bottom[0]!);
+    const isShadow = colourGap(top, bottom) < SHADOW.gap + SHADOW.share * Math.max(top[0]!, bottom[0]!);
     if (!isShadow) top = bottom = colourGap(top, ground) < colourGap(bottom, ground) ? top : bottom;
     cuts.forEach((cut, n) => {
       const [low, high] = [Math.min(top[n]!, bottom[n]!), Math.max(top[n]!, bottom[n]!)];
@@ -75,9 +93,9 @@ function contrastWithGround(cuts: Plane[], ground: Colour): Plane {
 function eraseRules({ width, values }: Plane, threshold: number) {
   const inked = above(values, threshold);
   for (let y = 0; y < HEIGHT; y++) {
-    if (Math.abs(y - HEIGHT / 2) < 0.3 * WRITING_HEIGHT) continue;
+    if (Math.abs(y - HEIGHT / 2) < RULE.offCentre * WRITING_HEIGHT) continue;
     for (const run of connectedPixels(inked.subarray(y * width, (y + 1) * width), width)) {
-      if (run.length > 2 * WRITING_HEIGHT) for (const x of run) values[y * width + x] = 0;
+      if (run.length > RULE.length * WRITING_HEIGHT) for (const x of run) values[y * width + x] = 0;
     }
   }
   for (let x = 0; x < width; x++) {
@@ -90,16 +108,19 @@ function eraseRules({ width, values }: Plane, threshold: number) {
 
 /** Blanks borders and the rows above and below, where they reach into the strip. */
 function eraseIntruders({ width, values }: Plane, threshold: number) {
-  const inBand = (i: number) => i >= (MARGIN - 2) * width && i < (HEIGHT - MARGIN + 2) * width;
+  const inBand = (i: number) =>
+    i >= (MARGIN - INTRUDER.spill) * width && i < (HEIGHT - MARGIN + INTRUDER.spill) * width;
   const inked = above(values, threshold);
   for (const blob of connectedPixels(inked, width)) {
     const { left, right, top, bottom } = boundsOf(blob, width);
-    const isRule = (top < MARGIN - 7 || bottom > HEIGHT - MARGIN + 7) && right - left < 12;
+    const isRule =
+      (top < MARGIN - INTRUDER.reach || bottom > HEIGHT - MARGIN + INTRUDER.reach) && right - left < INTRUDER.ruleWidth;
     const isBorder = (left === 0 || right === width) && right - left < MARGIN;
-    if (isRule || isBorder || blob.filter(inBand).length < 0.4 * blob.length) for (const i of blob) values[i] = 0;
+    if (isRule || isBorder || blob.filter(inBand).length < LEAST_IN_BAND * blob.length)
+      for (const i of blob) values[i] = 0;
   }
   for (let i = 0; i < values.length; i++)
-    if (!inBand(i) || i % width < MARGIN - 3 || i % width >= width - MARGIN + 3) values[i] = 0;
+    if (!inBand(i) || i % width < MARGIN - INTRUDER.side || i % width >= width - MARGIN + INTRUDER.side) values[i] = 0;
 }
 
 /** Scales each glyph by its own contrast, so that red, black and glare-washed characters come out alike. */
@@ -109,11 +130,11 @@ function evenOut({ width, values }: Plane, peak: number): Rect[] {
   const inked = above(columnPeaks, FAINTEST_INK * peak);
   const full = new Float32Array(width).fill(peak);
   const glyphs = connectedPixels(inked, width).map((columns) => {
-    const own = Math.max(0.5 * peak, ...columns.map((x) => columnPeaks[x]!));
+    const own = Math.max(GLYPH_INK.faintest * peak, ...columns.map((x) => columnPeaks[x]!));
     const pixels: number[] = [];
     for (const x of columns) {
       full[x] = own;
-      for (let i = x; i < values.length; i += width) if (values[i]! > 0.45 * own) pixels.push(i);
+      for (let i = x; i < values.length; i += width) if (values[i]! > GLYPH_INK.edge * own) pixels.push(i);
     }
     return boundsOf(pixels, width);
   });
@@ -123,27 +144,29 @@ function evenOut({ width, values }: Plane, peak: number): Rect[] {
 
 function findHoles(row: Row, cut: CutOut, glyphs: Rect[]): number[] {
   return row.marks
-    .filter((mark) => heightOf(mark) > 0.45 * heightOf(row) && widthOf(mark) > 0.15 * heightOf(mark))
+    .filter((mark) => heightOf(mark) > HOLE.height * heightOf(row) && widthOf(mark) > HOLE.width * heightOf(mark))
     .flatMap((mark) => {
       const span = { ...mark, left: cut.columnOf(mark.left), right: cut.columnOf(mark.right) };
       const inked = glyphs.reduce((sum, glyph) => sum + Math.max(0, -gapBetween(span, glyph)), 0);
-      return inked < 0.4 * widthOf(span) ? [(span.left + span.right) / 2] : [];
+      return inked < HOLE.inked * widthOf(span) ? [(span.left + span.right) / 2] : [];
     });
 }
 
 export function toStrip(planes: Plane[], row: Row): Strip {
   const cut = cutOut(planes, row);
-  const letters = row.marks.filter((mark) => heightOf(mark) > 0.3 * heightOf(row));
+  const letters = row.marks.filter((mark) => heightOf(mark) > LEAST_LETTER * heightOf(row));
   const ground = medianColour(letters.map((mark) => mark.ground));
   const ink = contrastWithGround(cut.planes, ground);
   const levelIn = (top: number, bottom: number, share: number) =>
-    quantile(everyNth(ink.values.subarray(top * ink.width, bottom * ink.width), 3000), share);
-  const peak = Math.max(1, levelIn(MARGIN, HEIGHT - MARGIN, 0.97));
-  const stray = Math.min(...[MARGIN - 7, HEIGHT - MARGIN + 4].map((y) => levelIn(y, y + 3, 0.8)));
+    quantile(everyNth(ink.values.subarray(top * ink.width, bottom * ink.width), LEVELS.samples), share);
+  const peak = Math.max(1, levelIn(MARGIN, HEIGHT - MARGIN, LEVELS.ink));
+  const stray = Math.min(...[MARGIN - INTRUDER.reach, HEIGHT - MARGIN + 4].map((y) => levelIn(y, y + 3, LEVELS.stray)));
   eraseRules(ink, FAINTEST_INK * peak);
   eraseIntruders(ink, FAINTEST_INK * peak);
   const glyphs = evenOut(ink, peak);
-  const intricate = row.marks.filter((mark) => mark.winding > 1.15 && heightOf(mark) > 0.4 * heightOf(row));
+  const intricate = row.marks.filter(
+    (mark) => mark.winding > INTRICATE.winding && heightOf(mark) > INTRICATE.height * heightOf(row),
+  );
   return {
     ink,
     glyphs,

@@ -1,4 +1,4 @@
-import type { Edges } from './edges';
+import type { Edges } from '../outlines/edges';
 import {
   boundsOf,
   connectedPixels,
@@ -9,7 +9,7 @@ import {
   overlapOf,
   type Rect,
   widthOf,
-} from './raster';
+} from '../raster';
 
 /** The board or slip that the writing is on, which tells unreadable writing from the street behind it. */
 interface Face {
@@ -21,6 +21,13 @@ interface Face {
 
 const CELL = 4;
 
+/** The ground is sampled this many pixels above and below a line. */
+const GROUND_OFFSET = 6;
+/** The shares of a box's width and height that lie within the clear writing when it is amid it. */
+const AMID = { across: 0.6, down: 0.9 };
+/** How far a band along the rim may lie from the board, in the board's width and height. */
+const RIM = { sideways: 0.15, upright: 0.3 };
+
 /** Spreads over the smooth ground around clear writing, as far as the nearest edges. */
 export function findFace({ width, height, strength, floor }: Edges, clearWriting: Rect[]): Face {
   const columns = Math.ceil(width / CELL);
@@ -29,7 +36,9 @@ export function findFace({ width, height, strength, floor }: Edges, clearWriting
   for (let i = 0; i < strength.length; i++) if (strength[i]! > floor) smooth[cellAt(i % width, i / width)] = 0;
 
   const seeds = new Set(
-    clearWriting.flatMap((box) => [box.top - 6, box.bottom + 6].map((y) => cellAt((box.left + box.right) / 2, y))),
+    clearWriting.flatMap((box) =>
+      [box.top - GROUND_OFFSET, box.bottom + GROUND_OFFSET].map((y) => cellAt((box.left + box.right) / 2, y)),
+    ),
   );
   const middles = clearWriting.map((box) =>
     boundsOf([cellAt((box.left + box.right) / 2, (box.top + box.bottom) / 2)], columns),
@@ -54,7 +63,7 @@ export function findFace({ width, height, strength, floor }: Edges, clearWriting
 
   return {
     isAmidWriting: (box) =>
-      -gapBetween(box, written) > 0.6 * widthOf(box) && overlapOf(box, written) > 0.9 * heightOf(box),
+      -gapBetween(box, written) > AMID.across * widthOf(box) && overlapOf(box, written) > AMID.down * heightOf(box),
     covers({ left, right, top, bottom }) {
       const middle = cellAt((left + right) / 2, (top + bottom) / 2);
       const flanked = (line: number[]) => line.some((cell) => cell <= middle) && line.some((cell) => cell >= middle);
@@ -62,7 +71,7 @@ export function findFace({ width, height, strength, floor }: Edges, clearWriting
       return flanked(across) && flanked(cells.filter((cell) => cell % columns === middle % columns));
     },
     adjoins({ left, right, top, bottom }) {
-      const [sideways, upright] = [0.15 * widthOf(whole), 0.3 * heightOf(whole)];
+      const [sideways, upright] = [RIM.sideways * widthOf(whole), RIM.upright * heightOf(whole)];
       return (
         right > whole.left - sideways &&
         left < whole.right + sideways &&
