@@ -32,7 +32,8 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
   return (
     <ReviewFrame
       {...review}
-      lit={lit.map((index) => text.lines[index])}
+      lines={text.lines}
+      lit={lit}
       footer={
         <ActionButton
           label={open.length > 0 ? `質問があと${open.length}件` : ready}

@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Notice';
 import { PageFrame, Scroller } from '@/components/ui/Page';
-import { Placeholders } from '@/components/ui/Placeholders';
 import { Progress } from '@/components/ui/Progress';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { ZoomablePicture } from '@/components/ui/ZoomablePicture';
+import type { LineRefs } from '@/domain/signs/draft';
+import { cropTo, outlineOf } from '@/domain/text/crop';
 import type { TextLine } from '@/domain/text/lines';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { type PictureText, usePictureText } from '@/hooks/usePictureText';
@@ -18,21 +20,49 @@ export interface ReviewProps {
 }
 
 interface FrameProps extends ReviewProps {
+  lines?: readonly TextLine[];
   /** The lines to light up on the photo. */
-  lit?: (TextLine | undefined)[];
-  footer: ReactNode;
+  lit?: LineRefs;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** The photo, staying in view above what was read from it. */
-export function ReviewFrame({ title, uri, lit = [], footer, children }: FrameProps): ReactElement {
+/** The photo's share of the window's height. */
+const PHOTO_HEIGHT = { typing: 0.14, usual: 0.25, enlarged: 0.62 };
+
+/** The photo, cropped to its writing and staying in view above what was read from it. */
+export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children }: FrameProps): ReactElement {
   const { height } = useWindowDimensions();
   const typing = useKeyboardShown();
-  return (
-    <PageFrame title={title} aside={<Pill look="gold" label="ベータ" />} footer={typing ? undefined : footer}>
+  const [enlarged, setEnlarged] = useState(false);
+  const litBoxes = lit.flatMap((index) => lines[index]?.box ?? []);
+  const writing = lines.flatMap(({ box }) => box ?? []);
+  const size = enlarged ? 'enlarged' : 'usual';
+  const aside = (
+    <>
+      <Pill look="gold" label="ベータ" />
       {uri && (
-        <View style={{ height: height * (typing ? 0.16 : 0.24) }} className="mx-4 mb-2 overflow-hidden rounded-[24px]">
-          <ZoomablePicture uri={uri} label="撮影した写真" highlights={lit.flatMap((line) => line?.box ?? [])} />
+        <RoundButton
+          icon={enlarged ? 'contract' : 'expand'}
+          label={enlarged ? '写真を元の大きさに戻す' : '写真を拡大'}
+          onPress={() => setEnlarged(!enlarged)}
+        />
+      )}
+    </>
+  );
+  return (
+    <PageFrame title={title} aside={aside} footer={typing ? undefined : footer}>
+      {uri && (
+        <View
+          style={{ height: height * PHOTO_HEIGHT[typing ? 'typing' : size] }}
+          className="mx-4 mb-2 overflow-hidden rounded-[18px]"
+        >
+          <ZoomablePicture
+            uri={uri}
+            label="撮影した写真"
+            crop={enlarged ? undefined : cropTo(writing, litBoxes)}
+            highlights={litBoxes.map(outlineOf)}
+          />
         </View>
       )}
       <Scroller>{children}</Scroller>
@@ -52,7 +82,6 @@ export function WhenRead({
       <Card title="端末の中で読み取っています">
         <Progress label="読み取り" fraction={progress} />
       </Card>
-      <Placeholders />
     </ReviewFrame>
   );
 }

@@ -1,107 +1,67 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import type { TextBox } from '@/domain/text/lines';
-import { useDragAndPinch } from '@/hooks/useDragAndPinch';
 import { type Size, useSize } from '@/hooks/useSize';
-import { clamp } from '@/utils/clamp';
-
-import { RoundButton } from './RoundButton';
 
 interface Props {
   uri: string;
   label: string;
+  /** The part of the picture that is fitted to the frame. The rest shows where there is room. */
+  crop?: TextBox;
   highlights?: TextBox[];
 }
 
-/** How far in, and which point of the picture (0 to 1) is in the middle. */
-interface Zoom {
-  scale: number;
-  x: number;
-  y: number;
-}
+const WHOLE: TextBox = { x: 0, y: 0, width: 1, height: 1 };
+/**
+ * Zooming needs every pixel. With `fill`, Android shrinks only a picture that is too large to draw, which would end
+ * the app; iOS would shrink any picture to its view.
+ */
+const SIZE_GUARD = { contentFit: 'fill', allowDownscaling: Platform.OS === 'android' } as const;
 
-const MOST_ZOOM = 6;
+/** Where a part of the picture lies in a view that shows `crop`. */
+const placeIn = (crop: TextBox, part: TextBox): ViewStyle => ({
+  position: 'absolute',
+  left: `${(100 * (part.x - crop.x)) / crop.width}%`,
+  top: `${(100 * (part.y - crop.y)) / crop.height}%`,
+  width: `${(100 * part.width) / crop.width}%`,
+  height: `${(100 * part.height) / crop.height}%`,
+});
 
-/** Keeps the picture covering the frame, or centred where it is the smaller. */
-function keptInFrame(middle: number, length: number, frame: number): number {
-  const margin = Math.min(0.5, frame / 2 / length);
-  return clamp(middle, margin, 1 - margin);
-}
-
-/** Fills its parent. When zoomed in, it moves to whatever is newly highlighted. */
-export function ZoomablePicture({ uri, label, highlights = [] }: Props): ReactElement {
+/** Fills its parent. Drag, pinch and double tap move it on the UI thread. */
+export function ZoomablePicture({ uri, label, crop = WHOLE, highlights = [] }: Props): ReactElement {
+  const zoom = useRef<ResumableZoomRefType>(null);
   const [frame, onLayout] = useSize();
   const [natural, setNatural] = useState<Size | null>(null);
-  const [zoom, setZoom] = useState<Zoom>({ scale: 1, x: 0.5, y: 0.5 });
-  const [followed, setFollowed] = useState<TextBox>();
-  const [first] = highlights;
-  if (first && first !== followed) {
-    setFollowed(first);
-    setZoom({ ...zoom, x: first.x + first.width / 2, y: first.y + first.height / 2 });
-  }
-
-  const outer = frame ?? { width: 1, height: 1 };
-  const inner = natural ?? outer;
-  const fit = Math.min(outer.width / inner.width, outer.height / inner.height) * zoom.scale;
-  const width = inner.width * fit;
-  const height = inner.height * fit;
-  const inFrame = ({ scale, x, y }: Zoom): Zoom => ({
-    scale,
-    x: keptInFrame(x, width, outer.width),
-    y: keptInFrame(y, height, outer.height),
-  });
-  const gesture = useDragAndPinch({
-    enabled: true,
-    onDrag: (dx, dy) =>
-      setZoom((last) => ({ ...last, x: inFrame(last).x - dx / width, y: inFrame(last).y - dy / height })),
-    onPinch: (factor) => setZoom((last) => ({ ...last, scale: clamp(last.scale * factor, 1, MOST_ZOOM) })),
-  });
-  const { x, y } = inFrame(zoom);
+  useEffect(() => zoom.current?.reset(false), [crop.x, crop.y, crop.width, crop.height]);
+  const fitted = frame && natural && fitContainer((natural.width * crop.width) / (natural.height * crop.height), frame);
 
   return (
     <View onLayout={onLayout} className="flex-1 overflow-hidden bg-ink">
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1">
-          <View
-            style={{ width, height, left: outer.width / 2 - x * width, top: outer.height / 2 - y * height }}
-            className="pointer-events-none absolute"
-          >
+      <ResumableZoom ref={zoom} extendGestures>
+        <View style={fitted ?? { width: 1, height: 1, opacity: 0 }} className="pointer-events-none">
+          <View style={placeIn(crop, WHOLE)}>
             <Image
+              {...SIZE_GUARD}
               source={{ uri }}
               accessibilityLabel={label}
-              contentFit="contain"
               cachePolicy="none"
-              allowDownscaling={false}
               onLoad={({ source }) => setNatural(source)}
               style={{ flex: 1 }}
             />
-            {highlights.map((box, index) => (
-              <View
-                key={index}
-                testID="highlight"
-                style={{
-                  left: box.x * width - 3,
-                  top: box.y * height - 3,
-                  width: box.width * width + 6,
-                  height: box.height * height + 6,
-                }}
-                className="absolute rounded-[6px] border-2 border-soon bg-gold/30"
-              />
-            ))}
           </View>
+          {highlights.map((box, index) => (
+            <View
+              key={index}
+              testID="highlight"
+              style={placeIn(crop, box)}
+              className="rounded-[4px] border-2 border-soon bg-gold/20"
+            />
+          ))}
         </View>
-      </GestureDetector>
-      <View className="absolute bottom-2 right-2">
-        <RoundButton
-          look="dark"
-          icon={zoom.scale > 1 ? 'contract' : 'search'}
-          label={zoom.scale > 1 ? '写真を元の大きさに戻す' : '写真を拡大'}
-          onPress={() => setZoom({ ...zoom, scale: zoom.scale > 1 ? 1 : 2.5 })}
-        />
-      </View>
+      </ResumableZoom>
     </View>
   );
 }

@@ -11,11 +11,13 @@ interface PrintedDate {
 
 type Reading =
   | { kind: 'date'; date: PrintedDate }
-  | { kind: 'time'; hour: number; minute: number }
+  | { kind: 'time'; hour: number; minute: number; saysHalf?: boolean }
   /** `issue` is the moment of printing, which is the entry on a ticket taken at the gate. */
   | { kind: 'entry' | 'issue' | 'other' }
   /** Figures that look like a damaged date or time. */
-  | { kind: 'broken' };
+  | { kind: 'broken' }
+  /** 午前 or 午後 that stands apart from any time. */
+  | { kind: 'half' };
 
 export type Stamp = Reading & { row: number; x: number; lines: number[] };
 
@@ -37,16 +39,39 @@ function readDate(text: string): Reading {
   return { kind: 'date', date: { years: year > 99 ? [year] : short, month, day } };
 }
 
-function readTime(text: string): Reading {
+/** The characters on either side of a match. */
+interface Around {
+  before: string;
+  after: string;
+}
+
+const AROUND = 3;
+/** What is left of 午前, 午後, AM or PM, or stands for a character that could not be read. */
+const REMAINS = {
+  before: /午.?$|[前後后?■□〓\ufffd] ?$|(?<![a-z])(?:[apm]\.?|[ap][^t ]|[^ ]m) ?$/,
+  after: /^ ?(?:[午前後后?■□〓\ufffd]|(?:[pm]|p[a-z]|[a-z]m)(?![a-z\d-]))/,
+};
+/** All that may stand before a one-digit hour. Anything else may be its first digit, misread. */
+const BEFORE_SHORT_HOUR = /(?:^|[ 庫場車門始券行算刻間時日曜月火水木金土:()・,=-]|in)$/;
+
+function mayBeDamaged(text: string, { before, after }: Around): boolean {
+  const isShort = !/^\d\d/.test(text);
+  return REMAINS.before.test(before) || REMAINS.after.test(after) || (isShort && !BEFORE_SHORT_HOUR.test(before));
+}
+
+function readTime(text: string, around: Around): Reading {
   const [hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
-  if (/午後|p/.test(text)) return { kind: 'time', hour: hour < 12 ? hour + 12 : hour, minute };
-  return { kind: 'time', hour: /午前|a/.test(text) && hour === 12 ? 0 : hour, minute };
+  if (/午後|p/.test(text)) return { kind: 'time', hour: hour < 12 ? hour + 12 : hour, minute, saysHalf: true };
+  if (/午前|a/.test(text))
+    return hour > 12 ? { kind: 'broken' } : { kind: 'time', hour: hour % 12, minute, saysHalf: true };
+  return hour <= 12 && mayBeDamaged(text, around) ? { kind: 'broken' } : { kind: 'time', hour, minute };
 }
 
 /** Where several match at one place, the earliest wins. Those read as null are passed over. */
-const PATTERNS: [string, (text: string) => Reading | null][] = [
+const PATTERNS: [string, (text: string, around: Around) => Reading | null][] = [
   [`(?:営業|受付|利用|入出?庫(?:可能)?)時間:?(?:${CLOCK}|\\d\\d?時)[~-]翌?(?:${CLOCK}|\\d\\d?時)`, () => null],
   [`${CLOCK}(?:[~-]翌?${CLOCK}|まで|以降)`, () => null],
+  [`(?<!\\d):(?=${CLOCK})`, () => null],
   ['0\\d{1,4}-\\d{2,4}-\\d{3,4}|(?:no\\.?|番号:?|#) ?\\d+(?:-\\d+)*(?![\\d:/])|\\d\\.\\d+ ?[mt](?![a-z])', () => null],
   ['(?:入庫|入場)(?:後|から|より)|[入出]場券|精算機|精算前|事前精算|発行(?:元|者)|再発行', () => null],
   [
@@ -54,7 +79,8 @@ const PATTERNS: [string, (text: string) => Reading | null][] = [
     readDate,
   ],
   [`\\d\\d?[月/.-] ?${DAY}(?![\\d/.-])日?`, readDate],
-  [`${HALF} ?${CLOCK}(?!\\d)|${CLOCK}(?![\\d:])(?: ?[ap]\\.?m(?![a-z]))?`, readTime],
+  [`${HALF} ?${CLOCK}(?!\\d)|${CLOCK}(?![\\d:])(?: ?${HALF}(?![a-z]| ?\\d\\d?[:時]))?`, readTime],
+  [`(?<![a-z])${HALF}(?![a-z]| ?\\d\\d?時)`, () => ({ kind: 'half' })],
   [
     '入庫|入場|入車|入門|駐車開始|利用開始|開始|(?<![a-z])(?:in|entry|entered|arrival)(?![a-z])',
     () => ({ kind: 'entry' }),
@@ -76,10 +102,16 @@ const NOTICE = /ください|下さい|ます|ません/;
 export function findStamps(row: Passage): Stamp[] {
   const stamps = [...row.text.matchAll(SCANNER)].flatMap((match): Stamp[] => {
     const { 0: text, index } = match;
-    const reading = PATTERNS[match.indexOf(text, 1) - 1]?.[1](text);
-    const words = slice(row, index, index + text.length);
+    const end = index + text.length;
+    // Normalising drops most spaces, and one before the figures shows that no digit was lost there.
+    const before =
+      row.text.slice(Math.max(0, index - AROUND), index).trimEnd() + (row.glyphs[index]?.spaced ? ' ' : '');
+    const around = { before, after: row.text.slice(end, end + AROUND) };
+    const reading = PATTERNS[match.indexOf(text, 1) - 1]?.[1](text, around);
+    if (!reading) return [];
+    const words = slice(row, index, end);
     const middle = words.glyphs[Math.floor(text.length / 2)] as Glyph;
-    return reading ? [{ ...reading, row: middle.row, x: middle.x, lines: linesOfPassage(words) }] : [];
+    return [{ ...reading, row: middle.row, x: middle.x, lines: linesOfPassage(words) }];
   });
   // A full sentence gives advice; its words label nothing and its figures record nothing.
   return NOTICE.test(row.text) && !stamps.some(({ kind }) => kind === 'date') ? [] : stamps;
