@@ -5,7 +5,6 @@ import { inBackground } from '@/actions/runtime';
 import type { CapturePurpose } from '@/constants/routes';
 import { useRuntime } from '@/context/runtime';
 
-import { useAfterPaint } from './useAfterPaint';
 import { useAttempt } from './useAttempt';
 import { useRoutes } from './useRoutes';
 
@@ -16,7 +15,7 @@ export function useCapture(target: CapturePurpose): (uri: string | null) => Prom
   const attempt = useAttempt();
   const { textReader, captures } = runtime.device;
 
-  const reads = useAfterPaint() && target.purpose !== 'memo';
+  const reads = target.purpose !== 'memo';
   useEffect(() => {
     if (reads) textReader.warmUp();
   }, [reads, textReader]);

@@ -12,7 +12,6 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useDialogs } from '@/context/dialogs';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCapture } from '@/hooks/useCapture';
 import type { ScreenProps } from '@/hooks/useRoutes';
 import { openSystemSettings } from '@/services/systemSettings';
@@ -34,7 +33,6 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
   const [camera, setCamera] = useState<CameraState>('starting');
   const [torch, setTorch] = useState(false);
   const [taking, setTaking] = useState(false);
-  const painted = useAfterPaint();
   const proceed = useCapture(route.params);
   const [title, hint] = WORDS[route.params.purpose];
   const reads = route.params.purpose !== 'memo';
@@ -60,7 +58,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
           {reads && <Pill look="gold" label="ベータ" />}
         </View>
         <View className="min-h-48 grow justify-center bg-black">
-          {painted && <Viewfinder ref={shutter} torch={torch} onState={setCamera} />}
+          <Viewfinder ref={shutter} torch={torch} onState={setCamera} />
           {reads && !trouble && (
             <View className="pointer-events-none absolute inset-5 rounded-[24px] border-[3px] border-gold" />
           )}
@@ -76,7 +74,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
           )}
         </View>
         <View className="gap-3 p-4">
-          {painted && !trouble && (
+          {!trouble && (
             <>
               <Txt size="small" tone="mist" className="text-center">
                 {hint}
@@ -100,7 +98,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
             </>
           )}
           <View className="flex-row flex-wrap gap-2">
-            <PictureChooser onChoose={proceed} />
+            <PictureChooser onChoose={proceed} mustOpen={!reads} />
             {reads && (
               <ActionButton
                 look="slate"

@@ -1,10 +1,16 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useInForeground } from '@/hooks/useVisible';
 
 import type { ViewfinderProps } from './viewfinderProps';
+
+/**
+ * Android would take the sensor's largest size, and cannot draw more than about 26 megapixels. It falls back to the
+ * nearest smaller size. iOS accepts only its own presets here.
+ */
+const ANDROID_PICTURE_SIZE = '4032x3024';
 
 export function Viewfinder({ ref, torch, onState }: ViewfinderProps): ReactElement | null {
   const camera = useRef<CameraView>(null);
@@ -32,6 +38,7 @@ export function Viewfinder({ ref, torch, onState }: ViewfinderProps): ReactEleme
     <CameraView
       ref={camera}
       style={StyleSheet.absoluteFill}
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
       enableTorch={torch}
       onCameraReady={() => onState('ready')}
       onMountError={() => onState('broken')}

@@ -12,3 +12,9 @@ export interface ViewfinderProps {
   torch: boolean;
   onState: (state: CameraState) => void;
 }
+
+export interface PictureChooserProps {
+  onChoose: (uri: string) => unknown;
+  /** Refuses a file that is no picture. One that is to be read needs no check, since the reader says what is wrong. */
+  mustOpen: boolean;
+}
