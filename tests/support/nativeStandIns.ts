@@ -32,6 +32,10 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'MapCircle', PROVIDER_GOOGLE: 'google' };
 });
+jest.mock('@/modules/phone', () => {
+  const viewPicture = { take: async () => 'png' };
+  return { ...jest.requireActual('@/modules/phone'), viewPictureModule: () => viewPicture };
+});
 jest.mock('expo-camera', () => {
   const { Component } = jest.requireActual('react');
   class CameraView extends Component {
