@@ -64,35 +64,37 @@ export interface TypedLength {
   unit: LengthUnit;
 }
 
-const UNIT_MINUTES: Record<LengthUnit, number> = { 分: 1, 時間: 60, 日: DAY_MINUTES, 日目: DAY_MINUTES };
-const firstOf = (unit: LengthUnit): number => (unit === '日目' ? 1 : 0);
 /** Signs say 60分 and 90分, but 2時間. */
 const LONGEST_IN_MINUTES = 90;
 const ANY_SIZE = { min: 0, max: Number.MAX_SAFE_INTEGER };
 
-/** A length in whichever of `units` a sign would use. With no length, a blank in the first of them. */
+/** A length in minutes or hours, as a sign would put it. With no length, a blank in the first of `units`. */
 export function typeLength(minutes: number | undefined, units: readonly [LengthUnit, ...LengthUnit[]]): TypedLength {
   if (minutes === undefined) return { text: '', unit: units[0] };
-  const fits = (unit: LengthUnit): boolean =>
-    units.includes(unit) && minutes % UNIT_MINUTES[unit] === 0 && (units[0] !== '分' || minutes > LONGEST_IN_MINUTES);
-  const unit = (['日目', '時間'] as const).find(fits) ?? '分';
-  return { text: String(minutes / UNIT_MINUTES[unit] + firstOf(unit)), unit };
+  const inHours = minutes % 60 === 0 && (units[0] !== '分' || minutes > LONGEST_IN_MINUTES);
+  return inHours ? { text: String(minutes / 60), unit: '時間' } : { text: String(minutes), unit: '分' };
 }
+
+/** A unit that is typed, as in `3時間まで` or `4日目以降`, comes before the one chosen. */
+function withUnit({ text, unit }: TypedLength): string {
+  const typed = squeeze(text).replace(/(まで|以内|以降|超)$/, '');
+  return /^[\d.,]+$/.test(typed) ? typed + unit : typed;
+}
+
+export const countsDays = (length: TypedLength): boolean => withUnit(length).endsWith('日目');
 
 function readLength(typed: string): Parsed<number> {
   const days = /^(\d+)日(?:間|(目))?$/.exec(typed);
-  if (days) return { value: (Number(days[1]) - firstOf(days[2] ? '日目' : '日')) * DAY_MINUTES };
+  if (days) return { value: (Number(days[1]) - (days[2] ? 1 : 0)) * DAY_MINUTES };
   return /^[-−ー]\d/.test(typed) ? { value: -1 } : parseMinutes(typed.replace(/(\.\d+)日目?$/, '$1'), ANY_SIZE);
 }
 
-/** In minutes. A unit that is typed, as in `3時間まで` or `4日目以降`, comes before the one chosen. */
-export function parseLength({ text, unit }: TypedLength, { min, max }: Bounds): Parsed<number> {
-  const typed = squeeze(text).replace(/(まで|以内|以降|超)$/, '');
-  if (typed === '') return REQUIRED;
-  const length = readLength(/^[\d.,]+$/.test(typed) ? typed + unit : typed);
+/** In minutes. */
+export function parseLength(typed: TypedLength, { min, max }: Bounds): Parsed<number> {
+  const length = readLength(withUnit(typed));
   if ('error' in length) return length;
-  if (unit === '分' && max <= DAY_MINUTES) return within(length.value, { min, max }, '分');
-  if (length.value < min) return { error: `${1 + firstOf(unit)}以上で入力してください` };
+  if (typed.unit === '分' && max <= DAY_MINUTES) return within(length.value, { min, max }, '分');
+  if (length.value < min) return { error: `${countsDays(typed) ? 2 : min}以上で入力してください` };
   return length.value > max ? { error: `${formatDuration(max * MINUTE_MS)}以内で入力してください` } : length;
 }
 
