@@ -9,9 +9,14 @@ export async function removeFiles(runtime: Runtime, filePaths: string[]): Promis
   await Promise.allSettled(filePaths.map((filePath) => runtime.device.photoFiles.remove(filePath)));
 }
 
-export async function addPhoto(runtime: Runtime, sessionId: string, captureUri: string): Promise<void> {
+export async function addPhoto(
+  runtime: Runtime,
+  sessionId: string,
+  captureUri: string,
+  kind: Photo['kind'] = 'spot',
+): Promise<void> {
   const id = runtime.device.newId();
-  const photo: Photo = { id, sessionId, kind: 'spot', filePath: `${id}.jpg`, createdAt: Date.now() };
+  const photo: Photo = { id, sessionId, kind, filePath: `${id}.jpg`, createdAt: Date.now() };
   try {
     // The file is written inside the transaction, so a sweep never sees it without its row.
     await commitToSession(runtime, sessionId, async (sql) => {
