@@ -1,24 +1,16 @@
-import {
-  type Fix,
-  FIX_WAIT_MS,
-  GOOD_ACCURACY_M,
-  improves,
-  isGoodFix,
-  missingPlace,
-  placeByHand,
-  placeFromFix,
-  STILL_AT_CAR_MS,
-} from '@/domain/fixes';
-import { type LocationProblem, pinOf, type Place, placeOf } from '@/domain/sessions';
-import type { LocationAccess } from '@/services/location/contract';
+/** Setting the active session's pin: from the receiver, by hand, or back to what it was. */
+import { dequal } from 'dequal';
+
+import { GOOD_ACCURACY_M, missingPlace, placeAt, type Position, positionOf } from '@/domain/fixes';
+import { pinOf, type Place, placeOf, type Session } from '@/domain/sessions';
 import { updateSession } from '@/storage/sessions';
-import type { LatLng } from '@/utils/geo';
 
 import { commit } from './commit';
 import type { Runtime } from './runtime';
+import { search, type SearchEnd } from './search';
 import { refreshSurfaces } from './surfaces';
 
-export type SearchOutcome = 'found' | 'cancelled' | LocationProblem;
+export type SearchOutcome = 'found' | Exclude<SearchEnd, 'settled'>;
 
 export function labelled(runtime: Runtime, place: Place): Place {
   const pin = pinOf(place);
@@ -30,104 +22,66 @@ export const savePlace = (runtime: Runtime, sessionId: string, place: Place): Pr
 
 export const cancelSearch = (runtime: Runtime): void => runtime.state.get().search?.cancel();
 
-/**
- * Looks for the phone's position on behalf of a tap at `tappedAt`, and reports each better fix within `roughestM`.
- * Deadlines are checked against the clock as well as timed, because timers stop while a phone is locked.
- */
-function search(
-  runtime: Runtime,
-  tappedAt: number,
-  roughestM: number,
-  onBetter: (place: Place) => void,
-): Promise<SearchOutcome> {
-  const { location, lifecycle } = runtime.device;
-  return new Promise((resolve) => {
-    let stops: (() => void)[] | null = [];
-    const finish = (outcome: SearchOutcome): void => {
-      if (!stops) return;
-      stops.forEach((stop) => stop());
-      stops = null;
-      runtime.state.update({ search: null });
-      resolve(outcome);
-    };
-    const cancel = (): void => finish('cancelled');
-    const keep = (stop: () => void): unknown => (stops ? stops.push(stop) : stop());
-    const giveUpIn = (ms: number, problem: LocationProblem): (() => void) => {
-      const timer = setTimeout(() => finish(problem), ms);
-      keep(() => clearTimeout(timer));
-      return () => clearTimeout(timer);
-    };
-    const promptDeadline = tappedAt + STILL_AT_CAR_MS;
-    if (Date.now() > promptDeadline) return finish('interrupted');
-    const stopPromptTimer = giveUpIn(promptDeadline - Date.now(), 'interrupted');
-
-    // Leaving the foreground counts only from here on: Android's permission prompt itself sends the app to the background.
-    const watch = (access: LocationAccess): void => {
-      if (!stops) return;
-      if (access === 'servicesOff') return finish(access);
-      if (access === 'denied' || access === 'undetermined') return finish('denied');
-      const since = Date.now();
-      if (since > promptDeadline) return finish('interrupted');
-      stopPromptTimer();
-      const approximate = access === 'approximate';
-      giveUpIn(FIX_WAIT_MS, approximate ? 'approximate' : 'noFix');
-      runtime.state.update({ search: { since, cancel } });
-      keep(lifecycle.subscribe(() => lifecycle.isInForeground() || finish('interrupted')));
-      let best: Fix | null = null;
-      keep(
-        location.watch((fix) => {
-          if (!stops) return;
-          if (Date.now() > since + FIX_WAIT_MS) return finish('interrupted');
-          if (fix.accuracyM > roughestM || !improves(fix, best, since)) return;
-          best = fix;
-          onBetter({ ...placeFromFix(fix), locationProblem: approximate ? 'approximate' : null });
-          if (isGoodFix(fix)) finish('found');
-        }),
-      );
-    };
-
-    runtime.state.update({ search: { since: null, cancel } });
-    location
-      .requestAccess()
-      .then(watch)
-      .catch(() => finish('noFix'));
-  });
+/** Saves a place that the driver asked for, and keeps the way back to the one that `session` had. */
+async function replacePlace(runtime: Runtime, session: Session, place: Place): Promise<void> {
+  await savePlace(runtime, session.id, place);
+  if (runtime.state.get().active?.session.id !== session.id) return;
+  const placeToRestore = session.locationStatus === 'pending' ? missingPlace('interrupted') : placeOf(session);
+  runtime.state.update({ placeToRestore });
 }
 
-/** Saves the phone's position as the active session's car. A pin gives way only to a good fix, or one no rougher. */
+/** Gives `save` each better place. A pin gives way only to a good fix, or one no rougher. Rejects if the best is not saved. */
+async function findCar(
+  runtime: Runtime,
+  session: Session,
+  tappedAt: number,
+  save: (place: Place) => Promise<void>,
+): Promise<SearchOutcome> {
+  cancelSearch(runtime);
+  const hadPin = pinOf(session) !== null;
+  const saves: Promise<void>[] = [];
+  const end = await search(runtime, {
+    tappedAt,
+    roughestM: hadPin ? Math.max(GOOD_ACCURACY_M, session.accuracyM ?? 0) : Infinity,
+    onBetter(fix, approximate) {
+      const saving = save({ ...placeAt(fix), locationProblem: approximate ? 'approximate' : null });
+      // Only the last save decides the outcome.
+      saving.catch(() => undefined);
+      saves.push(saving);
+    },
+  });
+  refreshSurfaces(runtime);
+  if (end === 'cancelled') return end;
+  if (end === 'settled' || saves.length > 0) {
+    await saves.at(-1);
+    return 'found';
+  }
+  // With no fix, the reason is queued at once, ahead of any pin that the driver sets next.
+  if (!hadPin && end !== 'tooRough') await savePlace(runtime, session.id, missingPlace(end));
+  return end;
+}
+
+/** Saves where the phone was at `tappedAt` as the car of the session that the tap started. */
 export async function locate(runtime: Runtime, sessionId: string, tappedAt: number): Promise<SearchOutcome> {
   const session = runtime.state.get().active?.session;
   if (session?.id !== sessionId) return 'cancelled';
-  cancelSearch(runtime);
-  const hadPin = pinOf(session) !== null;
-  const roughestM = hadPin ? Math.max(GOOD_ACCURACY_M, session.accuracyM ?? 0) : Infinity;
-  const saves: Promise<boolean>[] = [];
-  const outcome = await search(runtime, tappedAt, roughestM, (place) => {
-    if (hadPin) runtime.state.update({ placeToRestore: placeOf(session) });
-    saves.push(
-      savePlace(runtime, sessionId, place).then(
-        () => true,
-        () => false,
-      ),
-    );
-  });
-  refreshSurfaces(runtime);
-  if (outcome === 'cancelled') return outcome;
-  // With no fix, the reason is queued at once, ahead of any pin that the driver sets next.
-  const problem = outcome === 'found' ? 'noFix' : outcome;
-  if (saves.length > 0 && (await Promise.all(saves)).includes(true)) return 'found';
-  if (!hadPin) await savePlace(runtime, sessionId, missingPlace(problem));
-  return problem;
+  return findCar(runtime, session, tappedAt, (place) => savePlace(runtime, sessionId, place));
 }
 
-/** Sets the pin by hand, which no fix still on its way can override. */
-export async function movePin(runtime: Runtime, pin: LatLng): Promise<void> {
+/** Saves where the phone is now as the car. It can be undone, since the driver may have walked off. */
+export async function locateAgain(runtime: Runtime, sessionId: string): Promise<SearchOutcome> {
+  const session = runtime.state.get().active?.session;
+  if (session?.id !== sessionId) return 'cancelled';
+  return findCar(runtime, session, Date.now(), (place) => replacePlace(runtime, session, place));
+}
+
+/** Puts the pin at `position`, which no fix still on its way can override. */
+export async function movePin(runtime: Runtime, position: Position): Promise<void> {
   const session = runtime.state.get().active?.session;
   if (!session) return;
   cancelSearch(runtime);
-  await savePlace(runtime, session.id, placeByHand(pin));
-  const placeToRestore = session.locationStatus === 'pending' ? missingPlace('noFix') : placeOf(session);
-  runtime.state.update({ placeToRestore });
+  const place = placeAt(position);
+  if (!dequal(positionOf(place), positionOf(session))) await replacePlace(runtime, session, place);
 }
 
 export async function undoPinChange(runtime: Runtime): Promise<void> {

@@ -1,10 +1,29 @@
+/** What a map shows, and where on it a place falls. Points are counted from the map's centre, right and down. */
 import { clamp } from '@/utils/clamp';
 import { course, degreesAcross, type LatLng, moveBy, offsetBetween } from '@/utils/geo';
 
-/** What a map shows: its centre, and the metres across its shorter side. */
+import type { Position } from './fixes';
+
 export interface Viewport {
-  centre: LatLng;
-  spanM: number;
+  /** Keeps the accuracy of the pin or fix that it was taken from, until the driver moves it. */
+  centre: Position;
+  metresPerPoint: number;
+}
+
+/** The part of a map that nothing covers. */
+export interface Room {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A drag and a pinch together: the picture is scaled about its centre, then shifted by `x` and `y`. */
+export interface Motion extends Point {
+  scale: number;
 }
 
 export interface Region {
@@ -14,44 +33,94 @@ export interface Region {
   longitudeDelta: number;
 }
 
-const NEAREST_SPAN_M = 15;
-const USUAL_SPAN_M = 100;
-const WIDEST_SPAN_M = 3_000_000;
+/** In metres a point: one bay across a thumb, a car park across the screen, and all Japan. */
+const SCALES = { nearest: 0.04, usual: 0.3, widest: 8000 };
+/** A pin set from further out than this would be a guess. */
+const WIDEST_PINNING_SCALE = 15;
+/** Points kept clear round what is framed, for the markers. */
+const FRAME_MARGIN = 20;
+export const WIDEST_CELL = 80;
+/** A new pin further than this from the old one, or from the driver, is likelier a slip than a correction. */
+const FAR_MOVE_M = 1000;
+
+const byHand = ({ lat, lng }: LatLng): Position => ({ lat, lng, accuracyM: null });
 
 /** Shown until the map has anything to centre on. */
-export const ALL_JAPAN: Viewport = { centre: { lat: 36.2, lng: 138.25 }, spanM: 1_500_000 };
+export const ALL_JAPAN: Viewport = { centre: byHand({ lat: 36.2, lng: 138.25 }), metresPerPoint: 4000 };
+const JAPAN_RADIUS_M = 2_000_000;
 
-/** A pin set from further out than this would be a guess. */
-export const isCloseEnoughToPin = ({ spanM }: Viewport): boolean => spanM <= 5000;
+export const isCloseEnoughToPin = ({ metresPerPoint }: Viewport): boolean => metresPerPoint <= WIDEST_PINNING_SCALE;
 
-export const viewAround = (centre: LatLng, accuracyM: number | null): Viewport => ({
-  centre,
-  spanM: clamp((accuracyM ?? 0) * 2.5, USUAL_SPAN_M, WIDEST_SPAN_M),
-});
-
-export function viewOfBoth(a: LatLng, b: LatLng): Viewport {
-  const { east, north } = offsetBetween(a, b);
-  return viewAround(moveBy(a, { east: east / 2, north: north / 2 }), course(a, b).metres * 0.6);
+/** How far `to` is from where the car is thought to be, if that is too far to take unasked. Japan stands in for no idea. */
+export function suspectMoveM(to: LatLng, from: Position | null): number | null {
+  const { metres } = course(from ?? ALL_JAPAN.centre, to);
+  return metres > (from ? FAR_MOVE_M + (from.accuracyM ?? 0) : JAPAN_RADIUS_M) ? metres : null;
 }
 
-export const zoomed = (viewport: Viewport, factor: number): Viewport => ({
-  ...viewport,
-  spanM: clamp(viewport.spanM / factor, NEAREST_SPAN_M, WIDEST_SPAN_M),
-});
-
-/** The largest of 1, 2, 5, 10, 20… metres that is no longer than `metres`. */
-export function roundLength(metres: number): number {
-  const power = 10 ** Math.floor(Math.log10(metres));
-  return power * (metres >= 5 * power ? 5 : metres >= 2 * power ? 2 : 1);
+function scaleToFit(acrossM: number, downM: number, { width, height }: Room): number {
+  const points = (side: number): number => Math.max(FRAME_MARGIN, side - 2 * FRAME_MARGIN);
+  return Math.max(acrossM / points(width), downM / points(height), SCALES.usual);
 }
 
-export function toRegion({ centre, spanM }: Viewport): Region {
-  const across = degreesAcross(centre, spanM);
-  return { latitude: centre.lat, longitude: centre.lng, latitudeDelta: across.lat, longitudeDelta: across.lng };
+export function viewAround(centre: Position, room: Room): Viewport {
+  const acrossM = 2 * (centre.accuracyM ?? 0);
+  return { centre, metresPerPoint: scaleToFit(acrossM, acrossM, room) };
 }
 
-export function fromRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Viewport {
-  const centre = { lat: latitude, lng: longitude };
+export const viewAt = (place: LatLng): Viewport => ({ centre: byHand(place), metresPerPoint: SCALES.usual });
+
+/** The pin with its circle, and the driver. */
+export function viewOfBoth(pin: Position, own: LatLng, room: Room): Viewport {
+  const radius = pin.accuracyM ?? 0;
+  const { east, north } = offsetBetween(pin, own);
+  if (Math.max(Math.abs(east), Math.abs(north)) <= radius) return viewAround(pin, room);
+  const middle = (offset: number): number => (Math.min(offset, -radius) + Math.max(offset, radius)) / 2;
+  const length = (offset: number): number => radius + Math.max(Math.abs(offset), radius);
+  return {
+    centre: byHand(moveBy(pin, { east: middle(east), north: middle(north) })),
+    metresPerPoint: scaleToFit(length(east), length(north), room),
+  };
+}
+
+export function project({ centre, metresPerPoint }: Viewport, place: LatLng): Point {
+  const { east, north } = offsetBetween(centre, place);
+  return { x: east / metresPerPoint, y: -north / metresPerPoint };
+}
+
+/** The least and the most by which a view can still be enlarged. */
+export const zoomRange = ({ metresPerPoint }: Viewport): [number, number] => [
+  Math.min(1, metresPerPoint / SCALES.widest),
+  Math.max(1, metresPerPoint / SCALES.nearest),
+];
+
+export function moved(viewport: Viewport, { x = 0, y = 0, scale = 1 }: Partial<Motion>): Viewport {
+  const metresPerPoint = viewport.metresPerPoint / clamp(scale, ...zoomRange(viewport));
+  if (x === 0 && y === 0) return { ...viewport, metresPerPoint };
+  return {
+    centre: byHand(moveBy(viewport.centre, { east: -x * metresPerPoint, north: y * metresPerPoint })),
+    metresPerPoint,
+  };
+}
+
+/** The side of a grid's square: the largest of 1, 2, 5, 10, 20… metres that is no more than `WIDEST_CELL` across. */
+export function gridCell({ metresPerPoint }: Viewport): { metres: number; points: number } {
+  const most = WIDEST_CELL * metresPerPoint;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const metres = power * (most >= 5 * power ? 5 : most >= 2 * power ? 2 : 1);
+  return { metres, points: metres / metresPerPoint };
+}
+
+export function toRegion({ centre, metresPerPoint }: Viewport, { width, height }: Room): Region {
   const perMetre = degreesAcross(centre, 1);
-  return { centre, spanM: Math.min(latitudeDelta / perMetre.lat, longitudeDelta / perMetre.lng) };
+  return {
+    latitude: centre.lat,
+    longitude: centre.lng,
+    latitudeDelta: Math.min(120, perMetre.lat * metresPerPoint * height),
+    longitudeDelta: Math.min(300, perMetre.lng * metresPerPoint * width),
+  };
+}
+
+export function fromRegion({ latitude, longitude, longitudeDelta }: Region, { width }: Room): Viewport {
+  const centre = byHand({ lat: latitude, lng: longitude });
+  return { centre, metresPerPoint: longitudeDelta / degreesAcross(centre, 1).lng / width };
 }

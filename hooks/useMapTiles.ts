@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useNetworkState } from 'expo-network';
 import { useEffect, useState } from 'react';
 
+import type { Position } from '@/domain/fixes';
 import { hasMapKey } from '@/services/mapKey';
 import { SECOND_MS } from '@/utils/jst';
 
@@ -8,8 +10,8 @@ import { SECOND_MS } from '@/utils/jst';
 const TILE_WAIT_MS = 10 * SECOND_MS;
 
 export interface MapTiles {
-  /** Whether the native map may be mounted at all. */
-  mountable: boolean;
+  /** What the native map is mounted for, or null while it may not be. Tiles that loaded for one subject say nothing of the next. */
+  subject: string | null;
   /** Whether it has tiles to show. */
   ready: boolean;
   showing: boolean;
@@ -19,12 +21,11 @@ export interface MapTiles {
   toggleGrid: () => void;
 }
 
-/**
- * Chooses between Google's map and the grid. `subject` names what the native map is mounted for, or is null while it
- * is not wanted; tiles that loaded for one subject say nothing of the next.
- */
-export function useMapTiles(subject: string | null): MapTiles {
-  const mountable = hasMapKey() && subject !== null;
+/** Chooses between Google's map and the grid. */
+export function useMapTiles(pin: Position | null): MapTiles {
+  // Android restores a covered map's markers as they were, so the map is dropped while covered.
+  const mountable = useIsFocused() && hasMapKey();
+  const subject = mountable ? JSON.stringify(pin) : null;
   // iOS reports its map as loaded even when no tile came, so being online is required as well.
   const offline = useNetworkState().isInternetReachable === false;
   const [tiles, setTiles] = useState<'loading' | 'overdue' | 'loaded'>('loading');
@@ -43,7 +44,7 @@ export function useMapTiles(subject: string | null): MapTiles {
 
   const ready = mountable && tiles === 'loaded' && !offline;
   return {
-    mountable,
+    subject,
     ready,
     showing: ready && !wantsGrid,
     failed: mountable && (offline || tiles === 'overdue'),

@@ -1,51 +1,64 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import type { Fix } from '@/domain/fixes';
-import { pinOf, type Place } from '@/domain/sessions';
-import { ALL_JAPAN, viewAround, viewOfBoth, type Viewport } from '@/domain/viewport';
-import type { LatLng } from '@/utils/geo';
+import type { Whereabouts } from '@/domain/direction';
+import { type Fix, type Position, positionOf } from '@/domain/fixes';
+import type { Place } from '@/domain/sessions';
+import { ALL_JAPAN, type Room, viewAround, viewOfBoth, type Viewport } from '@/domain/viewport';
 
-export interface MapView {
-  pin: LatLng | null;
-  accuracyM: number | null;
+/** The app's column is never wider than this. */
+const WIDEST_MAP = 560;
+
+/** A map is as wide as the screen, so it can be drawn without being measured. */
+export const useMapWidth = (): number => Math.min(WIDEST_MAP, useWindowDimensions().width);
+
+/** What a map draws. */
+export interface Scene {
+  pin: Position | null;
   own: Fix | null;
+  /** Whether `own` is only where the driver was when the signal went. */
+  lost: boolean;
+  room: Room;
   viewport: Viewport;
-  /** Whether the view is still the one that the app chose. */
-  untouched: boolean;
-  /** Whether the driver has chosen the centre. Until then it is only where the pin or the driver happens to be. */
-  aimed: boolean;
-  /** Whether the native map is still being moved, so that `viewport` lags what is on screen. */
+}
+
+/** The car and the driver both in view, or whichever of them is known. */
+export function useScene({ lat, lng, accuracyM }: Place, { signal, fix: own }: Whereabouts, size: Room): Scene {
+  const { width, height } = size;
+  const pin = useMemo(() => positionOf({ lat, lng, accuracyM }), [lat, lng, accuracyM]);
+  const room = useMemo(() => ({ width, height }), [width, height]);
+  return useMemo(() => {
+    const anchor = pin ?? own;
+    const viewport = pin && own ? viewOfBoth(pin, own, room) : anchor ? viewAround(anchor, room) : ALL_JAPAN;
+    return { pin, own, lost: signal === 'lost', room, viewport };
+  }, [pin, own, signal, room]);
+}
+
+export interface MapView extends Scene {
+  /** Whether a finger is still moving the map, so that `viewport` lags what is on screen. */
   gliding: boolean;
   change: (to: (viewport: Viewport) => Viewport) => void;
   startGliding: () => void;
-  /** Shows the pin together with the driver, or whichever of them is known. */
+  /** Goes back to showing the car and the driver. */
   frame: () => void;
 }
 
-type Moved = Pick<MapView, 'pin' | 'viewport' | 'aimed' | 'gliding'>;
+type Held = Pick<MapView, 'viewport' | 'gliding'>;
 
-/** What a map shows. It follows the pin until the driver moves it, and again when the pin changes. */
-export function useMapView(place: Place, own: Fix | null): MapView {
-  const { lat, lng, accuracyM } = place;
-  const pin = useMemo(() => pinOf({ lat, lng }), [lat, lng]);
-  const anchor = pin ?? own;
-  const radius = pin ? accuracyM : (own?.accuracyM ?? null);
-  const natural = useMemo(() => (anchor ? viewAround(anchor, radius) : ALL_JAPAN), [anchor, radius]);
-  const [moved, setMoved] = useState<Moved | null>(null);
-  const fresh: Moved = { pin, viewport: natural, aimed: false, gliding: false };
-  const current = (last: Moved | null): Moved => (last?.pin === pin ? last : fresh);
+/**
+ * A scene that the driver can move. Once they have, no fix and no new pin moves it.
+ * For `aiming`, it starts on the pin, which the driver's steps then never move from under the crosshair.
+ */
+export function useMapView(scene: Scene, aiming: boolean): MapView {
+  const { pin, room } = scene;
+  const onPin = useMemo(() => pin && viewAround(pin, room), [pin, room]);
+  const unmoved: Held = { viewport: (aiming && onPin) || scene.viewport, gliding: false };
+  const [held, setHeld] = useState<Held | null>(null);
   return {
-    ...current(moved),
-    accuracyM,
-    own,
-    untouched: moved?.pin !== pin,
-    change: (to) =>
-      setMoved((last) => {
-        const before = current(last);
-        const viewport = to(before.viewport);
-        return { pin, viewport, aimed: before.aimed || viewport.centre !== before.viewport.centre, gliding: false };
-      }),
-    startGliding: () => setMoved((last) => ({ ...current(last), gliding: true })),
-    frame: () => setMoved(pin && own ? { ...fresh, viewport: viewOfBoth(pin, own) } : null),
+    ...scene,
+    ...(held ?? unmoved),
+    change: (to) => setHeld((last) => ({ viewport: to((last ?? unmoved).viewport), gliding: false })),
+    startGliding: () => setHeld((last) => ({ ...(last ?? unmoved), gliding: true })),
+    frame: () => setHeld(aiming && pin ? { viewport: scene.viewport, gliding: false } : null),
   };
 }

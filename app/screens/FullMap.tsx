@@ -1,31 +1,74 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CarMap } from '@/components/map/CarMap';
+import { MovableMap } from '@/components/map/MovableMap';
 import { PinCaption } from '@/components/map/PinCaption';
 import { PinMover } from '@/components/map/PinMover';
+import { WayChip } from '@/components/map/WayChip';
+import { SpotCard } from '@/components/session/SpotCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { PageFrame } from '@/components/ui/Page';
-import type { Session } from '@/domain/sessions';
-import { useMapView } from '@/hooks/useMapView';
-import type { ScreenProps } from '@/hooks/useRoutes';
-import { useOwnPosition } from '@/hooks/useSensors';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageFrame, Scroller } from '@/components/ui/Page';
+import { RoundButton } from '@/components/ui/RoundButton';
+import type { SessionRecord } from '@/domain/sessions';
+import { useMapTiles } from '@/hooks/useMapTiles';
+import { useMapView, useMapWidth, useScene } from '@/hooks/useMapView';
+import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
+import { useWhereabouts } from '@/hooks/useSensors';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
 
-function Map({ session, moving, onMove }: { session: Session; moving: boolean; onMove: () => void }): ReactElement {
+/** The title and the footer, and a strip at the map's top and foot for its scale and the distance. */
+const COVERED_HEIGHT = 340;
+const LEAST_ROOM = 120;
+
+function NoMap({ sessionId }: { sessionId: string }): ReactElement {
+  const routes = useRoutes();
+  return (
+    <Scroller>
+      <EmptyState
+        icon="location-outline"
+        title="現在地も地図も使えません"
+        text="階や車室番号、写真を残しておけば、ピンがなくても車に戻れます。"
+      >
+        <ActionButton
+          icon="create"
+          label="階・車室番号・写真を残す"
+          onPress={() => routes.replace('SpotEditor', { sessionId })}
+        />
+      </EmptyState>
+    </Scroller>
+  );
+}
+
+function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolean; onMove: () => void }): ReactElement {
+  const { session } = record;
   const isActive = session.endedAt === null;
-  const view = useMapView(session, useOwnPosition(isActive).fix);
+  const [whereabouts] = useWhereabouts(isActive);
+  const { top, bottom } = useSafeAreaInsets();
+  const height = Math.max(LEAST_ROOM, useWindowDimensions().height - top - bottom - COVERED_HEIGHT);
+  const view = useMapView(useScene(session, whereabouts, { width: useMapWidth(), height }), moving);
+  const tiles = useMapTiles(view.pin);
+  const draggable = view.pin !== null || view.own !== null || tiles.showing;
   const caption = (
     <>
+      <SpotCard record={record} />
       <PinCaption place={session} />
-      {isActive && <ActionButton look="soft" icon="move" label="ピンを直す" onPress={onMove} />}
     </>
   );
   return (
     <PageFrame
       title={moving ? 'ピンを合わせる' : '車の位置'}
-      footer={moving ? <PinMover session={session} view={view} /> : caption}
+      aside={isActive && !moving && <RoundButton icon="move" label="ピンを直す" onPress={onMove} />}
+      footer={moving ? <PinMover session={session} view={view} draggable={draggable} /> : caption}
     >
-      <CarMap view={view} aiming={moving} />
+      <MovableMap view={view} tiles={tiles} aiming={moving} instead={!draggable && <NoMap sessionId={session.id} />}>
+        {isActive && !moving && view.pin && (
+          <View className="absolute bottom-3 left-4 max-w-[72%] flex-row">
+            <WayChip pin={view.pin} whereabouts={whereabouts} />
+          </View>
+        )}
+      </MovableMap>
     </PageFrame>
   );
 }
@@ -33,7 +76,5 @@ function Map({ session, moving, onMove }: { session: Session; moving: boolean; o
 export function FullMap({ route, navigation }: ScreenProps<'FullMap'>): ReactElement | null {
   const { sessionId, moving = false } = route.params;
   const record = useSessionRecord(sessionId);
-  return (
-    record && <Map session={record.session} moving={moving} onMove={() => navigation.setParams({ moving: true })} />
-  );
+  return record && <Map record={record} moving={moving} onMove={() => navigation.setParams({ moving: true })} />;
 }

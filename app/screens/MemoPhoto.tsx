@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { deletePhoto } from '@/actions/photos';
 import { PageFrame } from '@/components/ui/Page';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { ZoomablePicture } from '@/components/ui/ZoomablePicture';
-import { useDialogs } from '@/context/dialogs';
-import { useRuntime } from '@/context/runtime';
 import type { Photo } from '@/domain/sessions';
-import { useAttempt } from '@/hooks/useAttempt';
+import { usePhotoRemoval } from '@/hooks/usePhotoRemoval';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { ScreenProps } from '@/hooks/useRoutes';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
@@ -18,18 +15,10 @@ function Picture({ photo }: { photo: Photo }): ReactElement | undefined {
 }
 
 export function MemoPhoto({ route, navigation }: ScreenProps<'MemoPhoto'>): ReactElement {
-  const runtime = useRuntime();
-  const dialogs = useDialogs();
-  const attempt = useAttempt();
+  const removePhoto = usePhotoRemoval();
   const photo = useSessionRecord(route.params.sessionId)?.photos.find(({ id }) => id === route.params.photoId);
   const remove = async (shown: Photo): Promise<void> => {
-    const sure = await dialogs.confirm({
-      icon: 'trash',
-      title: 'この写真を削除しますか？',
-      action: '削除する',
-      danger: true,
-    });
-    if (sure && (await attempt(() => deletePhoto(runtime, shown)))) navigation.goBack();
+    if (await removePhoto(shown)) navigation.goBack();
   };
   return (
     <PageFrame

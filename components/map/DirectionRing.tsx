@@ -1,11 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
-import { turnArrow } from '@/domain/direction';
+import { turnArrow, type WayToCar } from '@/domain/direction';
 import { usePalette } from '@/hooks/usePalette';
+import { formatDistance } from '@/utils/format';
 
 interface Pointing {
   bearing: number;
@@ -36,21 +39,21 @@ function Arrow({ bearing, heading }: Pointing): ReactElement {
   );
 }
 
-/** One large ring around one figure, with an arrow running round it when there is a way to point. */
-export function DirectionRing({
-  pointing,
-  children,
-}: {
-  pointing: Pointing | null;
-  children: ReactNode;
-}): ReactElement {
+/** One large ring around the distance, with an arrow running round it when there is a way to point and a compass. */
+export function DirectionRing({ way, heading }: { way: WayToCar | null; heading: number | null }): ReactElement {
   return (
     <View
       style={SHADOWS.raised}
-      className="h-68 w-68 items-center justify-center rounded-full border-[8px] border-gold bg-card"
+      className="h-64 w-64 items-center justify-center rounded-full border-[8px] border-gold bg-card"
     >
-      {pointing && <Arrow {...pointing} />}
-      {children}
+      {way?.kind === 'pointed' && heading !== null && <Arrow bearing={way.bearing} heading={heading} />}
+      {way?.kind === 'near' && <Icon name="car-sport" size={40} />}
+      <Txt testID="distance" size="figure" heavy>
+        {way ? formatDistance(way.metres) : '—'}
+      </Txt>
+      <Txt size="small" tone="muted">
+        {way?.kind === 'within' ? '以内のどこか' : '直線距離'}
+      </Txt>
     </View>
   );
 }

@@ -1,14 +1,18 @@
-import type { MapView } from '@/hooks/useMapView';
+import type { MapView, Scene } from '@/hooks/useMapView';
 
-/** What both the grid and the native map are given. */
-export interface LayerProps {
-  view: MapView;
-  interactive: boolean;
-  /** The room that controls and sheets take. The view is centred in what is left. */
-  inset: { top: number; bottom: number };
+/** The room that bars and sheets take. The view is centred in what is left. */
+export interface Inset {
+  top: number;
+  bottom: number;
 }
 
-export interface NativeMapProps extends LayerProps {
+export const NO_INSET: Inset = { top: 0, bottom: 0 };
+
+export interface NativeMapProps {
+  scene: Scene;
+  /** Given only where the driver can move the map. */
+  controls?: Pick<MapView, 'gliding' | 'change' | 'startGliding'>;
+  inset: Inset;
   /** Whether tiles are on screen. */
   ready: boolean;
   onLoaded: () => void;

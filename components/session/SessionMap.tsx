@@ -1,28 +1,29 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { keepMapSnapshot } from '@/actions/surfaces';
-import { CarMap } from '@/components/map/CarMap';
-import type { LayerProps } from '@/components/map/layer';
-import { useRuntime } from '@/context/runtime';
+import { type Inset, NO_INSET } from '@/components/map/layer';
+import { MapPreview } from '@/components/map/MapPreview';
+import { MissingPin } from '@/components/map/MissingPin';
 import { pinOf, type SessionRecord } from '@/domain/sessions';
-import { useMapView } from '@/hooks/useMapView';
-import { useRoutes } from '@/hooks/useRoutes';
-import { useOwnPosition } from '@/hooks/useSensors';
 
-/** A session's map as a preview. An active one also shows the driver, and gives the widget its picture. */
-export function SessionMap({ record, inset }: { record: SessionRecord; inset?: LayerProps['inset'] }): ReactElement {
-  const runtime = useRuntime();
-  const routes = useRoutes();
-  const { session } = record;
-  const isActive = session.endedAt === null;
-  const hasPin = pinOf(session) !== null;
-  const view = useMapView(session, useOwnPosition(isActive && hasPin).fix);
+interface Props {
+  record: SessionRecord;
+  /** The height between the insets, which is the same with a pin and without. */
+  height: number;
+  inset?: Inset;
+}
+
+/** A session's map, or in its place how the search is going or why it failed. */
+export function SessionMap({ record, height, inset = NO_INSET }: Props): ReactElement {
   return (
-    <CarMap
-      view={view}
-      inset={inset}
-      onExpand={() => hasPin && routes.navigate('FullMap', { sessionId: session.id })}
-      onSnapshot={isActive ? (png) => keepMapSnapshot(runtime, record, png) : undefined}
-    />
+    <View style={{ height: inset.top + height + inset.bottom }} className="items-center overflow-hidden bg-ground">
+      {pinOf(record.session) ? (
+        <MapPreview record={record} height={height} inset={inset} />
+      ) : (
+        <View style={{ marginTop: inset.top, height }} className="justify-center self-stretch px-4">
+          <MissingPin session={record.session} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -10,3 +10,6 @@ export interface Locator {
   /** Reports positions as they come, unjudged. Returns the way to stop. */
   watch(onFix: (fix: Fix) => void): () => void;
 }
+
+export const isAllowed = (access: LocationAccess): access is 'precise' | 'approximate' =>
+  access === 'precise' || access === 'approximate';

@@ -33,7 +33,13 @@ export const location: Locator = {
         },
         ({ coords, timestamp }) =>
           // Android reports an unknown accuracy as 0, and iOS as a negative number.
-          onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy || -1, takenAt: timestamp }),
+          onFix({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy || -1,
+            speed: coords.speed,
+            takenAt: timestamp,
+          }),
       ),
     ),
 };

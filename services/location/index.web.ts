@@ -12,14 +12,25 @@ const permission = (): Promise<PermissionStatus> => navigator.permissions.query(
 
 const listeners = new Set<(fix: Fix) => void>();
 let watchId: number | undefined;
+let refresh: ReturnType<typeof setTimeout> | undefined;
+
+/** A browser is silent while the driver stands still, just as with no signal. Asking again tells the two apart. */
+const REFRESH_MS = 2500;
+
+function stopWatch(): void {
+  clearTimeout(refresh);
+  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+}
 
 /** Chromium gives a second watch nothing until the position changes, so one watch is shared and begun anew. */
 function restartWatch(): void {
-  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+  stopWatch();
   watchId = navigator.geolocation.watchPosition(
-    ({ coords }) => {
+    ({ coords: { latitude, longitude, accuracy, speed } }) => {
+      clearTimeout(refresh);
+      refresh = setTimeout(restartWatch, REFRESH_MS);
       // `maximumAge: 0` makes this the present position; its timestamp may be that of the last change.
-      const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, takenAt: Date.now() };
+      const fix = { lat: latitude, lng: longitude, accuracyM: accuracy, speed, takenAt: Date.now() };
       listeners.forEach((listener) => listener(fix));
     },
     null,
@@ -46,7 +57,7 @@ export const location: Locator = {
     restartWatch();
     return () => {
       listeners.delete(onFix);
-      if (listeners.size === 0 && watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+      if (listeners.size === 0) stopWatch();
     };
   },
 };
