@@ -1,66 +1,119 @@
+import { type Ending, endingAsShown, endingAt } from '@/domain/ending';
 import { planContentOf } from '@/domain/fees/rules';
 import { missingPlace } from '@/domain/fixes';
-import { finalEstimate, newSession, stayOf } from '@/domain/sessions';
+import { newSession, NO_FINAL_ESTIMATE, type Session, type SessionRecord } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
+import { getPlan } from '@/storage/plans';
 import { getActiveRecord, insertSession, updateSession } from '@/storage/sessions';
 
-import { changeAppState, commit } from './commit';
+import { changeAppState } from './appState';
+import { commit } from './commit';
 import { cancelSearch, locate } from './locate';
 import { inBackground, type Runtime } from './runtime';
 import { refreshSurfaces } from './surfaces';
 
-/** Starts a session at `tappedAt`, writing it before anything else. False if one is already active. */
-export async function park(runtime: Runtime, tappedAt: number): Promise<boolean> {
-  const session = newSession(runtime.device.newId(), tappedAt, 'tap');
-  // One statement and no read-back: this is the tap that must answer at once.
-  if (!(await runtime.db.use((sql) => insertSession(sql, session)))) return false;
-  runtime.state.update({ active: { session, plan: null, photos: [] } });
+/** What is known of a session before it begins. It starts at the tap unless told otherwise. */
+export interface Start extends Partial<Pick<Session, 'startedAt' | 'feePlanId' | 'discount'>> {
+  /** The driver has left the car, so the phone's position is not taken for it. */
+  awayFromCar?: boolean;
+}
+
+/** When a session ends: as the clock read, or as the driver corrected it. */
+export type End = number | { corrected: number };
+
+const sessionFor = (runtime: Runtime, tappedAt: number, { awayFromCar, ...known }: Start): Session => ({
+  ...newSession(runtime.device.newId(), tappedAt, 'tap'),
+  ...known,
+  ...(awayFromCar && missingPlace('interrupted')),
+});
+
+function findCar(runtime: Runtime, session: Session, tappedAt: number): void {
+  if (session.locationStatus === 'pending') inBackground(locate(runtime, session.id, tappedAt));
+}
+
+/** Starts a session, writing it before anything else. False if one is already active. */
+export async function park(runtime: Runtime, tappedAt: number, start: Start = {}): Promise<boolean> {
+  const session = sessionFor(runtime, tappedAt, start);
+  // One write and no read-back: this is the tap that must answer at once.
+  const active = await runtime.db.use(async (sql) => {
+    const plan = session.feePlanId === null ? null : await getPlan(sql, session.feePlanId);
+    return (await insertSession(sql, session)) && { session, plan, photos: [] };
+  });
+  if (!active) return false;
+  runtime.state.update({ active });
   refreshSurfaces(runtime);
-  inBackground(locate(runtime, session.id, tappedAt));
+  findCar(runtime, session, tappedAt);
   return true;
 }
 
+const endingOf = (record: SessionRecord, end: End): Ending =>
+  typeof end === 'number'
+    ? endingAt(record, end)
+    : endingAsShown(record, { startedAt: record.session.startedAt, endedAt: end.corrected });
+
 /** Ends the active session and freezes its estimate with the plan behind it. False if there is none. */
-export async function closeActive(sql: Sql, at: number): Promise<boolean> {
+export async function closeActive(sql: Sql, end: End): Promise<boolean> {
   const active = await getActiveRecord(sql);
   if (!active) return false;
   const { session, plan } = active;
-  // A clock that was set back must not put the end before the start.
-  const endedAt = Math.max(at, session.startedAt);
   await updateSession(sql, session.id, {
-    endedAt,
+    ...endingOf(active, end),
     frozenPlan: plan && planContentOf(plan),
-    ...finalEstimate(stayOf(active), endedAt),
     ...(session.locationStatus === 'pending' && missingPlace('interrupted')),
   });
   return true;
 }
 
-/** The count only paces ads, so failing to store it does not fail the End. */
-export const countCompleted = (runtime: Runtime): Promise<void> =>
-  changeAppState(runtime, (state) => ({ completedSessions: state.completedSessions + 1 })).catch(() => undefined);
+/**
+ * Counts the session just ended, once however often it is resumed. The count only paces ads, so failing to store it
+ * does not fail the End.
+ */
+export async function countCompleted(runtime: Runtime): Promise<void> {
+  const sessionId = runtime.state.get().lastEnded?.id;
+  if (sessionId === undefined) return;
+  await changeAppState(runtime, ({ completedSessions, lastEnd }) => ({
+    completedSessions: completedSessions + (lastEnd?.sessionId === sessionId ? 0 : 1),
+    lastEnd: { sessionId, at: Date.now() },
+  })).catch(() => undefined);
+}
 
 /** False if no session was active. */
-export async function endParking(runtime: Runtime, at: number): Promise<boolean> {
+export async function endParking(runtime: Runtime, end: End): Promise<boolean> {
   cancelSearch(runtime);
-  const ended = await commit(runtime, (sql) => closeActive(sql, at), 'historyVersion');
+  const ended = await commit(runtime, (sql) => closeActive(sql, end), 'historyVersion');
   if (ended) await countCompleted(runtime);
   return ended;
 }
 
 /** Ends the active session and starts another, both or neither. */
-export async function parkAgain(runtime: Runtime, tappedAt: number): Promise<void> {
+export async function parkAgain(
+  runtime: Runtime,
+  tappedAt: number,
+  start: Start = {},
+  endedAt = tappedAt,
+): Promise<void> {
   cancelSearch(runtime);
-  const session = newSession(runtime.device.newId(), tappedAt, 'tap');
+  const session = sessionFor(runtime, tappedAt, start);
   const ended = await commit(
     runtime,
     async (sql) => {
-      const closed = await closeActive(sql, tappedAt);
+      const closed = await closeActive(sql, endedAt);
       await insertSession(sql, session);
       return closed;
     },
     'historyVersion',
   );
-  inBackground(locate(runtime, session.id, tappedAt));
+  findCar(runtime, session, tappedAt);
   if (ended) await countCompleted(runtime);
 }
+
+/** Takes back an End, unless another session has begun. The session follows its saved plan again. */
+export const resumeParking = (runtime: Runtime, id: string): Promise<void> =>
+  commit(
+    runtime,
+    async (sql) => {
+      if (await getActiveRecord(sql)) return;
+      await updateSession(sql, id, { endedAt: null, frozenPlan: null, ...NO_FINAL_ESTIMATE });
+    },
+    'historyVersion',
+  );

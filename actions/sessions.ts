@@ -1,17 +1,18 @@
-import { type Memo, memoError, type Session, type Times, timesError } from '@/domain/sessions';
+import { endingAsShown } from '@/domain/ending';
+import { type Memo, memoError, type Session } from '@/domain/sessions';
+import { type Span, timesError, withChange } from '@/domain/stayTimes';
 import { getRecord, removeSession, updateSession } from '@/storage/sessions';
 
 import { commitToSession } from './commit';
 import { cancelSearch } from './locate';
 import { removeFiles } from './photos';
 import type { Runtime } from './runtime';
-import { changeStay } from './stay';
 
-/** Changes a session's times. An ended one is priced again from the plan that was frozen with it. */
+/** Changes a session's times, to whole minutes. An ended one is priced again from the plan that was frozen with it. */
 export const changeTimes = (
   runtime: Runtime,
   id: string,
-  change: Partial<Times>,
+  change: Partial<Span>,
   source: Extract<Session['startSource'], 'manual' | 'ticketScan'>,
 ): Promise<void> =>
   commitToSession(runtime, id, async (sql) => {
@@ -19,7 +20,11 @@ export const changeTimes = (
     if (!record) return;
     const error = timesError(record.session, change, Date.now());
     if (error) throw new RangeError(error);
-    await changeStay(sql, id, { ...change, ...(change.startedAt !== undefined && { startSource: source }) });
+    const { startedAt, endedAt } = withChange(record.session, change);
+    await updateSession(sql, id, {
+      ...(endedAt === null ? { startedAt } : endingAsShown(record, { startedAt, endedAt })),
+      ...(change.startedAt !== undefined && { startSource: source }),
+    });
   });
 
 export async function saveMemo(runtime: Runtime, id: string, field: keyof Memo, text: string): Promise<void> {

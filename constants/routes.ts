@@ -29,8 +29,8 @@ export type StackRoutes = {
   EditTime: {
     sessionId: string;
     field: 'startedAt' | 'endedAt';
-    /** Ending the active session makes way for one that starts then. */
-    next?: { at: number; by: 'tap' | 'shortcut' };
+    /** When the next session starts, if the active one is ended to make way for it. */
+    nextStart?: number;
   };
   MemoPhoto: { sessionId: string; photoId: string };
   Interstitial: { title: string; body: string };

@@ -1,6 +1,5 @@
 import { formatCount } from '@/utils/format';
 import type { LatLng } from '@/utils/geo';
-import { DAY_MS } from '@/utils/jst';
 import { countCharacters } from '@/utils/typed';
 
 import { describeNoAmount } from './fees/describe';
@@ -74,6 +73,7 @@ export interface HistoryEntry extends FinalEstimate {
   endedAt: number;
   addressLabel: string | null;
   planName: string | null;
+  planDamaged: boolean;
   floor: string;
   bay: string;
   /** The start of the note's first line. */
@@ -93,6 +93,12 @@ export const PENDING_PLACE: Place = {
   addressLabel: null,
 };
 
+export const NO_FINAL_ESTIMATE: FinalEstimate = {
+  finalEstimateYen: null,
+  finalOnceYen: null,
+  finalEstimateReason: null,
+};
+
 export const newSession = (id: string, startedAt: number, startSource: Session['startSource']): Session => ({
   id,
   startedAt,
@@ -107,9 +113,7 @@ export const newSession = (id: string, startedAt: number, startSource: Session['
   planDamaged: false,
   discount: NO_DISCOUNT,
   leaveBy: null,
-  finalEstimateYen: null,
-  finalOnceYen: null,
-  finalEstimateReason: null,
+  ...NO_FINAL_ESTIMATE,
 });
 
 export const pinOf = ({ lat, lng }: Pick<Place, 'lat' | 'lng'>): LatLng | null =>
@@ -121,7 +125,8 @@ export const placeOf = (from: Place): Place => {
 };
 
 /** `3F C-12`, or empty. */
-export const spotOf = ({ floor, bay }: Memo): string => `${floor} ${bay.normalize('NFKC').trim()}`.trim();
+export const spotOf = ({ floor, bay }: Pick<Memo, 'floor' | 'bay'>): string =>
+  `${floor} ${bay.normalize('NFKC').trim()}`.trim();
 
 /** What the engine is given for a session; null while it has no plan. */
 export const stayOf = ({
@@ -136,24 +141,10 @@ export function finalEstimate(stay: Stay | null, endedAt: number): FinalEstimate
   const fee = feeAt(stay, endedAt);
   return 'yen' in fee
     ? { finalEstimateYen: fee.yen, finalOnceYen: fee.onceYen, finalEstimateReason: null }
-    : { finalEstimateYen: null, finalOnceYen: null, finalEstimateReason: describeNoAmount(fee) };
+    : { ...NO_FINAL_ESTIMATE, finalEstimateReason: describeNoAmount(fee) };
 }
 
 export function memoError(field: keyof Memo, text: string): string | undefined {
   const limit = MEMO_LIMITS[field];
   return countCharacters(text) > limit ? `${formatCount(limit)}文字以内で入力してください` : undefined;
 }
-
-export type Times = Pick<Session, 'startedAt' | 'endedAt'>;
-
-/** Why a session's times cannot be changed as given. */
-export function timesError(times: Times, change: Partial<Times>, now: number): string | undefined {
-  const { startedAt, endedAt } = { ...times, ...change };
-  if (Math.max(change.startedAt ?? now, change.endedAt ?? now) > now) return '未来の時刻は指定できません';
-  if (startedAt < Date.UTC(2000, 0)) return '2000年より前の日付は指定できません';
-  if (endedAt !== null && startedAt > endedAt) return '開始時刻は終了時刻より前にしてください';
-  return undefined;
-}
-
-/** Whether a new start lies so far back that a misread or mistyped date is the likelier cause. */
-export const isLongAgo = (startedAt: number, reference: number): boolean => reference - startedAt > 7 * DAY_MS;

@@ -1,4 +1,54 @@
-import { fromJstMinute, jstMinute } from '@/utils/jst';
+/** A stay's start and end as the driver sees and corrects them: in whole minutes. */
+import { formatDayClock, formatDuration, formatMoment } from '@/utils/format';
+import { DAY_MS, fromJstMinute, jstMinute } from '@/utils/jst';
+
+export interface Times {
+  startedAt: number;
+  endedAt: number | null;
+}
+
+export interface Span extends Times {
+  endedAt: number;
+}
+
+const EARLIEST = Date.UTC(2000, 0);
+/** A time that lies further off than this is likelier misread or mistyped. */
+const PLAUSIBLE_MS = 7 * DAY_MS;
 
 /** The moment as a clock shows it, without its seconds. */
 export const wholeMinute = (ms: number): number => fromJstMinute(jstMinute(ms));
+
+/** The length that the times shown give. */
+export const describeLength = ({ startedAt, endedAt }: Span): string =>
+  formatDuration(wholeMinute(endedAt) - wholeMinute(startedAt));
+
+/** `昨日 22:10〜8:30（10時間20分）`. */
+export function describeSpan(span: Span, now: number): string {
+  const today = Math.max(now, span.endedAt);
+  return `${formatMoment(span.startedAt, today)}〜${formatMoment(span.endedAt, today)}（${describeLength(span)}）`;
+}
+
+/** Both times lose their seconds, so that the stay is exactly what the driver sees. */
+export function withChange(times: Times, change: Partial<Span>): Times {
+  const { startedAt, endedAt } = { ...times, ...change };
+  return { startedAt: wholeMinute(startedAt), endedAt: endedAt === null ? null : wholeMinute(endedAt) };
+}
+
+/** Why a session's times cannot be changed as given. */
+export function timesError(times: Times, change: Partial<Span>, now: number): string | undefined {
+  const { startedAt, endedAt } = withChange(times, change);
+  if (Object.values(change).some((at) => wholeMinute(at) > now)) {
+    return now < wholeMinute(times.startedAt)
+      ? '端末の時計が、開始時刻より前になっています。端末の日時を確認してください'
+      : '未来の時刻は指定できません';
+  }
+  if (startedAt < EARLIEST) return '2000年より前の日付は指定できません';
+  if (endedAt === null || startedAt <= endedAt) return undefined;
+  return change.endedAt !== undefined
+    ? `終了時刻は開始時刻（${formatDayClock(startedAt, now)}）より後にしてください`
+    : `開始時刻は終了時刻（${formatDayClock(endedAt, now)}）より前にしてください`;
+}
+
+/** Whether the time has been changed to one over a week from the stay's end, which for an active stay is now. */
+export const isFarOff = (times: Times, field: keyof Times, at: number, now: number): boolean =>
+  at !== times[field] && Math.abs((times.endedAt ?? now) - at) > PLAUSIBLE_MS;

@@ -1,4 +1,3 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -6,24 +5,49 @@ import { resume } from '@/actions/launch';
 import { answerPress, takeInPresses } from '@/actions/presses';
 import { inBackground, type Runtime } from '@/actions/runtime';
 import { PARK_LINK, SESSION_LINK } from '@/constants/links';
-import type { StackRoutes } from '@/constants/routes';
 import { PARK_HERE } from '@/constants/wording';
-import { useDialogs } from '@/context/dialogs';
+import { type Dialogs, useDialogs } from '@/context/dialogs';
 import { useRuntime, useSnapshot } from '@/context/runtime';
 import type { Press } from '@/domain/press';
 import { formatMoment } from '@/utils/format';
 
+import { correctEnd, END_AND_PARK, endQuestion, type RootNavigation } from './endQuestion';
 import { retrying } from './useAttempt';
-import { usePark } from './usePark';
+import { useParkWith } from './usePark';
 
 /** The system repeats the launch link when the screens are mounted again, as after a change of text size. */
 const launched = new WeakSet<Runtime>();
 
+/** Asks whether a press ends the active session, until the driver has said so or has ended it at a time of their own. */
+async function answerFor(
+  press: Press,
+  runtime: Runtime,
+  dialogs: Dialogs,
+  navigation: RootNavigation,
+): Promise<'replace' | 'ignore'> {
+  const { active } = runtime.state.get();
+  if (!active) return 'replace';
+  const when = formatMoment(press.pressedAt, Date.now());
+  const { bill, choices } = endQuestion(active, END_AND_PARK, press.pressedAt);
+  const choice = await dialogs.ask({
+    icon: 'flash',
+    title: `${when}にショートカットが押されました`,
+    message: '駐車中の記録を終了して、そこから新しく記録しますか？',
+    bill,
+    choices: [...choices, { id: 'ignore', label: 'いまの記録を続ける', secondary: true }],
+    cancel: null,
+  });
+  if (choice === 'end') return 'replace';
+  if (choice === 'ignore') return choice;
+  if (choice === 'correct') await correctEnd(navigation, active.session.id, press.pressedAt);
+  return answerFor(press, runtime, dialogs, navigation);
+}
+
 /** Answers what reaches the app from outside its screens: coming to the front, links, reminders and shortcut presses. */
-export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>): void {
+export function useOutsideEvents(navigation: RootNavigation): void {
   const runtime = useRuntime();
   const dialogs = useDialogs();
-  const park = usePark();
+  const park = useParkWith(navigation);
   const waitingPress = useSnapshot((state) => state.waitingPress);
   const shortcutSessionId = useSnapshot(
     ({ active }) => active?.session.startSource === 'shortcut' && active.session.id,
@@ -49,18 +73,8 @@ export function useOutsideEvents(navigation: NavigationContainerRef<StackRoutes>
   });
 
   const askAbout = useEffectEvent(async (press: Press) => {
-    const when = formatMoment(press.pressedAt, Date.now());
-    const answer = await dialogs.ask({
-      icon: 'flash',
-      title: `${when}にショートカットが押されました`,
-      message: `駐車中の記録を${when}で終了して、そこから新しく記録しますか？`,
-      choices: [
-        { id: 'replace', label: '終了して新しく駐車' },
-        { id: 'ignore', label: 'いまの記録を続ける' },
-      ],
-      cancel: null,
-    });
-    await retrying(dialogs, () => answerPress(runtime, press, answer ?? 'ignore'));
+    const answer = await answerFor(press, runtime, dialogs, navigation);
+    await retrying(dialogs, () => answerPress(runtime, press, answer));
   });
 
   useEffect(() => {

@@ -1,38 +1,50 @@
 import { claimInterstitial } from '@/actions/ads';
 import { endParking } from '@/actions/parking';
 import { deleteSession } from '@/actions/sessions';
-import { DISCLAIMER } from '@/constants/wording';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime } from '@/context/runtime';
-import { finalEstimate, type SessionRecord, stayOf } from '@/domain/sessions';
-import { formatDuration, formatYen } from '@/utils/format';
+import type { SessionRecord } from '@/domain/sessions';
 
+import { endQuestion } from './endQuestion';
 import { useAttempt } from './useAttempt';
 import { useRoutes } from './useRoutes';
 
+/** What follows an End: Home, and the full-screen ad if one comes while the driver is still there. */
+export function useAfterEnd(): () => Promise<void> {
+  const runtime = useRuntime();
+  const dialogs = useDialogs();
+  const routes = useRoutes();
+  const onHome = (): boolean => {
+    const [tabs, ...above] = routes.getState().routes;
+    return above.length === 0 && !tabs?.state?.index && dialogs.state.get().questions.length === 0;
+  };
+  return async () => {
+    routes.popTo('Tabs', { screen: 'ParkHere' });
+    const ad = await claimInterstitial(runtime, onHome).catch(() => null);
+    if (ad && onHome()) routes.navigate('Interstitial', ad);
+  };
+}
+
 /** The two ways out of a session, each behind its question. */
-export function useSessionEnding({ session, plan }: SessionRecord): Record<'end' | 'remove', () => Promise<void>> {
+export function useSessionEnding(record: SessionRecord): Record<'end' | 'remove', () => Promise<void>> {
   const runtime = useRuntime();
   const dialogs = useDialogs();
   const routes = useRoutes();
   const attempt = useAttempt();
-  const isActive = session.endedAt === null;
+  const afterEnd = useAfterEnd();
+  const { id, endedAt } = record.session;
+  const isActive = endedAt === null;
 
   return {
     async end() {
-      // The moment of the tap, so that the amount asked about is the amount kept.
-      const endedAt = Date.now();
-      const { finalEstimateYen: yen } = finalEstimate(stayOf({ session, plan }), endedAt);
-      const fee = yen === null ? '' : `・${formatYen(yen)}\n${DISCLAIMER}`;
-      const message = `${formatDuration(endedAt - session.startedAt)}${fee}`;
-      if (!(await dialogs.confirm({ icon: 'flag', title: '駐車を終了しますか？', message, action: '終了する' })))
-        return;
-      if (!(await attempt(() => endParking(runtime, endedAt)))) return;
-      // Naming the tab costs two more renders of every navigator, so it is named only when it must change.
-      const onHome = !routes.getState().routes[0]?.state?.index;
-      routes.popTo('Tabs', onHome ? undefined : { screen: 'ParkHere' });
-      const ad = await claimInterstitial(runtime).catch(() => null);
-      if (ad) routes.navigate('Interstitial', ad);
+      const choice = await dialogs.ask({
+        icon: 'flag',
+        title: '駐車を終了しますか？',
+        ...endQuestion(record, '終了する'),
+      });
+      const answeredAt = Date.now();
+      if (choice === 'correct') routes.navigate('EditTime', { sessionId: id, field: 'endedAt' });
+      if (choice === 'end' && (await attempt(() => endParking(runtime, answeredAt)))) await afterEnd();
     },
     async remove() {
       const sure = await dialogs.confirm({
@@ -42,7 +54,7 @@ export function useSessionEnding({ session, plan }: SessionRecord): Record<'end'
         action: isActive ? '破棄する' : '削除する',
         danger: true,
       });
-      if (sure && (await attempt(() => deleteSession(runtime, session.id)))) routes.goBack();
+      if (sure && (await attempt(() => deleteSession(runtime, id)))) routes.goBack();
     },
   };
 }

@@ -1,65 +1,113 @@
 import { useState } from 'react';
 
+import { endParking } from '@/actions/parking';
 import { changeTimes } from '@/actions/sessions';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime } from '@/context/runtime';
-import { isLongAgo, type SessionRecord, type Times, timesError } from '@/domain/sessions';
-import { formatClock, formatDate } from '@/utils/format';
+import { type Preview, previewOf } from '@/domain/ending';
+import type { SessionRecord } from '@/domain/sessions';
+import { isFarOff, type Times, timesError, withChange } from '@/domain/stayTimes';
+import { formatClock, formatDate, formatMoment } from '@/utils/format';
 
 import { useAttempt } from './useAttempt';
 import { useFeeClock } from './useClock';
 import { useRoutes } from './useRoutes';
+import { useAfterEnd } from './useSessionEnding';
 
 export interface TimeChange {
   /** Null while what is typed is no time. */
   value: number | null;
   setValue: (value: number | null) => void;
   error: string | undefined;
-  /** The session's times with the change; null while it cannot be made. */
-  proposed: Times | null;
+  before: Preview;
+  /** Null while the change cannot be made. */
+  after: Preview | null;
   now: number;
   save: () => Promise<void>;
 }
 
-const currentTime = (): number => Date.now();
+interface Entry {
+  field: keyof Times;
+  /** Undefined for the current time. */
+  initial: number | null | undefined;
+  /** The start of the session that follows, which this one's end may not pass. */
+  nextStart?: number;
+  /** Stores a time that has passed every check. */
+  store: (at: number) => Promise<void>;
+}
+
+export const TIME_NAMES: Record<keyof Times, string> = { startedAt: '開始', endedAt: '終了' };
+
+function useTimeEntry(record: SessionRecord, { field, initial, nextStart, store }: Entry): TimeChange {
+  const dialogs = useDialogs();
+  const { session } = record;
+  const now = useFeeClock(session.startedAt);
+  const [value, setValue] = useState(initial === undefined ? now : initial);
+  const [tried, setTried] = useState(false);
+  const refusalOf = (at: number, clock: number): string | undefined =>
+    timesError(session, { [field]: at }, clock) ??
+    (nextStart !== undefined && at > nextStart
+      ? `終了時刻は次の駐車の開始（${formatMoment(nextStart, clock)}）より前にしてください`
+      : undefined);
+  const missing = tried ? '日付と時刻を入力してください' : undefined;
+  const error = value === null ? missing : refusalOf(value, now);
+
+  return {
+    value,
+    setValue,
+    error,
+    before: previewOf(record, null, nextStart ?? now),
+    after: value === null || error ? null : previewOf(record, withChange(session, { [field]: value }), now),
+    now,
+    async save() {
+      setTried(true);
+      if (value === null || refusalOf(value, Date.now())) return;
+      const sure =
+        !isFarOff(session, field, value, now) ||
+        (await dialogs.confirm({
+          icon: 'calendar',
+          title: field === 'startedAt' ? '7日以上前の日時です' : '終了が7日以上動きます',
+          message: `${formatDate(value)} ${formatClock(value)} を${TIME_NAMES[field]}時刻にしますか？`,
+          action: 'この日時にする',
+        }));
+      if (sure) await store(value);
+    },
+  };
+}
 
 /** A correction of a session's start or end, from the time editor or from a ticket. */
 export function useTimeChange(
-  { session }: SessionRecord,
+  record: SessionRecord,
   field: keyof Times,
   initial: number | null,
   source: 'manual' | 'ticketScan',
 ): TimeChange {
   const runtime = useRuntime();
-  const dialogs = useDialogs();
   const routes = useRoutes();
   const attempt = useAttempt();
-  const now = useFeeClock(session.startedAt);
-  const [entry, setEntry] = useState(() => ({ value: initial, at: currentTime() }));
-  const [tried, setTried] = useState(false);
-  const { value } = entry;
-  const change = value === null ? null : { [field]: value };
-  const refusal = change ? timesError(session, change, Math.max(now, entry.at)) : undefined;
-
-  return {
-    value,
-    setValue: (next) => setEntry({ value: next, at: currentTime() }),
-    error: refusal ?? (tried && !change ? '日付と時刻を入力してください' : undefined),
-    proposed: change && !refusal ? { startedAt: session.startedAt, endedAt: session.endedAt, ...change } : null,
-    now,
-    async save() {
-      setTried(true);
-      if (value === null || !change || refusal) return;
-      if (field === 'startedAt' && isLongAgo(value, session.endedAt ?? currentTime())) {
-        const sure = await dialogs.confirm({
-          icon: 'calendar',
-          title: '7日以上前の日時です',
-          message: `${formatDate(value)} ${formatClock(value)} を開始時刻にしますか？`,
-          action: 'この日時にする',
-        });
-        if (!sure) return;
-      }
-      if (await attempt(() => changeTimes(runtime, session.id, change, source))) routes.goBack();
+  return useTimeEntry(record, {
+    field,
+    initial,
+    async store(at) {
+      if (await attempt(() => changeTimes(runtime, record.session.id, { [field]: at }, source))) routes.goBack();
     },
-  };
+  });
+}
+
+/** The End of the active session at a time that the driver gives. With a `nextStart`, the caller goes on to park. */
+export function useCorrectedEnd(record: SessionRecord, nextStart: number | undefined): TimeChange {
+  const runtime = useRuntime();
+  const routes = useRoutes();
+  const attempt = useAttempt();
+  const afterEnd = useAfterEnd();
+  return useTimeEntry(record, {
+    field: 'endedAt',
+    initial: nextStart,
+    nextStart,
+    async store(corrected) {
+      if (!(await attempt(() => endParking(runtime, { corrected })))) return;
+      if (nextStart === undefined) await afterEnd();
+      else routes.goBack();
+    },
+  });
 }

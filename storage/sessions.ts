@@ -19,6 +19,11 @@ const toRow = ({ frozenPlan, discount, planDamaged, ...columns }: Partial<Sessio
   ...(discount && { discountMinutes: discount.minutes, discountYen: discount.yen }),
 });
 
+function thaw(stored: string | null): Pick<Session, 'frozenPlan' | 'planDamaged'> {
+  const frozenPlan = stored === null ? null : parseStored(planContentSchema, stored);
+  return { frozenPlan, planDamaged: stored !== null && frozenPlan === null };
+}
+
 async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Promise<SessionRecord | null> {
   const [found] = await sql.getAllAsync<SessionRow>(
     `SELECT *,
@@ -30,15 +35,14 @@ async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Prom
   );
   if (!found) return null;
   const { photos, discountMinutes, discountYen, ...row } = found;
-  const frozenPlan = row.frozenPlan === null ? null : parseStored(planContentSchema, row.frozenPlan);
   const session: Session = {
     ...row,
     pinByHand: row.pinByHand === 1,
     discount: { minutes: discountMinutes, yen: discountYen },
-    frozenPlan,
-    planDamaged: row.frozenPlan !== null && frozenPlan === null,
+    ...thaw(row.frozenPlan),
   };
-  const plan = session.endedAt === null && session.feePlanId ? await getPlan(sql, session.feePlanId) : frozenPlan;
+  const plan =
+    session.endedAt === null && session.feePlanId ? await getPlan(sql, session.feePlanId) : session.frozenPlan;
   return { session, plan, photos: JSON.parse(photos) as Photo[] };
 }
 
@@ -72,16 +76,32 @@ export async function removeSession(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
 }
 
+type EntryRow = Omit<HistoryEntry, 'planName' | 'planDamaged' | 'noteLine'> & Pick<SessionRow, 'frozenPlan' | 'note'>;
+
+/** More than a card has room for. */
+const NOTE_START = 200;
+
+async function selectEntries(sql: Sql, clauses: string, params: SqlValue[]): Promise<HistoryEntry[]> {
+  const rows = await sql.getAllAsync<EntryRow>(
+    `SELECT id, startedAt, endedAt, addressLabel, floor, bay, finalEstimateYen, finalOnceYen, finalEstimateReason,
+       frozenPlan, substr(note, 1, ${NOTE_START}) AS note
+     FROM sessions WHERE endedAt IS NOT NULL ${clauses}`,
+    params,
+  );
+  return rows.map(({ frozenPlan: stored, note, ...entry }) => {
+    const { frozenPlan, planDamaged } = thaw(stored);
+    return { ...entry, planName: frozenPlan?.name ?? null, planDamaged, noteLine: note.trim().split('\n')[0] ?? '' };
+  });
+}
+
 /** Ended sessions, newest first. Each page starts from the last entry of the one before, so depth costs nothing. */
 export const listHistory = (sql: Sql, after: HistoryEntry | undefined, limit: number): Promise<HistoryEntry[]> =>
-  sql.getAllAsync<HistoryEntry>(
-    `SELECT id, startedAt, endedAt, addressLabel, floor, bay, finalEstimateYen, finalOnceYen, finalEstimateReason,
-       substr(ltrim(note, ' 　' || char(10)), 1, min(80, instr(ltrim(note, ' 　' || char(10)) || char(10), char(10)) - 1)) AS noteLine,
-       iif(json_valid(frozenPlan), json_extract(frozenPlan, '$.name'), NULL) AS planName
-     FROM sessions WHERE endedAt IS NOT NULL AND (startedAt, id) < (?, ?)
-     ORDER BY startedAt DESC, id DESC LIMIT ?`,
-    [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
-  );
+  selectEntries(sql, 'AND (startedAt, id) < (?, ?) ORDER BY startedAt DESC, id DESC LIMIT ?', [
+    after?.startedAt ?? Number.MAX_SAFE_INTEGER,
+    after?.id ?? '',
+    limit,
+  ]);
 
+/** Sessions end in the order in which they were added, whatever their times are changed to. */
 export const getLastEnded = async (sql: Sql): Promise<HistoryEntry | null> =>
-  (await listHistory(sql, undefined, 1))[0] ?? null;
+  (await selectEntries(sql, 'ORDER BY rowid DESC LIMIT 1', []))[0] ?? null;

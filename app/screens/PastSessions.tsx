@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { loadHistoryPage } from '@/actions/queries';
 import { EntryCard } from '@/components/session/EntryCard';
 import { AdBanner } from '@/components/shell/AdBanner';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageFrame } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
-import { useSnapshot } from '@/context/runtime';
-import { usePagedList } from '@/hooks/usePagedList';
+import { useHistory } from '@/hooks/useHistory';
 import { useRoutes } from '@/hooks/useRoutes';
 
 export function PastSessions(): ReactElement {
   const routes = useRoutes();
-  const version = useSnapshot(({ historyVersion }) => historyVersion);
-  const entries = usePagedList(loadHistoryPage, version);
+  const entries = useHistory();
   return (
     <PageFrame tab title="履歴">
       <PagedList

@@ -2,47 +2,47 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Disclaimer } from '@/components/fees/Amount';
-import { CARD } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
-import type { HistoryEntry } from '@/domain/sessions';
+import { describeFinalAmount, isUntimed, PLAN_DAMAGED } from '@/domain/ending';
+import { type HistoryEntry, spotOf } from '@/domain/sessions';
+import { describeLength } from '@/domain/stayTimes';
 import { useRoutes } from '@/hooks/useRoutes';
-import { formatClock, formatDate, formatDuration, formatYen } from '@/utils/format';
+import { formatClock, formatDate } from '@/utils/format';
 
 /** An ended session in short, which opens its details. */
 export function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
   const routes = useRoutes();
-  const { id, startedAt, endedAt, addressLabel, planName, finalEstimateYen, finalEstimateReason } = entry;
+  const amount = describeFinalAmount(entry);
+  const memo = `${spotOf(entry)} ${entry.noteLine}`.trim();
+  const planName = entry.planDamaged && amount ? PLAN_DAMAGED : entry.planName;
   return (
     <Tappable
       testID="history-entry"
-      onPress={() => routes.navigate('PastSession', { sessionId: id })}
+      onPress={() => routes.navigate('PastSession', { sessionId: entry.id })}
       style={SHADOWS.soft}
-      className={`${CARD} mb-3`}
+      className="mb-3 gap-1 rounded-[24px] bg-card p-4"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Txt size="small" heavy className="shrink">
-          {`${formatDate(startedAt)} ${formatClock(startedAt)}`}
+          {`${formatDate(entry.startedAt)} ${formatClock(entry.startedAt)}`}
         </Txt>
-        <Pill look="gold" label={formatDuration(endedAt - startedAt)} />
+        {!isUntimed(entry) && <Pill look="gold" label={describeLength(entry)} />}
       </View>
-      <View className="gap-0.5">
-        {finalEstimateYen === null ? (
-          <Txt heavy tone="muted">
-            {finalEstimateReason}
-          </Txt>
-        ) : (
-          <Txt size="headline" heavy>
-            {formatYen(finalEstimateYen)}
-          </Txt>
-        )}
-        <Txt size="small" tone="muted">
-          {`${planName ? `${planName}\n` : ''}${addressLabel ?? '位置情報なし'}`}
+      <Txt size={amount ? 'headline' : 'body'} heavy tone={amount ? 'body' : 'muted'}>
+        {amount ?? entry.finalEstimateReason}
+      </Txt>
+      {memo !== '' && (
+        <Txt size="small" heavy numberOfLines={1}>
+          {memo}
         </Txt>
-        {finalEstimateYen !== null && <Disclaimer />}
-      </View>
+      )}
+      <Txt size="small" tone="muted">
+        {`${planName ? `${planName}\n` : ''}${entry.addressLabel ?? '位置情報なし'}`}
+      </Txt>
+      {amount && <Disclaimer />}
     </Tappable>
   );
 }

@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
+import { isUntimed } from '@/domain/ending';
 import type { Session } from '@/domain/sessions';
+import { describeLength } from '@/domain/stayTimes';
+import { useFeeClock } from '@/hooks/useClock';
 import { useRoutes } from '@/hooks/useRoutes';
-import { formatDayClock, formatDuration } from '@/utils/format';
+import { formatDayClock } from '@/utils/format';
 
 const TILE = 'grow basis-[7rem] rounded-[18px] bg-field p-3';
 
@@ -27,9 +30,11 @@ function Figure({ label, value, editable }: { label: string; value: string; edit
 /** An ended session's start and end, each of which opens its editor, and its length. */
 export function StayTiles({ session, endedAt }: { session: Session; endedAt: number }): ReactElement {
   const routes = useRoutes();
+  const now = useFeeClock(0);
+  const untimed = isUntimed(session);
   const ends = [
-    ['startedAt', '開始', formatDayClock(session.startedAt)],
-    ['endedAt', '終了', formatDayClock(endedAt)],
+    ['startedAt', '開始', formatDayClock(session.startedAt, now)],
+    ['endedAt', '終了', untimed ? '不明' : formatDayClock(endedAt, now)],
   ] as const;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -44,7 +49,7 @@ export function StayTiles({ session, endedAt }: { session: Session; endedAt: num
         </Tappable>
       ))}
       <View className={`${TILE} min-w-[60%]`}>
-        <Figure label="駐車時間" value={formatDuration(endedAt - session.startedAt)} />
+        <Figure label="駐車時間" value={untimed ? '不明' : describeLength({ ...session, endedAt })} />
       </View>
     </View>
   );

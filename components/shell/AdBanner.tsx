@@ -1,19 +1,15 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { useRuntime, useSnapshot } from '@/context/runtime';
 import type { AdSlot } from '@/domain/ads';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useBannerAd } from '@/hooks/useBannerAd';
 
 /** Takes no room unless there is an ad to show. */
 export function AdBanner({ slot }: { slot: AdSlot }): ReactElement | null {
-  const { ads } = useRuntime().device;
-  const removed = useSnapshot(({ appState }) => appState.adsRemoved);
-  const load = useCallback(() => ads.showBanner(slot), [ads, slot]);
-  const ad = useLoaded(removed ? null : load);
-  if (removed || !ad) return null;
+  const ad = useBannerAd(slot);
+  if (!ad) return null;
   return (
     <View testID="ad-banner" className="flex-row items-center gap-3 border-t border-line bg-card px-4 py-2">
       <Pill label="広告" />

@@ -1,9 +1,10 @@
+import { saveMemo } from '@/actions/memo';
 import { endParking, park, parkAgain } from '@/actions/parking';
 import { attachPlan, deletePlan, savePlan } from '@/actions/plans';
 import { findNearbyPlan, loadHistoryPage, loadPlan, loadPlansPage, loadRecord } from '@/actions/queries';
-import { changeTimes, deleteSession, saveMemo } from '@/actions/sessions';
+import { changeTimes, deleteSession } from '@/actions/sessions';
 import { moveBy } from '@/utils/geo';
-import { HOUR_MS } from '@/utils/jst';
+import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
 import { activeSession, CAR, freshInstall, pass } from '../support/phone';
 import { period, plan, rollingCap, windowCap } from '../support/plans';
@@ -45,9 +46,7 @@ test('ended and replaced sessions count as completed, and discarded ones do not'
 test('a plan comes back whole, and is never stored as a draft or twice', async () => {
   const caps = [rollingCap(900, { hours: 12, repeats: false }), windowCap(400, 1200, 480, { dayType: 'weekday' })];
   const content = hourly(300, {
-    firstBlock: { minutes: 90, yen: 500 },
-    freeKind: 'grace',
-    freeMinutes: 20,
+    openings: [{ dayType: 'all', freeMinutes: 20, freeKind: 'grace', tiers: [{ untilMinutes: 90, yen: 500 }] }],
     rounding: 'down',
     caps,
   });
@@ -72,14 +71,14 @@ test('an ended session is priced from its frozen rules, whatever becomes of the 
   await deletePlan(runtime, planId);
   expect(runtime.state.get().active).toMatchObject({ plan: null, session: { feePlanId: null } });
   expect((await loadRecord(runtime, id)).session).toMatchObject({ feePlanId: null, finalEstimateYen: 600 });
-  expect(phone.query('SELECT count(*) FROM ratePeriods')).toEqual([[0]]);
+  expect(phone.query('SELECT count(*) FROM feePlans')).toEqual([[0]]);
 
   await changeTimes(runtime, id, { startedAt: startedAt - HOUR_MS }, 'manual');
   expect(runtime.state.get().lastEnded).toMatchObject({ finalEstimateYen: 900, planName: 'テスト駐車場' });
   await changeTimes(runtime, id, { endedAt: startedAt }, 'manual');
   expect(runtime.state.get().lastEnded.finalEstimateYen).toBe(300);
-  await expect(changeTimes(runtime, id, { startedAt: startedAt + 1 }, 'manual')).rejects.toThrow('終了時刻より前');
-  await expect(changeTimes(runtime, id, { endedAt: Date.now() + 1 }, 'manual')).rejects.toThrow('未来');
+  await expect(changeTimes(runtime, id, { startedAt: startedAt + MINUTE_MS }, 'manual')).rejects.toThrow('より前');
+  await expect(changeTimes(runtime, id, { endedAt: Date.now() + MINUTE_MS }, 'manual')).rejects.toThrow('未来');
 });
 
 test('the plan last used within 100 m is found, and never attached by itself', async () => {
