@@ -1,6 +1,5 @@
 import { missingPlace } from '@/domain/fixes';
 import { loadAppState } from '@/storage/appState';
-import { prepareDatabase } from '@/storage/database';
 import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 import { createQueue } from '@/utils/queue';
 import { createStore } from '@/utils/store';
@@ -9,6 +8,7 @@ import { checkAdRemoval } from './ads';
 import { savePlace } from './locate';
 import { sweepPhotos } from './photos';
 import { takeInPresses } from './presses';
+import { openRecords } from './records';
 import { type Device, inBackground, type Runtime, type Snapshot } from './runtime';
 import { refreshSurfaces } from './surfaces';
 
@@ -22,17 +22,21 @@ export async function resume(runtime: Runtime): Promise<void> {
 
 /** Opens the records. Rejects only if they cannot be read, so a full disk still lets the driver find the car. */
 export async function launch(device: Device): Promise<Runtime> {
-  const [db, appState] = await Promise.all([device.connect().then(prepareDatabase), loadAppState(device.keyValues)]);
-  const sessions = { active: await db.use(getActiveRecord), lastEnded: await db.use(getLastEnded) };
   const state = createStore<Snapshot>({
-    ...sessions,
-    appState,
+    active: null,
+    lastEnded: null,
+    appState: await loadAppState(device.keyValues),
+    mishap: null,
     search: null,
     placeToRestore: null,
     waitingPress: null,
     historyVersion: 0,
     plansVersion: 0,
   });
+  const db = await openRecords(device, (mishap) => state.update({ mishap }));
+  const active = await db.use(getActiveRecord);
+  // Damage to an ended stay must not hide a running one.
+  state.update({ active, lastEnded: await db.use(getLastEnded).catch(() => null) });
   const runtime: Runtime = {
     device,
     db,
@@ -44,8 +48,8 @@ export async function launch(device: Device): Promise<Runtime> {
   };
 
   // The app was killed while locating. The driver has moved on since, so it does not look again.
-  if (sessions.active?.session.locationStatus === 'pending') {
-    inBackground(savePlace(runtime, sessions.active.session.id, missingPlace('interrupted')));
+  if (active?.session.locationStatus === 'pending') {
+    inBackground(savePlace(runtime, active.session.id, missingPlace('interrupted')));
   }
   await resume(runtime);
   inBackground(device.privacy.excludeFromBackup());

@@ -24,7 +24,7 @@ import type { Store } from '@/utils/store';
 
 /** Everything outside the app's own code. Tests supply local versions. */
 export interface Device {
-  connect(): Promise<Sql>;
+  connect(name: string): Promise<Sql>;
   newId(): string;
   /** True on Android, where the lock screen's estimate is a notification and needs that permission. */
   glancesNotify: boolean;
@@ -63,6 +63,8 @@ export interface Snapshot {
   placeToRestore: Place | null;
   /** A shortcut press made during the active session, waiting for the driver's answer. */
   waitingPress: Press | null;
+  /** What the driver has yet to be told about the records: that their file is damaged, or was gone and left only photos. */
+  mishap: 'damaged' | 'lost' | null;
   /** These count the changes, so that a list knows to load again. */
   historyVersion: number;
   plansVersion: number;

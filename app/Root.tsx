@@ -11,7 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Device } from '@/actions/runtime';
 import { DialogView } from '@/components/shell/DialogView';
-import { CrashGuard, Recovery } from '@/components/shell/Recovery';
+import { CrashGuard, LaunchTrouble, MishapGuard } from '@/components/shell/Recovery';
 import { ToastView } from '@/components/shell/ToastView';
 import { FONTS } from '@/constants/palette';
 import { RuntimeContext } from '@/context/runtime';
@@ -22,7 +22,7 @@ import { Navigation } from './Navigation';
 const FONT_FILES = { [FONTS.text]: NotoSansJP_500Medium, [FONTS.heavy]: NotoSansJP_800ExtraBold, ...Ionicons.font };
 
 export function Root({ device }: { device: Device }): ReactElement | null {
-  const { runtime, failure, retry } = useLaunch(device);
+  const { runtime, failure, retry, setAside } = useLaunch(device);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = (fontsLoaded || fontError !== null) && (runtime ?? failure) !== undefined;
   useEffect(() => {
@@ -36,12 +36,12 @@ export function Root({ device }: { device: Device }): ReactElement | null {
         <StatusBar style="auto" />
         <View className="flex-1 items-center bg-field">
           <View className="w-full max-w-[560px] flex-1">
-            {failure && <Recovery trouble={failure} onRetry={retry} />}
+            {failure && <LaunchTrouble failure={failure} onRetry={retry} onSetAside={setAside} />}
             {runtime && (
               <RuntimeContext value={runtime}>
-                <CrashGuard>
+<MishapGuard onSetAside={setAside}><CrashGuard>
                   <Navigation />
-                </CrashGuard>
+                </CrashGuard></MishapGuard>
               </RuntimeContext>
             )}
             <ToastView />

@@ -4,7 +4,9 @@ import { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useDialogs } from '@/context/dialogs';
 import type { LaunchFailure } from '@/hooks/useLaunch';
+import { useMishap } from '@/hooks/useMishap';
 
 const TROUBLES = {
   crash: ['画面を表示できませんでした', '保存済みの記録は残っています。もう一度お試しください。'],
@@ -16,27 +18,68 @@ const TROUBLES = {
     'アプリの更新が必要です',
     'この記録は新しいバージョンで保存されています。記録はそのまま残してあります。',
   ],
-  unreadable: [
-    '記録を開けませんでした',
-    '記録は消していません。端末の空き容量を確認して、アプリを開き直してください。',
+  noRoom: ['記録を開けませんでした', '記録は消していません。端末の空き容量を確認して、もう一度お試しください。'],
+  damaged: [
+    '記録のファイルが壊れています',
+    '壊れたファイルを消さずに残したまま、新しい記録で駐車を始められます。写真は履歴に残ります。',
+  ],
+  lost: [
+    'これまでの記録が見つかりません',
+    '記録のファイルがないか、空になっていました。残っていた写真は、履歴の「記録が失われた写真」にまとめています。',
   ],
 } as const;
 
-interface Props {
-  trouble: LaunchFailure | 'crash';
-  onRetry: () => void;
-  onLeave?: () => void;
-}
-
-export function Recovery({ trouble, onRetry, onLeave }: Props): ReactElement {
-  const [title, text] = TROUBLES[trouble];
+function Trouble({ kind, children }: { kind: keyof typeof TROUBLES; children: ReactNode }): ReactElement {
+  const [title, text] = TROUBLES[kind];
   return (
     <ScrollView className="flex-1 bg-page" contentContainerClassName="grow px-4 py-12">
       <EmptyState icon="construct" title={title} text={text}>
-        <ActionButton label="もう一度試す" onPress={onRetry} />
-        {onLeave && <ActionButton look="outline" label="前の画面に戻る" onPress={onLeave} />}
+        {children}
       </EmptyState>
     </ScrollView>
+  );
+}
+
+function SetAsideButton({ onSetAside }: { onSetAside: () => void }): ReactElement {
+  const { confirm } = useDialogs();
+  const ask = async (): Promise<void> => {
+    const sure = await confirm({
+      icon: 'archive',
+      title: '新しい記録で始めますか？',
+      message: '壊れたファイルは端末に残しますが、その中の履歴・料金プラン・駐車中の記録は表示されなくなります。',
+      action: '新しく始める',
+    });
+    if (sure) onSetAside();
+  };
+  return <ActionButton label="ファイルを残して新しく始める" onPress={ask} />;
+}
+
+interface LaunchProps {
+  failure: LaunchFailure;
+  onRetry: () => void;
+  onSetAside: () => void;
+}
+
+export function LaunchTrouble({ failure, onRetry, onSetAside }: LaunchProps): ReactElement {
+  const damaged = failure === 'damaged';
+  return (
+    <Trouble kind={failure}>
+      {damaged && <SetAsideButton onSetAside={onSetAside} />}
+      <ActionButton look={damaged ? 'outline' : 'main'} label="もう一度試す" onPress={onRetry} />
+    </Trouble>
+  );
+}
+
+/** Stands in for the app until the driver has been told that the records are damaged or were lost. */
+export function MishapGuard({ onSetAside, children }: { onSetAside: () => void; children: ReactNode }): ReactNode {
+  const [mishap, dismiss] = useMishap();
+  if (!mishap) return children;
+  const damaged = mishap === 'damaged';
+  return (
+    <Trouble kind={mishap}>
+      {damaged && <SetAsideButton onSetAside={onSetAside} />}
+      <ActionButton look={damaged ? 'outline' : 'main'} label="このまま続ける" onPress={dismiss} />
+    </Trouble>
   );
 }
 
@@ -45,7 +88,10 @@ export function CrashGuard({ onLeave, children }: { onLeave?: () => void; childr
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (
-        <Recovery trouble="crash" onRetry={resetErrorBoundary} onLeave={onLeave} />
+        <Trouble kind="crash">
+          <ActionButton label="もう一度試す" onPress={resetErrorBoundary} />
+          {onLeave && <ActionButton look="outline" label="前の画面に戻る" onPress={onLeave} />}
+        </Trouble>
       )}
     >
       {children}

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createInterface } from 'node:readline';
 
 import * as v from 'valibot';
@@ -26,11 +27,14 @@ export async function answerJsonLines<Input>(
   answer: (input: Input) => object | Promise<object>,
 ): Promise<void> {
   let lineNumber = 0;
-  for await (const line of createInterface({ input: process.stdin })) {
+  // Latin-1 hands each line over with its bytes intact.
+  for await (const line of createInterface({ input: process.stdin.setEncoding('latin1') })) {
     lineNumber++;
-    const text = line.trim();
+    const bytes = Buffer.from(line, 'latin1');
+    const text = bytes.toString().trim();
     if (text === '') continue;
     try {
+      if (!isUtf8(bytes) || bytes.includes(0)) throw new Error('Not UTF-8. Convert Shift_JIS or UTF-16 input first');
       console.log(JSON.stringify(await answer(v.parse(schema, JSON.parse(text)))));
     } catch (error) {
       console.log(JSON.stringify({ error: `line ${lineNumber}: ${describe(error)}` }));

@@ -5,6 +5,7 @@ import { createLocalBilling } from '@/services/billing/local';
 
 import { openSqlite } from './sqlite';
 
+export const DATABASE = 'parking-memo.db';
 export const CAR = { lat: 35.681236, lng: 139.767125 };
 export const ELSEWHERE = { lat: 35.6838, lng: 139.7702 };
 
@@ -26,11 +27,13 @@ const listeners = () => {
 /** A phone whose storage, permissions, sensors and store a test can see and set. */
 export function createPhone() {
   let sql;
+  const connections = new Map();
   let life = 0;
   let ids = 0;
   const events = { fix: listeners(), heading: listeners(), lifecycle: listeners(), press: listeners() };
   const phone = {
-    databaseFile: undefined,
+    /** The bytes of each database as the app last left it, by name. */
+    databases: new Map(),
     keyValues: new Map(),
     files: new Map(),
     captures: new Set(),
@@ -59,11 +62,12 @@ export function createPhone() {
     kill() {
       life++;
       Object.values(events).forEach(({ all }) => all.clear());
-      if (!sql) return;
-      sql.raw.exec('SAVEPOINT killed; ROLLBACK');
-      phone.databaseFile = sql.raw.export();
-      sql.raw.close();
-      sql = undefined;
+      for (const [name, { raw }] of connections) {
+        raw.exec('SAVEPOINT killed; ROLLBACK');
+        phone.databases.set(name, raw.export());
+        raw.close();
+      }
+      connections.clear();
     },
     async launch() {
       phone.kill();
@@ -86,7 +90,11 @@ export function createPhone() {
         };
       const whileAlive = (change) => async (value) => born === life && change(value);
       return {
-        connect: async () => (sql = await openSqlite(phone.databaseFile, guard)),
+        async connect(name) {
+          sql = connections.get(name) ?? (await openSqlite(phone.databases.get(name), guard));
+          connections.set(name, sql);
+          return sql;
+        },
         newId: () => `id-${++ids}`,
         glancesNotify: false,
         keyValues: {

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '@/app/Root';
 
 import { createPhone, pass } from './phone';
+import { sqliteLoaded } from './sqlite';
 
 export const wait = (ms = 50) => act(() => pass(ms));
 
@@ -16,8 +17,8 @@ export async function openApp(phone = createPhone(), adapt = (device) => device)
   phone.kill();
   const device = adapt(phone.device());
   // SQLite's WebAssembly loads in real time, which the fake clock cannot hurry.
-  const sql = await device.connect();
-  render(<Root device={{ ...device, connect: async () => sql }} />);
+  await sqliteLoaded;
+  render(<Root device={device} />);
   await settle();
   return phone;
 }

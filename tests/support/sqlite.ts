@@ -1,13 +1,13 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-const loading = initSqlJs();
+export const sqliteLoaded = initSqlJs();
 
 /**
  * Real SQLite behind expo-sqlite's interface, its transaction wrapper included.
  * `beforeStatement` may throw, to stand for a write that fails or an app that is killed.
  */
 export async function openSqlite(bytes = undefined, beforeStatement = (_source) => {}) {
-  const raw = new (await loading).Database(bytes);
+  const raw = new (await sqliteLoaded).Database(bytes);
   const sql = {
     raw,
     async execAsync(source) {
