@@ -13,7 +13,11 @@ export type OpenFailure = DatabaseRefused['why'] | 'noRoom' | 'damaged';
 
 export function whyNotOpen(error: unknown): OpenFailure {
   if (error instanceof DatabaseRefused) return error.why;
-  return /malformed|not a database|no such (table|column|index)|finalizing/.test(String(error)) ? 'damaged' : 'noRoom';
+  return /malformed|not a database|unsupported file|no such (table|column|index)|already exists|finalizing/.test(
+    String(error),
+  )
+    ? 'damaged'
+    : 'noRoom';
 }
 
 /** Photos that outlived their records go into one entry of History, where they can be seen or deleted. */

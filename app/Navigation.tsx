@@ -27,6 +27,7 @@ import { PastSessions } from './screens/PastSessions';
 import { PlanEditor } from './screens/PlanEditor';
 import { Preferences } from './screens/Preferences';
 import { SignReview } from './screens/SignReview';
+import { SpotEditor } from './screens/SpotEditor';
 import { TicketReview } from './screens/TicketReview';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -72,6 +73,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="ActiveSession" component={ActiveSession} />
         <Stack.Screen name="CarDirection" component={CarDirection} />
         <Stack.Screen name="FullMap" component={FullMap} />
+        <Stack.Screen name="SpotEditor" component={SpotEditor} />
         <Stack.Screen name="ChoosePlan" component={ChoosePlan} />
         <Stack.Screen name="FeeDetails" component={FeeDetails} />
         <Stack.Screen name="PlanEditor" component={PlanEditor} />

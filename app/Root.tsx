@@ -39,9 +39,11 @@ export function Root({ device }: { device: Device }): ReactElement | null {
             {failure && <LaunchTrouble failure={failure} onRetry={retry} onSetAside={setAside} />}
             {runtime && (
               <RuntimeContext value={runtime}>
-<MishapGuard onSetAside={setAside}><CrashGuard>
-                  <Navigation />
-                </CrashGuard></MishapGuard>
+                <MishapGuard onSetAside={setAside}>
+                  <CrashGuard>
+                    <Navigation />
+                  </CrashGuard>
+                </MishapGuard>
               </RuntimeContext>
             )}
             <ToastView />

@@ -37,7 +37,10 @@ export function useLaunch(device: Device): Launch {
     ...outcome,
     retry: () => setOutcome(null),
     setAside() {
-      launches.set(device, setRecordsAside(device).then(() => launch(device)));
+      launches.set(
+        device,
+        setRecordsAside(device).then(() => launch(device)),
+      );
       setOutcome(null);
     },
   };

@@ -3,8 +3,10 @@ import type { KeyValues } from './appState';
 
 const KEY = 'databasesSetAside';
 
-export const countSetAside = async (keyValues: KeyValues): Promise<number> => Number(await keyValues.getItem(KEY)) || 0;
+export const countSetAside = async (keyValues: KeyValues): Promise<number> =>
+  Number(await keyValues.getItem(KEY).catch(() => null)) || 0;
 
-export const saveSetAside = (keyValues: KeyValues, count: number): Promise<void> => keyValues.setItem(KEY, String(count));
+export const saveSetAside = (keyValues: KeyValues, count: number): Promise<void> =>
+  keyValues.setItem(KEY, String(count));
 
 export const databaseName = (setAside: number): string => `parking-memo${setAside > 0 ? `-${setAside + 1}` : ''}.db`;
