@@ -1,9 +1,10 @@
 /** Setting the active session's pin: from the receiver, by hand, or back to what it was. */
 import { dequal } from 'dequal';
 
-import { GOOD_ACCURACY_M, missingPlace, placeAt, type Position, positionOf } from '@/domain/fixes';
+import { GOOD_ACCURACY_M, missingPlace, placeAt, positionOf } from '@/domain/fixes';
 import { pinOf, type Place, placeOf, type Session } from '@/domain/sessions';
 import { updateSession } from '@/storage/sessions';
+import type { LatLng } from '@/utils/geo';
 
 import { commit } from './commit';
 import type { Runtime } from './runtime';
@@ -75,12 +76,12 @@ export async function locateAgain(runtime: Runtime, sessionId: string): Promise<
   return findCar(runtime, session, Date.now(), (place) => replacePlace(runtime, session, place));
 }
 
-/** Puts the pin at `position`, which no fix still on its way can override. */
-export async function movePin(runtime: Runtime, position: Position): Promise<void> {
+/** Sets the pin where the driver says, which no fix still on its way can override. A place taken from a fix keeps its accuracy. */
+export async function movePin(runtime: Runtime, pin: LatLng, accuracyM: number | null = null): Promise<void> {
   const session = runtime.state.get().active?.session;
   if (!session) return;
   cancelSearch(runtime);
-  const place = placeAt(position);
+  const place = placeAt({ ...pin, accuracyM });
   if (!dequal(positionOf(place), positionOf(session))) await replacePlace(runtime, session, place);
 }
 

@@ -67,7 +67,7 @@ export function usePinMover({ viewport, pin, own, change }: MapView): PinMover {
     },
     async confirm() {
       setTried(true);
-      return error === undefined && (await isMeant()) && attempt(() => movePin(runtime, centre));
+      return error === undefined && (await isMeant()) && attempt(() => movePin(runtime, centre, centre.accuracyM));
     },
   };
 }

@@ -9,9 +9,11 @@ import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { ScreenProps } from '@/hooks/useRoutes';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
 
+const TITLES = { spot: 'とめた場所の写真', sign: '料金看板の写真' };
+
 function Picture({ photo }: { photo: Photo }): ReactElement | undefined {
   const uri = usePhotoUri(photo.filePath);
-  return uri ? <ZoomablePicture uri={uri} label="メモの写真" /> : undefined;
+  return uri ? <ZoomablePicture uri={uri} label={TITLES[photo.kind]} /> : undefined;
 }
 
 export function MemoPhoto({ route, navigation }: ScreenProps<'MemoPhoto'>): ReactElement {
@@ -22,7 +24,7 @@ export function MemoPhoto({ route, navigation }: ScreenProps<'MemoPhoto'>): Reac
   };
   return (
     <PageFrame
-      title="写真"
+      title={TITLES[photo?.kind ?? 'spot']}
       aside={photo && <RoundButton icon="trash-outline" label="この写真を削除" onPress={() => remove(photo)} />}
     >
       {photo && <Picture photo={photo} />}

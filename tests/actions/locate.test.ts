@@ -1,22 +1,45 @@
-import { locate, movePin, undoPinChange } from '@/actions/locate';
+import * as fc from 'fast-check';
+
+import { locateAgain, movePin, undoPinChange } from '@/actions/locate';
 import { endParking, park, parkAgain } from '@/actions/parking';
 import { loadRecord } from '@/actions/queries';
+import { keepFixInHand } from '@/actions/search';
+import { bestFix } from '@/domain/fixes';
+import { moveBy } from '@/utils/geo';
 
 import { activeSession, CAR, ELSEWHERE, freshInstall, pass } from '../support/phone';
 
 let phone, runtime, tappedAt;
 
-async function parkWith(settings = {}) {
+async function install(settings = {}) {
   ({ phone, runtime } = await freshInstall());
   Object.assign(phone, settings);
+}
+
+async function tapPark() {
   tappedAt = Date.now();
   await park(runtime, tappedAt);
   await pass();
 }
 
+async function parkWith(settings = {}) {
+  await install(settings);
+  await tapPark();
+}
+
+/** Home comes into view. Returns what leaving it does. */
+async function openHome(settings = {}) {
+  await install(settings);
+  const leave = keepFixInHand(runtime);
+  await pass();
+  return leave;
+}
+
+const east = (metres) => moveBy(CAR, { east: metres, north: 0 });
+
 /** Whatever happened, a later position must change nothing, the time must be safe, and the sensor must be off. */
 async function expectSettled(place) {
-  await pass();
+  await pass(4000);
   phone.fix(3, ELSEWHERE);
   await pass(120_000);
   phone.fix(3, ELSEWHERE);
@@ -46,16 +69,169 @@ test('a cached first fix and invalid ones are passed over', async () => {
   await expectSettled({ ...CAR, accuracyM: 30, locationStatus: 'ok', addressLabel: '35.6812, 139.7671' });
 });
 
-test('each better fix is saved as it comes, until the first good one', async () => {
+test.each([3001, 10_000, 30_000])('a cached fix %i ms old is no pin, though nothing else comes', async (ageMs) => {
+  await parkWith();
+  phone.fix(5, ELSEWHERE, ageMs);
+  await pass(15_000);
+  await expectSettled(missing('noFix'));
+});
+
+/** Each fix is [seconds from the tap, accuracy, metres east of the car, speed]. Those before the tap come while Home is open. */
+test.each([
+  { name: 'locked at once', fixes: [[-0.6, 8, 0]], lockAt: 0.5, kept: [8, 0] },
+  {
+    name: 'a rough fix, then a good one',
+    fixes: [
+      [1, 95, 70],
+      [2.5, 4, 0],
+    ],
+    kept: [4, 0],
+  },
+  {
+    name: 'a Wi-Fi fix in hand, then the satellites',
+    fixes: [
+      [-1, 65, 50],
+      [2, 65, 55],
+      [5, 6, 3],
+    ],
+    kept: [6, 3],
+  },
+  {
+    name: 'a good one from 20 m down the street',
+    fixes: [
+      [0.5, 22, 0],
+      [13.5, 4, 20],
+    ],
+    kept: [22, 0],
+  },
+  {
+    name: 'a sharper one after a sharp one',
+    fixes: [
+      [0.5, 15, 0],
+      [6, 3, 9],
+    ],
+    kept: [15, 0],
+  },
+  {
+    name: 'a sharp one from further than a good one can be off',
+    fixes: [
+      [1, 30, 0],
+      [9, 3, 150],
+    ],
+    kept: [30, 0],
+  },
+  {
+    name: 'a fix from before the car stopped',
+    fixes: [
+      [-8, 3, -60],
+      [-4, 3, -20],
+      [2, 10, 0],
+    ],
+    kept: [10, 0],
+  },
+  {
+    name: 'only fixes from before the car stopped',
+    fixes: [
+      [-20, 3, -200],
+      [-4, 3, -20],
+    ],
+    lockAt: 0.5,
+    kept: null,
+  },
+  { name: 'a fix from a car still driving', fixes: [[-2, 3, -25, 11]], lockAt: 0.5, kept: null },
+  {
+    name: 'a sharp fix while rolling in, then a rougher one',
+    fixes: [
+      [-1, 3, -40],
+      [1, 12, 0],
+    ],
+    kept: [12, 0],
+  },
+  {
+    name: 'a sharp fix in hand, then a rough one',
+    fixes: [
+      [-1, 5, 0],
+      [1, 800, 300],
+    ],
+    kept: [5, 0],
+  },
+  {
+    name: 'a fix in hand, then only one from far off',
+    fixes: [
+      [-1, 5, 0],
+      [12, 5, 90],
+    ],
+    kept: [5, 0],
+  },
+])('$name', async ({ fixes, lockAt = 15, kept }) => {
+  const leaveHome = await openHome();
+  const start = Date.now() + 25_000;
+  const until = (seconds) => pass(start + seconds * 1000 - Date.now());
+  const play = async (some) => {
+    for (const [seconds, accuracyM, metres, speed] of some) {
+      await until(seconds);
+      phone.fix(accuracyM, { ...east(metres), speed });
+    }
+  };
+  await play(fixes.filter(([seconds]) => seconds < 0));
+  await until(0);
+  await tapPark();
+  leaveHome();
+  await play(fixes.filter(([seconds]) => seconds >= 0));
+  await until(lockAt);
+  phone.setForeground(false);
+  await expectSettled(kept ? { ...east(kept[1]), accuracyM: kept[0] } : missing('interrupted'));
+});
+
+test('whatever the receiver reports, a fix from down the street never replaces one that it cannot beat', () => {
+  const reading = fc.record({ seconds: fc.integer({ min: 0, max: 20 }), accuracyM: fc.integer({ min: 3, max: 300 }) });
+  fc.assert(
+    fc.property(fc.array(reading, { minLength: 1, maxLength: 12 }), (readings) => {
+      const walk = readings
+        .sort((a, b) => a.seconds - b.seconds)
+        .map(({ seconds, accuracyM }) => ({ ...east(1.5 * seconds), accuracyM, takenAt: seconds * 1000 }));
+      const worstError = ({ accuracyM, takenAt }) => accuracyM + (1.5 * takenAt) / 1000;
+      const inTime = walk.filter(({ takenAt }) => takenAt <= 15_000);
+      const best = bestFix(walk, 0);
+      expect(best === null).toBe(inTime.length === 0);
+      if (best) expect(worstError(best)).toBeLessThanOrEqual(worstError(inTime[0]));
+    }),
+    { seed: 13 },
+  );
+});
+
+test('Home locates for half a minute, and then holds nothing', async () => {
+  await openHome();
+  phone.fix(5);
+  await pass(29_999);
+  expect([phone.events.fix.all.size, runtime.fixesInHand.length]).toEqual([1, 1]);
+  await pass(1);
+  expect([phone.events.fix.all.size, runtime.fixesInHand, jest.getTimerCount()]).toEqual([0, [], 0]);
+});
+
+test.each(['undetermined', 'denied', 'servicesOff'])('Home neither prompts nor locates when %s', async (access) => {
+  const requestAccess = jest.fn();
+  await openHome({ access, requestAccess });
+  expect([phone.events.fix.all.size, requestAccess.mock.calls]).toEqual([0, []]);
+});
+
+test('leaving Home before the permission is known starts nothing', async () => {
+  await install();
+  keepFixInHand(runtime)();
+  await pass();
+  expect(phone.events.fix.all.size).toBe(0);
+});
+
+test('each better fix is saved as it comes, until a sharp one', async () => {
   await parkWith();
   const saved = [];
-  for (const accuracyM of [900, 1500, 300, 100, 5]) {
+  for (const accuracyM of [900, 1500, 300, 100, 15, 3]) {
     phone.fix(accuracyM);
     await pass(1000);
     saved.push(phone.query('SELECT accuracyM FROM sessions')[0][0]);
   }
-  expect(saved).toEqual([900, 900, 300, 100, 100]);
-  await expectSettled({ ...CAR, accuracyM: 100 });
+  expect(saved).toEqual([900, 900, 300, 100, 15, 15]);
+  await expectSettled({ ...CAR, accuracyM: 15 });
 });
 
 test('with only rough fixes, the best is kept', async () => {
@@ -157,11 +333,11 @@ test('a retry that finds nothing leaves the pin, and one that finds a fix can be
   await parkWith();
   phone.fix(20);
   await pass();
-  const failing = locate(runtime, activeSession(runtime).id, Date.now());
+  const failing = locateAgain(runtime, activeSession(runtime).id);
   await pass(15_000);
   expect([await failing, activeSession(runtime).lat]).toEqual(['noFix', CAR.lat]);
 
-  const finding = locate(runtime, activeSession(runtime).id, Date.now());
+  const finding = locateAgain(runtime, activeSession(runtime).id);
   await pass();
   phone.fix(8, ELSEWHERE);
   expect([await finding, activeSession(runtime).lat]).toEqual(['found', ELSEWHERE.lat]);
@@ -173,10 +349,35 @@ test('a retry does not trade a good pin for a rough fix', async () => {
   await parkWith();
   phone.fix(12);
   await pass();
-  const retry = locate(runtime, activeSession(runtime).id, Date.now());
+  const retry = locateAgain(runtime, activeSession(runtime).id);
   await pass();
   phone.fix(2000, ELSEWHERE);
   await pass(15_000);
-  expect(await retry).toBe('noFix');
+  expect(await retry).toBe('tooRough');
   await expectSettled({ ...CAR, accuracyM: 12 });
+});
+
+test('a retry that gives a stay its first pin can be undone too', async () => {
+  await parkWith();
+  await pass(110_000);
+  const retry = locateAgain(runtime, activeSession(runtime).id);
+  await pass();
+  phone.fix(5, east(150));
+  expect(await retry).toBe('found');
+  await undoPinChange(runtime);
+  await expectSettled(missing('noFix'));
+});
+
+test('a retry whose fix cannot be stored fails as a save, not as a missing signal', async () => {
+  await parkWith();
+  phone.fix(12);
+  await pass();
+  const retry = locateAgain(runtime, activeSession(runtime).id);
+  await pass();
+  phone.beforeWrite = (what) => {
+    if (what.startsWith('UPDATE')) throw new Error('disk full');
+  };
+  phone.fix(5, ELSEWHERE);
+  await expect(retry).rejects.toThrow('disk full');
+  expect(runtime.state.get().placeToRestore).toBeNull();
 });
