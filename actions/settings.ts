@@ -1,9 +1,9 @@
 import { changeAppState } from './appState';
 import type { Runtime } from './runtime';
-import { refreshSurfaces } from './surfaces';
+import { refreshGlances } from './glances';
 
-/** Null turns cap reminders off. */
+/** Null turns reminders off. */
 export async function setReminderLead(runtime: Runtime, reminderLeadMin: number | null): Promise<void> {
   await changeAppState(runtime, () => ({ reminderLeadMin }));
-  refreshSurfaces(runtime);
+  refreshGlances(runtime);
 }

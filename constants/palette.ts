@@ -25,6 +25,7 @@ export const LIGHT = {
   'on-action': '#FFD700',
   header: '#FFD700',
   'on-header': '#0F172A',
+  sheen: '#FFE140',
   tint: '#FEF9C3',
   'on-tint': '#0F172A',
   warn: '#9A3412',
@@ -51,6 +52,7 @@ export const DARK: Palette = {
   // Gold glares as a ground at night, and thinned on slate it turns olive, so here it is kept for marks and text.
   header: '#273449',
   'on-header': '#FFD700',
+  sheen: '#2F3E56',
   tint: '#334155',
   'on-tint': '#FFD700',
   warn: '#FDBA74',

@@ -1,35 +1,47 @@
 import type { ReactElement } from 'react';
 
 import { Breakdown } from '@/components/fees/Breakdown';
+import { Ladder } from '@/components/fees/Ladder';
+import { LeaveByBar } from '@/components/fees/LeaveByBar';
 import { LeavingFee } from '@/components/fees/LeavingFee';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
-import { Txt } from '@/components/ui/Txt';
-import { describeRules } from '@/domain/fees/describe';
-import { feeAt } from '@/domain/fees/estimate';
-import { useFeeClock } from '@/hooks/useClock';
+import { feeBreakdown } from '@/domain/fees/breakdown';
+import type { Stay } from '@/domain/fees/stay';
+import type { SessionRecord } from '@/domain/sessions';
+import { useLeaving } from '@/hooks/useLeaving';
 import { useActiveRecord } from '@/hooks/useSessionRecord';
 
-export function FeeDetails(): ReactElement {
-  const record = useActiveRecord();
-  const startedAt = record?.session.startedAt ?? 0;
-  const now = useFeeClock(startedAt);
-  const plan = record?.plan;
+const TITLE = 'この先の料金・内訳';
+
+function SoFar({ stay, now, unsettled }: { stay: Stay; now: number; unsettled: boolean }): ReactElement {
   return (
-    <Page title="この先の料金・内訳">
+    <Card title="いままでの内訳">
+      <Breakdown lines={feeBreakdown(stay, now)} unsettled={unsettled} />
+    </Card>
+  );
+}
+
+function Details({ record }: { record: SessionRecord }): ReactElement {
+  const { session, plan } = record;
+  const leaving = useLeaving(record);
+  const { stay, now, outlook } = leaving;
+  const priced = stay && 'steps' in outlook;
+  return (
+    <Page title={priced ? TITLE : '出庫時刻を決める'} footer={<LeaveByBar leaving={leaving} />}>
+      <LeavingFee leaving={leaving} note={plan?.unsupportedNote ?? ''} />
+      {priced && <Ladder sessionId={session.id} leaving={leaving} />}
+      {priced && <SoFar stay={stay} now={now} unsettled={outlook.onceYen !== null} />}
       {plan && (
-        <>
-          <LeavingFee rules={plan} startedAt={startedAt} now={now} />
-          {'yen' in feeAt(plan, startedAt, now) && (
-            <Card title="いままでの内訳">
-              <Breakdown rules={plan} startedAt={startedAt} until={now} />
-            </Card>
-          )}
-          <Card title={plan.name}>
-            <Txt size="small">{describeRules(plan).join('\n')}</Txt>
-          </Card>
-        </>
+        <Card title={plan.name}>
+          {null}
+        </Card>
       )}
     </Page>
   );
+}
+
+export function FeeDetails(): ReactElement {
+  const record = useActiveRecord();
+  return record ? <Details key={record.session.id} record={record} /> : <Page title={TITLE}>{null}</Page>;
 }

@@ -1,48 +1,47 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EntryCard } from '@/components/session/EntryCard';
+import { JustEnded } from '@/components/session/JustEnded';
+import { LastStay } from '@/components/session/LastStay';
 import { ParkCard } from '@/components/session/ParkCard';
 import { AdBanner } from '@/components/shell/AdBanner';
-import { Card, Section } from '@/components/ui/Card';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
 import { APP_NAME } from '@/constants/wording';
-import { useRuntime, useSnapshot } from '@/context/runtime';
+import { useFixInHand } from '@/hooks/useFixInHand';
 import { useRoutes } from '@/hooks/useRoutes';
+import { useActiveRecord } from '@/hooks/useSessionRecord';
 
 export function ParkHere(): ReactElement {
+  useFixInHand();
   const routes = useRoutes();
-  const runtime = useRuntime();
   const { top } = useSafeAreaInsets();
-  const lastEnded = useSnapshot((state) => state.lastEnded);
+  const active = useActiveRecord();
+  const attach = active?.plan === null;
   return (
     <View className="flex-1 bg-page">
-      {/* Always mounted: the first removal from the tree after launch is slow, and it would fall on Park. */}
-      <StatusBar style={useIsFocused() ? 'dark' : 'auto'} />
-      <View style={{ height: top }} className="bg-gold" />
+      <View style={{ height: top }} className="bg-header" />
       <ScrollView className="flex-1">
-        <View className="gap-3 overflow-hidden rounded-b-[50px] bg-gold px-6 pb-20 pt-6">
-          <View className="absolute -right-16 -top-16 h-56 w-56 rounded-full bg-white/25" />
-          <Txt role="heading" heavy tone="ink">
+        <View className="gap-1 overflow-hidden rounded-b-[50px] bg-header px-6 pb-18 pt-4">
+          <View className="absolute -right-16 -top-16 h-56 w-56 rounded-full bg-sheen" />
+          <Txt role="heading" heavy tone="on-header">
             {APP_NAME}
           </Txt>
-          <Txt size="headline" heavy tone="ink">
-            {'とめた場所も、\nいまの料金も。'}
-          </Txt>
+          {!active && (
+            <Txt size="headline" heavy>
+              {'とめた場所も、\nいまの料金も。'}
+            </Txt>
+          )}
         </View>
-        <View className="-mt-14 gap-5 px-4 pb-2">
-          <ParkCard />
+        <View className="-mt-14 gap-4 px-4 pb-2">
+          <ParkCard active={active} />
+          <JustEnded />
           <View className="flex-row">
             <Tile
               icon="scan"
               label="看板を読み取る"
-              onPress={() =>
-                routes.navigate('Capture', { purpose: 'sign', attach: runtime.state.get().active?.plan === null })
-              }
+              onPress={() => routes.navigate('Capture', { purpose: 'sign', attach })}
             />
             <Tile
               icon="pricetags"
@@ -51,15 +50,7 @@ export function ParkHere(): ReactElement {
             />
             <Tile icon="time" label="履歴を見る" onPress={() => routes.navigate('Tabs', { screen: 'PastSessions' })} />
           </View>
-          <Section title="前回の駐車">
-            {lastEnded ? (
-              <EntryCard entry={lastEnded} />
-            ) : (
-              <Card>
-                <Txt tone="muted">まだ記録がありません</Txt>
-              </Card>
-            )}
-          </Section>
+          <LastStay />
         </View>
       </ScrollView>
       <AdBanner slot="home" />

@@ -1,52 +1,88 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
 import { DISCLAIMER } from '@/constants/wording';
-import { capOutlastsItsDay } from '@/domain/fees/breakdown';
-import type { PlanContent } from '@/domain/fees/rules';
+import { describeAmount } from '@/domain/fees/describe';
+import type { Amount as Figures } from '@/domain/fees/estimate';
 import { formatYen } from '@/utils/format';
 
+export const CURRENT_FEE = '現在の料金（目安）';
+
+/** The narrowest screen on which the disclaimer fits one line of a card. */
+const ONE_LINE_WIDTH = 372;
+/** As many characters as fit a 320 px screen at the largest size. */
+const HERO_LENGTH = 7;
+
+/** Where it needs two lines, it breaks between its sentences. */
 export function Disclaimer(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Txt size="caption" tone="muted">
-      {DISCLAIMER}
+      {width < ONE_LINE_WIDTH * fontScale ? DISCLAIMER.replace('。', '。\n') : DISCLAIMER}
     </Txt>
   );
 }
 
 interface Props {
   label: string;
-  yen: number;
-  stay: { rules: PlanContent; startedAt: number; until: number; ongoing: boolean };
-  children?: ReactNode;
+  amount: Figures;
+  /** Stands at the end of the label's row, unless the other reading of an unsettled cap does. */
+  aside?: string;
 }
 
-/** An amount at its largest, with everything that must be said beside it. */
-export function Amount({ label, yen, stay, children }: Props): ReactElement {
-  const { rules, startedAt, until, ongoing } = stay;
+/** An amount at its largest, over the disclaimer. */
+export function Amount({ label, amount, aside }: Props): ReactElement {
+  const figure = describeAmount(amount);
+  const { onceYen } = amount;
   return (
-    <View className="gap-2">
-      <View>
-        <Txt size="small" heavy tone="muted">
+    <View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Txt size="caption" heavy tone="muted" className="shrink">
           {label}
         </Txt>
-        <Txt testID="amount" size={yen < 100_000 ? 'hero' : 'figure'} heavy>
-          {formatYen(yen)}
-        </Txt>
+        {onceYen !== null && (
+          <Txt size="caption" heavy tone="warn">
+            {`1回限りなら ${formatYen(onceYen)}`}
+          </Txt>
+        )}
+        {onceYen === null && aside ? (
+          <Txt size="caption" tone="muted" numberOfLines={1} className="flex-1 text-right">
+            {aside}
+          </Txt>
+        ) : null}
       </View>
-      {children}
-      {rules.unsupportedNote !== '' && (
-        <Txt size="small" tone="warn">
-          計算に含めていない条件：{rules.unsupportedNote}
-        </Txt>
-      )}
-      {capOutlastsItsDay(rules, startedAt, until, ongoing ? Infinity : until) && (
-        <Txt size="small" tone="warn">
-          最大料金が、対象外の曜日にまたがります。入庫日（区切りが始まる日）の条件で計算していますが、出庫日で決める駐車場もあります。
-        </Txt>
-      )}
+      <Txt testID="amount" size={figure.length > HERO_LENGTH ? 'figure' : 'hero'} heavy>
+        {figure}
+      </Txt>
       <Disclaimer />
     </View>
+  );
+}
+
+interface CaveatProps {
+  /** The plan's note on conditions that the amount leaves out. */
+  note: string;
+  /** The result of `capOutlastsItsDay`. */
+  followsEntryDay: boolean;
+  /** Cuts the note to one line. */
+  brief?: boolean;
+}
+
+/** What must be said beside an amount, where it applies. */
+export function FeeCaveats({ note, followsEntryDay, brief = false }: CaveatProps): ReactElement {
+  return (
+    <>
+      {note !== '' && (
+        <Txt size="caption" tone="warn" numberOfLines={brief ? 1 : undefined}>
+          計算に含めていない条件：{note}
+        </Txt>
+      )}
+      {followsEntryDay && (
+        <Txt size="caption" tone="warn">
+          最大料金は入庫日で計算。出庫日で決まる駐車場もあります。
+        </Txt>
+      )}
+    </>
   );
 }

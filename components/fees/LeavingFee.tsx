@@ -2,80 +2,76 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip, Choices } from '@/components/ui/Chips';
+import { Chip } from '@/components/ui/Chips';
 import { Fold } from '@/components/ui/Fold';
 import { MomentField } from '@/components/ui/MomentField';
 import { Notice } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { CHART_RANGES, type ChartRange } from '@/domain/feeChart';
 import { describeNoAmount } from '@/domain/fees/describe';
-import { feeAt, feeOutlook } from '@/domain/fees/estimate';
-import type { PlanContent } from '@/domain/fees/rules';
+import type { Leaving } from '@/hooks/useLeaving';
 import { formatMoment } from '@/utils/format';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/jst';
+import { MINUTE_MS } from '@/utils/jst';
 
-import { Amount } from './Amount';
+import { Amount, FeeCaveats } from './Amount';
 import { StepChart } from './StepChart';
 
-const SNAP_MS = 10 * MINUTE_MS;
-const FURTHEST_DAYS = 366;
-const RANGES = [
-  [12, '12時間'],
-  [24, '24時間'],
-] as const;
 const NUDGES = [
   [-30, '−30分'],
   [30, '＋30分'],
   [180, '＋3時間'],
+  [1440, '＋1日'],
 ] as const;
 
-/** The coming steps, and the fee for a leaving time picked on them. */
-export function LeavingFee({
-  rules,
-  startedAt,
-  now,
-}: {
-  rules: PlanContent;
-  startedAt: number;
-  now: number;
-}): ReactElement {
-  const [hours, setHours] = useState<12 | 24>(12);
-  const snap = (at: number): number => Math.max(Math.round(at / SNAP_MS), Math.ceil(now / SNAP_MS)) * SNAP_MS;
-  const [picked, setPicked] = useState<number | null>(() => snap(now + HOUR_MS));
-  const inRange = picked !== null && picked >= now - MINUTE_MS && picked <= now + FURTHEST_DAYS * DAY_MS;
-  const leaving = inRange ? Math.max(picked, now) : null;
-  const fee = leaving === null ? null : feeAt(rules, startedAt, leaving);
-  const outlook = feeOutlook(rules, startedAt, now, { forMs: hours * HOUR_MS, maxSteps: Infinity });
+function TriedFee({ leaving: { tried, now, limit }, note }: Props): ReactElement {
+  if (!tried) return <Notice icon="time" title="いまから1年以内の出庫時刻を選んでください" />;
+  const label = `${formatMoment(tried.at, now)}に出庫すると`;
+  if (tried.at > limit && now <= limit) {
+    return <Notice look="danger" icon="alert-circle" title={`${label}制限時間を過ぎます`} />;
+  }
+  if ('reason' in tried.fee) return <Notice icon="pricetag" title={describeNoAmount(tried.fee)} />;
+  return (
+    <View>
+      <Amount label={label} amount={tried.fee} />
+      <FeeCaveats note={note} followsEntryDay={tried.followsEntryDay} />
+    </View>
+  );
+}
 
+interface Props {
+  leaving: Leaving;
+  /** The plan's note on conditions that the amount leaves out. */
+  note: string;
+}
+
+/** The fee for a leaving time, picked on the chart of the coming steps or typed. */
+export function LeavingFee({ leaving, note }: Props): ReactElement {
+  const { now, outlook, picked, tried, pick, pickNear } = leaving;
+  const [range, setRange] = useState<ChartRange>(CHART_RANGES[0]);
+  const charted = 'steps' in outlook;
   return (
     <Card>
-      {leaving !== null && fee && 'yen' in fee ? (
-        <Amount
-          label={`${formatMoment(leaving, now)}に出庫すると`}
-          yen={fee.yen}
-          stay={{ rules, startedAt, until: leaving, ongoing: false }}
-        />
-      ) : (
-        <Notice
-          icon="time"
-          title={fee && 'reason' in fee ? describeNoAmount(fee) : 'いまから1年以内の出庫時刻を選んでください'}
-        />
+      <TriedFee leaving={leaving} note={note} />
+      {charted && (
+        <>
+          <StepChart outlook={outlook} now={now} range={range} marked={tried?.at ?? null} onPick={pickNear} />
+          <View role="radiogroup" aria-label="グラフの範囲" className="flex-row flex-wrap gap-1.5">
+            {CHART_RANGES.map((each) => (
+              <Chip key={each.label} label={each.label} chosen={each === range} onPress={() => setRange(each)} />
+            ))}
+          </View>
+        </>
       )}
-      {'steps' in outlook && (
-        <StepChart
-          outlook={outlook}
-          from={now}
-          to={now + hours * HOUR_MS}
-          marked={leaving !== null && fee && 'yen' in fee ? { at: leaving, yen: fee.yen } : null}
-          onPick={(at) => setPicked(snap(at))}
-        />
-      )}
-      <View className="flex-row flex-wrap gap-1.5">
-        {NUDGES.map(([minutes, label]) => (
-          <Chip key={label} label={label} onPress={() => setPicked(snap((leaving ?? now) + minutes * MINUTE_MS))} />
-        ))}
-      </View>
-      <Choices label="グラフの範囲" options={RANGES} value={hours} onChange={setHours} />
-      <Fold label="出庫の日時を指定">
-        <MomentField value={picked} now={now} onChange={setPicked} />
+      <Fold label="出庫の日時を指定" needed={!charted}>
+        <View className="flex-row flex-wrap gap-1.5">
+          {NUDGES.map(([minutes, label]) => (
+            <Chip key={label} label={label} onPress={() => pickNear((tried?.at ?? now) + minutes * MINUTE_MS)} />
+          ))}
+        </View>
+        <MomentField value={picked} now={now} onChange={pick} />
+        {tried && picked !== null && tried.at - picked >= MINUTE_MS && (
+          <Txt size="small" tone="muted">{`今日は過ぎたので、${formatMoment(tried.at, now)}とします。`}</Txt>
+        )}
       </Fold>
     </Card>
   );

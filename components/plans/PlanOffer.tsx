@@ -1,56 +1,69 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { attachPlan } from '@/actions/plans';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { useRuntime } from '@/context/runtime';
-import { describeNoAmount } from '@/domain/fees/describe';
+import { describeNoAmount, describeRules } from '@/domain/fees/describe';
+import type { FeePlan } from '@/domain/fees/rules';
 import type { Session } from '@/domain/sessions';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useNearbyPlan } from '@/hooks/useNearbyPlan';
+import { setSessionPlan } from '@/actions/stay';
+import { useRuntime } from '@/context/runtime';
 import { useRoutes } from '@/hooks/useRoutes';
 
-import { RuleLines } from './PlanCard';
-
-/** The ways to a plan, for a session that has none. A plan used nearby is only offered: neighbouring car parks differ. */
-export function PlanOffer({ session }: { session: Session }): ReactElement {
+function Remembered({ sessionId, plan }: { sessionId: string; plan: FeePlan }): ReactElement {
   const runtime = useRuntime();
+  const attach = (id: string): unknown => setSessionPlan(runtime, sessionId, id);
+  return (
+    <>
+      <View>
+        <Txt heavy numberOfLines={1}>{`前回この近くで使用：${plan.name}`}</Txt>
+        <Txt size="caption" tone="muted" numberOfLines={2}>
+          {describeRules(plan).join('／')}
+        </Txt>
+      </View>
+      <ActionButton icon="checkmark" label="このプランを使う" onPress={() => attach(plan.id)} />
+    </>
+  );
+}
+
+/**
+ * The ways to a plan, for a session that has none. A plan used nearby leads, but is only offered: neighbouring car
+ * parks differ. It arrives with the pin, in room that held only words, so that no button moves under the thumb.
+ */
+export function PlanOffer({ session }: { session: Session }): ReactElement {
   const routes = useRoutes();
-  const attempt = useAttempt();
   const nearby = useNearbyPlan(session);
   return (
-    <View className="gap-3">
-      <View>
-        <Txt size="title" heavy>
-          {describeNoAmount({ reason: 'noPlan' })}
-        </Txt>
-        <Txt size="small" tone="muted">
-          設定すると、料金と次に上がる時刻がわかります。
-        </Txt>
+    <View className="gap-2">
+      <View className={`min-h-28 ${nearby ? 'justify-between' : 'justify-center'}`}>
+        {nearby ? (
+          <Remembered sessionId={session.id} plan={nearby} />
+        ) : (
+          <>
+            <Txt size="title" heavy>
+              {describeNoAmount({ reason: 'noPlan' })}
+            </Txt>
+            <Txt size="small" tone="muted">
+              {'設定すると、いまの料金と\n次に上がる時刻がわかります。'}
+            </Txt>
+          </>
+        )}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <ActionButton
-          icon="pricetag"
+          look={nearby ? 'soft' : 'main'}
           label="料金を設定"
-          onPress={() => routes.navigate('ChoosePlan')}
+          onPress={() => routes.navigate('ChoosePlan', { sessionId: session.id })}
           className="grow"
         />
         <ActionButton
           look="soft"
-          icon="scan"
           label="看板を読み取る"
           onPress={() => routes.navigate('Capture', { purpose: 'sign', attach: true })}
           className="grow"
         />
       </View>
-      {nearby && (
-        <Notice look="gold" icon="location" title={`前回この近くで使用：${nearby.name}`}>
-          <RuleLines rules={nearby} />
-          <ActionButton label="このプランを使う" onPress={() => attempt(() => attachPlan(runtime, nearby.id))} />
-        </Notice>
-      )}
     </View>
   );
 }

@@ -1,37 +1,39 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RunningFee } from '@/components/fees/RunningFee';
+import { Amount, CURRENT_FEE, FeeCaveats } from '@/components/fees/Amount';
+import { DiscountFold } from '@/components/fees/DiscountFold';
+import { NoAmountNotice } from '@/components/fees/NoAmountNotice';
+import { Prospects } from '@/components/fees/Prospects';
+import { RepeatsQuestion } from '@/components/fees/RepeatsQuestion';
 import { PlanOffer } from '@/components/plans/PlanOffer';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Chip } from '@/components/ui/Chips';
 import { Tile } from '@/components/ui/Tile';
-import { Txt } from '@/components/ui/Txt';
-import { useSnapshot } from '@/context/runtime';
-import { whyNoAmount } from '@/domain/fees/estimate';
-import { isRough } from '@/domain/fixes';
+import { describeDiscount } from '@/domain/fees/describe';
+import type { RunningFee } from '@/domain/runningFee';
 import { pinOf, type SessionRecord } from '@/domain/sessions';
 import { useRoutes } from '@/hooks/useRoutes';
 import { useWalkTo } from '@/hooks/useWalkTo';
 import type { LatLng } from '@/utils/geo';
 
 import { LocationStatus } from './LocationStatus';
-import { SpotBanner, SpotMemo } from './SpotMemo';
-import { StartCorrection } from './StartCorrection';
+import { SpotCard } from './SpotCard';
 
-function Fee({ record: { session, plan } }: { record: SessionRecord }): ReactElement {
-  const routes = useRoutes();
+interface Props {
+  record: SessionRecord;
+  fee: RunningFee;
+}
+
+function Fee({ record, fee: { amount, followsEntryDay } }: Props): ReactElement {
+  const { session, plan } = record;
   if (!plan) return <PlanOffer session={session} />;
+  if ('reason' in amount) return <NoAmountNotice record={record} why={amount} />;
+  const discount = describeDiscount(session.discount);
   return (
-    <View className="gap-2">
-      <RunningFee session={session} plan={plan} />
-      <Txt size="small" heavy>
-        {plan.name}
-      </Txt>
-      <View className="flex-row flex-wrap gap-1.5">
-        {!whyNoAmount(plan) && <Chip label="この先の料金・内訳" onPress={() => routes.navigate('FeeDetails')} />}
-        <Chip label="プランを変更" onPress={() => routes.navigate('ChoosePlan')} />
-      </View>
+    <View>
+      <Amount label={CURRENT_FEE} amount={amount} aside={discount ? `割引 ${discount}` : plan.name} />
+      <FeeCaveats brief note={plan.unsupportedNote} followsEntryDay={followsEntryDay} />
     </View>
   );
 }
@@ -48,20 +50,30 @@ function WaysBack({ sessionId, pin }: { sessionId: string; pin: LatLng }): React
   );
 }
 
-/** Everything on Active session's sheet. With a rough pin, the floor, bay and photo come first. */
-export function SessionSheet({ record, onDiscard }: { record: SessionRecord; onDiscard: () => unknown }): ReactElement {
-  const { session } = record;
+/** Active session's sheet. What is owed, by when to leave and where the car is come first, always in this order. */
+export function SessionSheet({ record, fee, onDiscard }: Props & { onDiscard: () => unknown }): ReactElement {
+  const routes = useRoutes();
+  const { session, plan } = record;
+  const sessionId = session.id;
   const pin = pinOf(session);
-  const searching = useSnapshot(({ search }) => search !== null);
-  const fee = <Fee key="fee" record={record} />;
-  const ways = pin && <WaysBack key="ways" sessionId={session.id} pin={pin} />;
-  const memo = <SpotMemo key="memo" record={record} />;
+  const priced = 'yen' in fee.amount;
   return (
     <>
+      <Fee record={record} fee={fee} />
+      <Prospects prospects={fee.prospects} />
+      <SpotCard record={record} />
+      {fee.doubt && <RepeatsQuestion sessionId={sessionId} {...fee.doubt} />}
       <LocationStatus session={session} />
-      <SpotBanner record={record} />
-      {isRough(session) && !searching ? [memo, fee, ways] : [fee, ways, memo]}
-      <StartCorrection session={session} />
+      {pin && <WaysBack sessionId={sessionId} pin={pin} />}
+      {priced && <DiscountFold session={session} />}
+      <View className="flex-row flex-wrap gap-1.5">
+        <Chip
+          label={priced ? 'この先の料金・内訳' : '出庫時刻を決める'}
+          onPress={() => routes.navigate('FeeDetails')}
+        />
+        {plan && <Chip label="プランを変更" onPress={() => routes.navigate('ChoosePlan', { sessionId })} />}
+        <Chip label="駐車券を読み取る" onPress={() => routes.navigate('Capture', { purpose: 'ticket', sessionId })} />
+      </View>
       <ActionButton look="danger" label="この記録を破棄" onPress={onDiscard} />
     </>
   );

@@ -4,12 +4,12 @@ import { SHORT_DISCLAIMER } from '@/constants/wording';
 import { feeAt } from '@/domain/fees/estimate';
 import { DAY_MS, fromJstFields, jstFields, MINUTE_MS } from '@/utils/jst';
 
-import { anyElapsed, anyRules, anyStart } from '../../support/plans';
+import { anyDiscount, anyElapsed, anyStart, anyUnsettledRules } from '../../support/plans';
 import { car } from './cars';
 
 const CLAIM = /(?:(\d+)\/(\d+) )?(\d+):(\d\d)(まで|から|時点) ¥([\d,]+)(〜?)/g;
 
-/** Reads a surface as a driver would: each amount, with the minute and the relation that its words give it. */
+/** Reads a glance as a driver would: each amount, with the minute and the relation that its words give it. */
 export function readClaims(text, now) {
   let date = null;
   return [...text.matchAll(CLAIM)].map(([, month, day, hour, minute, relation, yen, orMore]) => {
@@ -27,13 +27,13 @@ export function readClaims(text, now) {
 }
 
 /** Holds a text that went up at `shownFrom` against the engine, for however long it stays up. */
-export function expectTrue(text, { rules, startedAt }, shownFrom) {
-  const owed = (at) => feeAt(rules, startedAt, at).yen;
+export function expectTrue(text, { stay }, shownFrom) {
+  const owed = (at) => feeAt(stay, at).yen;
   const claims = readClaims(text, shownFrom - DAY_MS);
   expect(claims).toHaveLength(text.split('¥').length - 1);
   expect(text.includes(SHORT_DISCLAIMER)).toBe(claims.length > 0);
   for (const { at, relation, yen, orMore } of claims) {
-    expect(orMore).toBe(relation !== 'まで');
+    expect(orMore).toBe(relation !== 'まで' || feeAt(stay, shownFrom).onceYen !== null);
     if (relation === 'まで') {
       // The total never falls, so it is `yen` throughout if it is at both ends.
       expect([owed(shownFrom), owed(Math.max(shownFrom, at - 1))]).toEqual([yen, yen]);
@@ -46,5 +46,8 @@ export function expectTrue(text, { rules, startedAt }, shownFrom) {
 }
 
 export const anyStay = fc
-  .tuple(anyRules, anyStart, anyElapsed)
-  .map(([rules, startedAt, elapsed]) => ({ parked: car({ rules, startedAt }), now: startedAt + elapsed }));
+  .tuple(anyUnsettledRules, anyStart, anyElapsed, anyDiscount, fc.option(anyElapsed, { freq: 2 }))
+  .map(([rules, startedAt, elapsed, discount, staying]) => ({
+    parked: car({ rules, startedAt, discount, leaveBy: staying === null ? null : startedAt + staying }),
+    now: startedAt + elapsed,
+  }));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { describeNoAmount } from '@/domain/fees/describe';
+import type { NoAmount } from '@/domain/fees/estimate';
+import type { SessionRecord } from '@/domain/sessions';
+import { useRoutes } from '@/hooks/useRoutes';
+
+const EDITOR_LABELS: Partial<Record<NoAmount['reason'], string>> = {
+  gap: '足りない時間帯を入力',
+  unsupported: '条件を見直す',
+};
+
+/** Why the active stay's plan gives no amount, and the way to mend it. */
+export function NoAmountNotice({ record, why }: { record: SessionRecord; why: NoAmount }): ReactElement {
+  const routes = useRoutes();
+  const { id: sessionId, feePlanId } = record.session;
+  const editorLabel = EDITOR_LABELS[why.reason];
+  return (
+    <Notice look="warn" icon="alert-circle" title={describeNoAmount(why)} text={record.plan?.unsupportedNote}>
+      <ActionButton
+        label={editorLabel ?? '開始時刻を確認'}
+        onPress={() =>
+          editorLabel
+            ? routes.navigate('PlanEditor', { planId: feePlanId ?? undefined, sessionId, atGap: why.reason === 'gap' })
+            : routes.navigate('EditTime', { sessionId, field: 'startedAt' })
+        }
+      />
+    </Notice>
+  );
+}

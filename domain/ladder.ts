@@ -1,0 +1,51 @@
+/** The coming fees as a ladder: by when to leave for each amount. */
+import { DAY_MS, jstDay, MINUTE_MS } from '@/utils/jst';
+
+import { comingCap, reachedCap } from './fees/capState';
+import type { Amount, FeeOutlook } from './fees/estimate';
+import type { Stay } from './fees/stay';
+
+/** A typed time further off than this is more likely a slip than a plan. */
+const FURTHEST_MS = 366 * DAY_MS;
+
+export interface Rung extends Amount {
+  /** The last moment at which leaving costs this amount. */
+  until: number;
+  /** What ends it. Nothing is known to end an `open` rung, which is always the last. */
+  end: 'rise' | 'limit' | 'open';
+  /** Whether it is the amount at which the next cap stops the total. */
+  capped: boolean;
+}
+
+/** When the rung of the cap that is reached, or is the next to be, begins. */
+const cappedFrom = (stay: Stay, now: number): number | undefined =>
+  reachedCap(stay, now) ? -Infinity : comingCap(stay, now)?.at;
+
+/** One rung for the amount now and one for each step of `outlook`, up to a time limit that is still ahead. */
+export function feeLadder(stay: Stay, outlook: FeeOutlook, limit: number, now: number): Rung[] {
+  const top = now > limit ? Infinity : limit;
+  // Rounding down, a unit is owed at the very moment of its step.
+  const margin = stay.rules.rounding === 'down' ? 1 : 0;
+  const capFrom = cappedFrom(stay, now);
+  const levels = [{ ...outlook, at: -Infinity }, ...outlook.steps.filter(({ at }) => at - margin < top)];
+  return levels.map(({ at, yen, onceYen }, index) => {
+    const rise = outlook.steps[index];
+    const until = (rise?.at ?? outlook.knownUntil) - margin;
+    const end = until >= top ? 'limit' : rise ? 'rise' : 'open';
+    return { yen, onceYen, until: Math.min(until, top), end, capped: at === capFrom };
+  });
+}
+
+/** The first `count` rungs, then the cap's if it lies further up, with null for those left out between. */
+export function shownRungs(rungs: readonly Rung[], count: number): (Rung | null)[] {
+  const cap = rungs.findIndex(({ capped }) => capped);
+  if (cap < count) return rungs.slice(0, count);
+  return [...rungs.slice(0, count), ...(cap > count ? [null] : []), rungs[cap]!];
+}
+
+/** The leaving time meant by a picked one: a time of today that has passed is tomorrow's. Null when there is none. */
+export function leavingTime(picked: number | null, now: number): number | null {
+  if (picked === null || picked > now + FURTHEST_MS) return null;
+  if (picked > now - MINUTE_MS) return Math.max(picked, now);
+  return jstDay(picked) === jstDay(now) ? picked + DAY_MS : null;
+}
