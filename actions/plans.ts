@@ -1,36 +1,73 @@
 import { sameRules } from '@/domain/fees/compare';
-import { type PlanContent, planContentOf } from '@/domain/fees/rules';
-import { getPlan, plansNamed, putPlan, removePlan } from '@/storage/plans';
-import { setActivePlan } from '@/storage/sessions';
+import { settleCaps } from '@/domain/fees/repeats';
+import { type FeePlan, type PlanContent, planContentOf } from '@/domain/fees/rules';
+import { isThisCarParks, type PlanUse, whereUsed } from '@/domain/plans/carPark';
+import type { Session } from '@/domain/sessions';
+import type { Sql } from '@/storage/database';
+import { getPlan, markMadeFor, planMadeFor, plansNamed, putPlan, removePlan, spotsUsing } from '@/storage/plans';
+import { getRecord } from '@/storage/sessions';
 
-import { commit } from './commit';
+import { commit, commitToSession } from './commit';
 import type { Runtime } from './runtime';
+import { givePlan } from './stay';
 
-/** Puts a saved plan on the active session; null takes its plan off. */
-export const attachPlan = (runtime: Runtime, planId: string | null): Promise<void> =>
-  commit(runtime, (sql) => setActivePlan(sql, planId));
+export interface SaveTarget {
+  /** The saved plan that was edited. */
+  planId?: string;
+  /** The stay, active or ended, that is to have the plan. */
+  sessionId?: string;
+}
 
-/** Saves a confirmed plan and gives its id. A new plan that repeats a saved one, name and all, is not stored twice. */
-export const savePlan = (
-  runtime: Runtime,
-  content: PlanContent,
-  options: { id?: string; attach?: boolean } = {},
-): Promise<string> =>
-  commit(
-    runtime,
-    async (sql) => {
-      const existing = options.id
-        ? await getPlan(sql, options.id)
-        : (await plansNamed(sql, content.name)).find((plan) => sameRules(plan, content));
-      const id = existing?.id ?? runtime.device.newId();
-      const now = Date.now();
-      const createdAt = existing?.createdAt ?? now;
-      await putPlan(sql, { ...planContentOf(content), id, createdAt, updatedAt: now, isDraft: false });
-      if (options.attach) await setActivePlan(sql, id);
-      return id;
-    },
-    'plansVersion',
-  );
+const sameContent = (a: PlanContent, b: PlanContent): boolean =>
+  a.name === b.name && a.unsupportedNote === b.unsupportedNote && sameRules(a, b);
+
+const usageOf = async (sql: Sql, plan: FeePlan, session: Session | undefined): Promise<PlanUse> =>
+  session ? whereUsed(session, await spotsUsing(sql, plan.id, session.id)) : 'nowhere';
+
+/** The plan that an edit may overwrite. One that another car park uses is left as it is, and the edit becomes a new plan. */
+async function findEditable(sql: Sql, id: string, content: PlanContent, session?: Session): Promise<FeePlan | null> {
+  const plan = await getPlan(sql, id);
+  if (!plan || sameContent(plan, content)) return plan;
+  const usage = await usageOf(sql, plan, session);
+  return usage === 'nowhere' || isThisCarParks(plan, usage) ? plan : null;
+}
+
+/** This car park's saved plan that says the same, or that differs only in knowing whether its caps repeat. */
+async function findTwin(sql: Sql, content: PlanContent, session?: Session): Promise<FeePlan | null> {
+  const readings = [content, settleCaps(content, true), settleCaps(content, false)];
+  for (const plan of await plansNamed(sql, content.name)) {
+    if (!readings.some((reading) => sameContent(plan, reading))) continue;
+    if (plan.id === session?.feePlanId || isThisCarParks(plan, await usageOf(sql, plan, session))) return plan;
+  }
+  return null;
+}
+
+async function storePlan(sql: Sql, runtime: Runtime, content: PlanContent, target: SaveTarget): Promise<string> {
+  const { planId, sessionId } = target;
+  const session = sessionId ? (await getRecord(sql, sessionId))?.session : undefined;
+  const edited = planId ? await findEditable(sql, planId, content, session) : null;
+  const twin = edited ? null : await findTwin(sql, content, session);
+  const existing = edited ?? twin;
+  const now = Date.now();
+  const { id, createdAt } = existing ?? { id: runtime.device.newId(), createdAt: now };
+  await putPlan(sql, { ...planContentOf(twin ?? content), id, createdAt, updatedAt: now, isDraft: false });
+  if (!session) return id;
+  if (!existing) await markMadeFor(sql, id, session.id);
+  await givePlan(sql, session.id, id);
+  return id;
+}
+
+/** Saves a confirmed plan, puts it on the stay if there is one, and gives its id. */
+export async function savePlan(runtime: Runtime, content: PlanContent, target: SaveTarget = {}): Promise<string> {
+  const work = (sql: Sql): Promise<string> => storePlan(sql, runtime, content, target);
+  const id = await (target.sessionId ? commitToSession(runtime, target.sessionId, work) : commit(runtime, work));
+  runtime.state.update({ plansVersion: runtime.state.get().plansVersion + 1 });
+  return id;
+}
+
+/** The plan last typed for a stay, while no other stay has used it. Typing again corrects it. */
+export const loadOwnPlan = ({ db }: Runtime, sessionId: string): Promise<FeePlan | null> =>
+  db.use((sql) => planMadeFor(sql, sessionId));
 
 /** Sessions lose their link to the plan; ended ones keep their frozen rules and estimate. */
 export const deletePlan = (runtime: Runtime, id: string): Promise<void> =>

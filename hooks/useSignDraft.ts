@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { useDialogs } from '@/context/dialogs';
-import { BLANK_FORM, type PlanForm, planToForm, withCap, withPeriod } from '@/domain/plans/form';
+import { BLANK_FORM, type PlanForm, planToForm, withRow } from '@/domain/plans/form';
+import { capRow, rateRow } from '@/domain/plans/rows';
 import type { LineRefs, SignAnswers, SignDraft, SignQuestion } from '@/domain/signs/draft';
 import { readSign } from '@/domain/signs/readSign';
 import type { TextLine } from '@/domain/text/lines';
@@ -59,7 +60,7 @@ export function useSignDraft(lines: TextLine[]): SignDraftState {
     choose: (question, choiceId) => redraft({ ...answers, [question.id]: choiceId }),
     settleByHand({ id, blank }) {
       setSettled([...settled, id]);
-      if (blank) setEdits('period' in blank ? withPeriod(form, blank.period) : withCap(form, blank.cap));
+      if (blank) setEdits(withRow(form, 'period' in blank ? rateRow(blank.period) : capRow(blank.cap)));
     },
     startOver: settled.length + Object.keys(answers).length > 0 ? () => redraft({}) : null,
     linesOf(part) {

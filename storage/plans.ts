@@ -1,6 +1,7 @@
 import { BLANK_RULES, type FeePlan, type FeeRules, rulesOf } from '@/domain/fees/rules';
 import { feeRulesSchema } from '@/domain/fees/schema';
 import { GOOD_ACCURACY_M } from '@/domain/fixes';
+import type { Spot } from '@/domain/plans/carPark';
 import { degreesAcross, type LatLng } from '@/utils/geo';
 
 import { insertRow, type Sql, type SqlValue } from './database';
@@ -79,3 +80,26 @@ export async function putPlan(sql: Sql, plan: FeePlan): Promise<void> {
 export async function removePlan(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM feePlans WHERE id = ?', [id]);
 }
+
+export async function markMadeFor(sql: Sql, id: string, sessionId: string): Promise<void> {
+  await sql.runAsync('UPDATE feePlans SET madeFor = ? WHERE id = ?', [sessionId, id]);
+}
+
+/** The plan last made for a session, unless another session has used it since. */
+export async function planMadeFor(sql: Sql, sessionId: string): Promise<FeePlan | null> {
+  const [plan] = await selectPlans(
+    sql,
+    `WHERE madeFor = ?1 AND NOT EXISTS (SELECT 1 FROM sessions WHERE feePlanId = feePlans.id AND sessions.id != ?1)
+     ORDER BY updatedAt DESC LIMIT 1`,
+    [sessionId],
+  );
+  return plan ?? null;
+}
+
+/** The places, about 10 m apart, where sessions other than `exceptId` have used a plan. Each has its best accuracy. */
+export const spotsUsing = (sql: Sql, planId: string, exceptId: string): Promise<Spot[]> =>
+  sql.getAllAsync<Spot>(
+    `SELECT lat, lng, MIN(IFNULL(accuracyM, 0)) AS accuracyM FROM sessions WHERE feePlanId = ? AND id != ?
+     GROUP BY ROUND(lat, 4), ROUND(lng, 4)`,
+    [planId, exceptId],
+  );

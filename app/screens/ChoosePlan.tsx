@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { attachPlan } from '@/actions/plans';
-import { loadPlansPage } from '@/actions/queries';
 import { PlanCard } from '@/components/plans/PlanCard';
 import { QuickPlan } from '@/components/plans/QuickPlan';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,55 +8,75 @@ import { PageFrame } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
-import { useRuntime, useSnapshot } from '@/context/runtime';
-import { useAttempt } from '@/hooks/useAttempt';
-import { usePagedList } from '@/hooks/usePagedList';
-import type { ScreenProps } from '@/hooks/useRoutes';
+import type { SessionRecord } from '@/domain/sessions';
+import { useAttachPlan, usePlanList, usePlanningExit } from '@/hooks/usePlans';
+import { useQuickPlan } from '@/hooks/useQuickPlan';
+import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
+import { useSessionRecord } from '@/hooks/useSessionRecord';
 
-export function ChoosePlan({ navigation }: ScreenProps<'ChoosePlan'>): ReactElement {
-  const runtime = useRuntime();
-  const attempt = useAttempt();
-  const inUse = useSnapshot(({ active }) => active?.session.feePlanId);
-  const version = useSnapshot(({ plansVersion }) => plansVersion);
-  const plans = usePagedList(loadPlansPage, version);
+interface WaysProps {
+  sessionId: string;
+  /** Null while a past stay loads. */
+  record: SessionRecord | null;
+  onDetach: () => void;
+}
+
+/** The ways to a plan that is not in the list. */
+function Ways({ sessionId, record, onDetach }: WaysProps): ReactElement {
+  const routes = useRoutes();
+  const quick = useQuickPlan(sessionId);
+  const planId = record?.session.feePlanId;
+  return (
+    <View className="mb-3 gap-3">
+      <QuickPlan state={quick} />
+      <View className="flex-row">
+        {record?.session.endedAt === null && (
+          <Tile
+            icon="scan"
+            label="看板を読み取る"
+            onPress={() => routes.navigate('Capture', { purpose: 'sign', attach: true })}
+          />
+        )}
+        <Tile icon="list" label="詳しく入力" onPress={quick.expand} />
+        {planId && (
+          <Tile
+            icon="create"
+            label="使用中を編集"
+            onPress={() => routes.navigate('PlanEditor', { planId, sessionId })}
+          />
+        )}
+      </View>
+      {record?.plan && <ActionButton look="outline" label="プランを外す" onPress={onDetach} />}
+      <Txt role="heading" aria-level={2} heavy>
+        保存したプランから選ぶ
+      </Txt>
+    </View>
+  );
+}
+
+export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
+  const { sessionId } = route.params;
+  const record = useSessionRecord(sessionId);
+  const plans = usePlanList();
+  const attach = useAttachPlan(sessionId);
+  const exit = usePlanningExit();
   // Nothing typed is at stake, so the screen leaves at once; a failed write still gets its dialog.
   const choose = (planId: string | null): void => {
-    void attempt(() => attachPlan(runtime, planId));
-    navigation.popTo('ActiveSession');
+    void attach(planId);
+    exit.leave();
   };
   return (
     <PageFrame title="料金を設定">
       <PagedList
         list={plans}
-        renderItem={(plan) => <PlanCard plan={plan} inUse={plan.id === inUse} onPress={() => choose(plan.id)} />}
-        header={
-          <View className="mb-3 gap-3">
-            <QuickPlan />
-            <View className="flex-row">
-              <Tile
-                icon="scan"
-                label="看板を読み取る"
-                onPress={() => navigation.navigate('Capture', { purpose: 'sign', attach: true })}
-              />
-              <Tile
-                icon="list"
-                label="詳しく入力"
-                onPress={() => navigation.navigate('PlanEditor', { attach: true })}
-              />
-              {inUse && (
-                <Tile
-                  icon="create"
-                  label="使用中を編集"
-                  onPress={() => navigation.navigate('PlanEditor', { planId: inUse, attach: true })}
-                />
-              )}
-            </View>
-            {inUse && <ActionButton look="outline" label="プランを外す" onPress={() => choose(null)} />}
-            <Txt role="heading" aria-level={2} heavy>
-              保存したプランから選ぶ
-            </Txt>
-          </View>
-        }
+        header={<Ways sessionId={sessionId} record={record} onDetach={() => choose(null)} />}
+        renderItem={(plan) => (
+          <PlanCard
+            plan={plan}
+            badge={plan.id === record?.session.feePlanId ? 'この駐車で使用中' : undefined}
+            onPress={() => choose(plan.id)}
+          />
+        )}
         empty={<Txt tone="muted">保存したプランはまだありません。</Txt>}
       />
     </PageFrame>

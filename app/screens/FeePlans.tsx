@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { loadPlansPage } from '@/actions/queries';
 import { PlanCard } from '@/components/plans/PlanCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageFrame } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
-import { useSnapshot } from '@/context/runtime';
-import { usePagedList } from '@/hooks/usePagedList';
+import { useActivePlanId, usePlanList } from '@/hooks/usePlans';
 import { useRoutes } from '@/hooks/useRoutes';
 
 export function FeePlans(): ReactElement {
   const routes = useRoutes();
-  const inUse = useSnapshot(({ active }) => active?.session.feePlanId);
-  const version = useSnapshot(({ plansVersion }) => plansVersion);
-  const plans = usePagedList(loadPlansPage, version);
+  const inUse = useActivePlanId();
+  const plans = usePlanList();
   const ways = (
     <View className="mb-3 flex-row flex-wrap gap-2">
       <ActionButton
@@ -41,7 +38,7 @@ export function FeePlans(): ReactElement {
         renderItem={(plan) => (
           <PlanCard
             plan={plan}
-            inUse={plan.id === inUse}
+            badge={plan.id === inUse ? 'いまの駐車で使用中' : undefined}
             onPress={() => routes.navigate('PlanEditor', { planId: plan.id })}
           />
         )}

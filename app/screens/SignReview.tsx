@@ -1,23 +1,37 @@
 import { type ReactElement, useState } from 'react';
 
-import { PlanFields } from '@/components/plans/PlanFields';
+import { PlanName, PlanTerms } from '@/components/plans/PlanTerms';
+import { TariffEditor } from '@/components/plans/TariffEditor';
 import { ReviewFrame, type ReviewProps, WhenRead } from '@/components/scan/ReviewFrame';
 import { SignFindings, UnusedLines } from '@/components/scan/SignFindings';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import type { LineRefs } from '@/domain/signs/draft';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PictureText } from '@/hooks/usePictureText';
 import { usePlanForm } from '@/hooks/usePlanForm';
+import { useSavePlan } from '@/hooks/usePlans';
 import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
+import { useActiveRecord } from '@/hooks/useSessionRecord';
 import { useSignDraft } from '@/hooks/useSignDraft';
 
 function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; attach: boolean }): ReactElement {
   const routes = useRoutes();
   const sign = useSignDraft(text.lines);
   const { draft, open } = sign;
-  const editor = usePlanForm(sign.form, { edited: sign.edited, attach });
   const [pointed, setPointed] = useState<{ lines: LineRefs; during: unknown } | null>(null);
   const point = (lines: LineRefs): void => setPointed({ lines, during: open[0] });
+  const editor = usePlanForm({ form: sign.form, onChange: sign.setForm, onTouch: (part) => point(sign.linesOf(part)) });
+  const release = useLeaveGuard(sign.edited);
+  const savePlan = useSavePlan();
+  const activeId = useActiveRecord()?.session.id;
+  const save = async (): Promise<void> => {
+    const plan = editor.confirm();
+    if (!plan || !(await savePlan(plan, { sessionId: attach ? activeId : undefined }))) return;
+    release();
+    if (attach) routes.popTo('ActiveSession');
+    else routes.goBack();
+  };
   const lit = pointed && pointed.during === open[0] ? pointed.lines : (open[0]?.lines ?? []);
   const ready = attach ? '保存して計算' : 'プランを保存';
   const retake = (
@@ -38,7 +52,7 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
         <ActionButton
           label={open.length > 0 ? `質問があと${open.length}件` : ready}
           disabled={open.length > 0}
-          onPress={editor.save}
+          onPress={save}
         />
       }
     >
@@ -54,12 +68,9 @@ function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; a
       )}
       <SignFindings sign={sign} rules={editor.reading.rules} onPoint={point} />
 
-      <PlanFields
-        editor={editor}
-        onChange={sign.setForm}
-        onTouch={(part) => point(sign.linesOf(part))}
-        capRemarks={new Map(draft.remarks.map(({ cap, text: remark }) => [cap, remark]))}
-      />
+      <TariffEditor editor={editor} />
+      <PlanName editor={editor} />
+      <PlanTerms editor={editor} />
       <UnusedLines lines={text.lines} sign={sign} onPoint={point} />
       {draft.plan && retake}
     </ReviewFrame>

@@ -7,41 +7,34 @@ import { Pill } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
-import { describeNoAmount, describeRules } from '@/domain/fees/describe';
+import { describeNoAmount } from '@/domain/fees/describe';
 import { whyNoAmount } from '@/domain/fees/estimate';
-import type { FeeRules, PlanContent } from '@/domain/fees/rules';
+import type { PlanContent } from '@/domain/fees/rules';
 
-const MOST_LINES = 6;
+import { TariffTable } from './TariffTable';
 
-export function RuleLines({ rules }: { rules: FeeRules }): ReactElement {
-  const lines = describeRules(rules);
-  const rest = lines.length - MOST_LINES;
-  return (
-    <Txt size="small" tone="muted">
-      {[...lines.slice(0, MOST_LINES), ...(rest > 0 ? [`ほか${rest}件`] : [])].join('\n')}
-    </Txt>
-  );
-}
+const MOST_LINES = 5;
 
 interface Props {
   plan: PlanContent;
-  inUse: boolean;
+  /** Says which stay is using it. */
+  badge?: string;
   onPress: () => unknown;
 }
 
-export function PlanCard({ plan, inUse, onPress }: Props): ReactElement {
+export function PlanCard({ plan, badge, onPress }: Props): ReactElement {
   const noAmount = whyNoAmount(plan);
   return (
-    <Tappable onPress={() => onPress()} style={SHADOWS.soft} className={`${CARD} mb-3 flex-row items-center`}>
-      <View className="flex-1 items-start gap-1">
-        <Txt heavy className="self-stretch">
+    <Tappable onPress={() => onPress()} style={SHADOWS.soft} className={`${CARD} mb-3 items-start`}>
+      <View className="flex-row items-center gap-2 self-stretch">
+        <Txt heavy className="flex-1">
           {plan.name}
         </Txt>
-        <RuleLines rules={plan} />
-        {inUse && <Pill look="gold" label="いまの駐車で使用中" />}
-        {noAmount && <Pill look="warn" label={describeNoAmount(noAmount)} />}
+        <Icon name="chevron-forward" tone="muted" />
       </View>
-      <Icon name="chevron-forward" tone="muted" />
+      <TariffTable rules={plan} most={MOST_LINES} />
+      {badge && <Pill look="gold" label={badge} />}
+      {noAmount && <Pill look="warn" label={describeNoAmount(noAmount)} />}
     </Tappable>
   );
 }

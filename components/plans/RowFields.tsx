@@ -1,137 +1,198 @@
-import type { ReactElement, ReactNode } from 'react';
+/** The fields of an open row, in the order in which `readRows` reads them. */
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Choices } from '@/components/ui/Chips';
-import { Field, FieldError } from '@/components/ui/Field';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { Chip, Choices } from '@/components/ui/Chips';
+import { FieldError } from '@/components/ui/Field';
+import { Fold } from '@/components/ui/Fold';
 import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
-import { DAY_TYPE_LABELS } from '@/domain/fees/describe';
-import { NAMED_DAY_TYPES } from '@/domain/fees/rules';
-import type { CapRow, PeriodRow } from '@/domain/plans/form';
-import type { FieldStatus } from '@/hooks/usePlanForm';
-import { formatTimeOfDay } from '@/utils/format';
-import { parseTimeOfDay } from '@/utils/typed';
+import { describeCapSpan } from '@/domain/fees/describe';
+import { PLAN_LIMITS } from '@/domain/fees/rules';
+import { holidaysAreApart, windowsOf } from '@/domain/plans/offers';
+import { fieldId } from '@/domain/plans/readForm';
+import { hasHours } from '@/domain/plans/readRows';
+import { capRow, LENGTH_UNITS, type PlanRow, type TierText, withTierAdded } from '@/domain/plans/rows';
+import type { PlanFormState } from '@/hooks/usePlanForm';
+import { typeLength } from '@/utils/typed';
 
-const DAYS = NAMED_DAY_TYPES.map((dayType) => [dayType, DAY_TYPE_LABELS[dayType]] as const);
-const CAP_KINDS = [
-  ['rolling', '入庫後の時間'],
-  ['calendarDay', '当日24時まで'],
-  ['window', '時間帯'],
+import { DayPicker } from './DayPicker';
+import { type Binder, binder, FigureField, LaterField, LengthField, PAIR, TimeField } from './inputs';
+
+export const FREE_KINDS = [
+  ['deduct', '最初の分を差し引く'],
+  ['grace', '時間内の出庫だけ無料'],
+] as const;
+const CHARGES = [
+  ['metered', '時間ごと'],
+  ['stay', '1回'],
+  ['daily', '1日'],
+  ['window', '時間帯で一律'],
+] as const;
+const REPEATS = [
+  [true, '繰り返す'],
+  [false, '1回限り'],
+  ['unknown', '記載なし'],
 ] as const;
 
-/** Two fields side by side, or one over the other when the text is large. */
-export const PAIR = 'flex-row flex-wrap gap-2';
-const HALF = 'grow basis-[6.5rem]';
-
-interface RowProps<Row> {
-  title: string;
-  row: Row;
-  status: (field: string) => FieldStatus;
-  onChange: (change: Partial<Row>) => void;
-  onTouch: () => void;
-  onRemove: () => void;
+interface Props<Part extends PlanRow['part'] = PlanRow['part']> {
+  editor: PlanFormState;
+  row: Extract<PlanRow, { part: Part }>;
 }
 
-type AnyRowProps = RowProps<Pick<PeriodRow, 'dayType' | 'start' | 'end'>>;
-
-function RowCard({ title, row, onChange, onRemove, children }: AnyRowProps & { children: ReactNode }): ReactElement {
-  return (
-    <View role="group" aria-label={title}>
-      <Card title={title} aside={<RoundButton icon="trash-outline" label={`${title}を削除`} onPress={onRemove} />}>
-        {children}
-        <Choices label="曜日" options={DAYS} value={row.dayType} onChange={(dayType) => onChange({ dayType })} />
-      </Card>
-    </View>
+const bindRow = <Row extends PlanRow>(editor: PlanFormState, row: Row): Binder<Row> =>
+  binder(
+    row,
+    (change) => editor.changeRow(row.key, change),
+    (name) => editor.status(fieldId(row.key, name)),
   );
-}
 
-/** A phone's number pad has no colon, so 830 is taken too, and shown back as 8:30. */
-function HoursFields({ row, status, onChange, onTouch }: AnyRowProps): ReactElement {
+function OpeningFields({ editor, row }: Props<'opening'>): ReactElement {
+  const bind = bindRow(editor, row);
+  const setTiers = bind('tiers').onChange;
+  const bindTier = (tier: TierText, index: number): Binder<TierText> =>
+    binder(
+      tier,
+      (change) => setTiers(row.tiers.map((each) => (each === tier ? { ...tier, ...change } : each))),
+      (name) => editor.status(fieldId(row.key, `tiers.${index}.${name}`)),
+    );
   return (
-    <View className={PAIR}>
-      {(['start', 'end'] as const).map((field) => (
-        <Field
-          key={field}
-          label={field === 'start' ? '開始' : '終了'}
-          placeholder={field === 'start' ? '例 8:00' : '例 20:00'}
-          inputMode="numeric"
-          selectTextOnFocus
-          value={row[field]}
-          onChangeText={(text) => onChange({ [field]: text })}
-          onFocus={onTouch}
-          onBlur={() => {
-            const time = parseTimeOfDay(row[field]);
-            const tidy = 'value' in time ? formatTimeOfDay(time.value) : row[field];
-            if (tidy !== row[field]) onChange({ [field]: tidy });
-          }}
-          className={HALF}
-          {...status(field)}
-        />
+    <>
+      <View className={PAIR}>
+        <LengthField {...bind('freeMinutes')} label="無料時間" units={LENGTH_UNITS.short} placeholder="なし" />
+      </View>
+      {row.freeMinutes.text !== '' && <Choices label="無料時間の扱い" options={FREE_KINDS} {...bind('freeKind')} />}
+      {row.tiers.map((tier, index) => (
+        <View key={index} role="group" aria-label={`段階${index + 1}`} className={PAIR}>
+          <LengthField
+            {...bindTier(tier, index)('untilMinutes')}
+            label="入庫から（まで）"
+            units={LENGTH_UNITS.long}
+            placeholder="例 3"
+          />
+          <FigureField {...bindTier(tier, index)('yen')} label="合計料金" unit="円" placeholder="例 500" />
+        </View>
       ))}
-    </View>
-  );
-}
-
-interface FigureProps<Key extends string> extends Pick<AnyRowProps, 'status'> {
-  label: string;
-  unit: string;
-  name: Key;
-  row: Record<Key, string>;
-  onChange: (change: Record<Key, string>) => void;
-  onTouch?: () => void;
-  placeholder?: string;
-}
-
-/** A number field bound to `row[name]`. */
-export function Figure<Key extends string>(props: FigureProps<Key>): ReactElement {
-  const { label, unit, name, row, status, onChange, onTouch, placeholder } = props;
-  return (
-    <Field
-      label={label}
-      unit={unit}
-      placeholder={placeholder}
-      inputMode="numeric"
-      value={row[name]}
-      onChangeText={(text) => onChange({ [name]: text } as Record<Key, string>)}
-      onFocus={onTouch}
-      className={HALF}
-      {...status(name)}
-    />
-  );
-}
-
-export function PeriodFields(props: RowProps<PeriodRow>): ReactElement {
-  return (
-    <RowCard {...props}>
-      <HoursFields {...props} />
-      <FieldError error={props.status('hours').error} />
-      <View className={PAIR}>
-        <Figure {...props} name="minutes" label="単位時間" unit="分" placeholder="例 30" />
-        <Figure {...props} name="yen" label="料金" unit="円" placeholder="例 200" />
-      </View>
-    </RowCard>
-  );
-}
-
-export function CapFields(props: RowProps<CapRow> & { remark?: string }): ReactElement {
-  const { row, status, onChange, remark } = props;
-  return (
-    <RowCard {...props}>
-      <Choices label="種類" options={CAP_KINDS} value={row.kind} onChange={(kind) => onChange({ kind })} />
-      <FieldError error={status('kind').error} />
-      {row.kind === 'window' && <HoursFields {...props} />}
-      <View className={PAIR}>
-        {row.kind === 'rolling' && <Figure {...props} name="hours" label="入庫後" unit="時間" />}
-        <Figure {...props} name="yen" label="最大料金" unit="円" placeholder="例 1200" />
-      </View>
-      <Toggle label="繰り返し適用する" value={row.repeats} onChange={(repeats) => onChange({ repeats })} />
-      {remark && row.repeats && (
-        <Txt size="small" tone="warn" className="ml-1">
-          {remark}
+      {row.tiers.length < PLAN_LIMITS.tiers.max && (
+        <Chip label="＋ ○時間まで ○円" onPress={() => editor.add(withTierAdded(row), row.key)} />
+      )}
+      {row.tiers.length > 0 && (
+        <Txt size="caption" tone="muted" className="ml-1">
+          時間も料金も、入庫からの合計です。両方を空にした段は使いません。
         </Txt>
       )}
-    </RowCard>
+      <DayPicker {...bind('dayType')} holidaysApart={holidaysAreApart(editor.reading.terms)} />
+    </>
   );
+}
+
+function RateFields({ editor, row }: Props<'rate'>): ReactElement {
+  const bind = bindRow(editor, row);
+  const metered = row.charge === 'metered';
+  return (
+    <>
+      <LaterField {...bind('fromMinutes')} units={LENGTH_UNITS.long} placeholder="例 3" />
+      {hasHours(row) && (
+        <View className={PAIR}>
+          <TimeField {...bind('startMin')} label="開始" placeholder={metered ? '0:00' : '例 22:00'} />
+          <TimeField {...bind('endMin')} label="終了" placeholder={metered ? '24:00' : '例 8:00'} />
+        </View>
+      )}
+      <View className={PAIR}>
+        {metered && (
+          <LengthField {...bind('unitMinutes')} label="単位時間" units={LENGTH_UNITS.short} placeholder="例 30" />
+        )}
+        <FigureField {...bind('unitYen')} label="料金" unit="円" placeholder={metered ? '例 200' : '例 600'} />
+      </View>
+      <DayPicker {...bind('dayType')} holidaysApart={holidaysAreApart(editor.reading.terms)} />
+      <Fold label="料金の種類">
+        <Choices label="かかり方" options={CHARGES} {...bind('charge')} />
+        <Toggle
+          label="途中からの料金（3時間を超えた分など）"
+          value={row.fromMinutes !== null}
+          onChange={(later) => bind('fromMinutes').onChange(later ? typeLength(undefined, LENGTH_UNITS.long) : null)}
+        />
+      </Fold>
+    </>
+  );
+}
+
+/** A cap's span is chosen from the usual two, the hours that the rates already have, and any other hours. */
+function CapSpanFields({ editor, row }: Props<'cap'>): ReactElement {
+  const bind = bindRow(editor, row);
+  const windows = windowsOf(editor.reading.terms).map((window) => {
+    const { kind, windowStartMin, windowEndMin } = capRow(window);
+    return [{ kind, windowStartMin, windowEndMin }, describeCapSpan(window)] as const;
+  });
+  const options = [
+    [{ kind: 'rolling' }, '入庫後の時間'],
+    [{ kind: 'calendarDay' }, '当日24時まで'],
+    ...windows,
+    [{ kind: 'window', windowStartMin: '', windowEndMin: '' }, windows.length > 0 ? 'ほかの時間帯' : '時間帯'],
+  ] as const;
+  const same = windows.find(
+    ([span]) =>
+      span.kind === row.kind && span.windowStartMin === row.windowStartMin && span.windowEndMin === row.windowEndMin,
+  );
+  const chosen = (same ?? options.findLast(([span]) => span.kind === row.kind))?.[0];
+  return (
+    <>
+      <Choices
+        label="区切り"
+        options={options}
+        value={chosen}
+        onChange={(span) => span !== chosen && editor.changeRow(row.key, span)}
+      />
+      <FieldError {...editor.status(fieldId(row.key, 'kind'))} />
+      {row.kind === 'window' && (
+        <View className={PAIR}>
+          <TimeField {...bind('windowStartMin')} label="開始" placeholder="例 20:00" />
+          <TimeField {...bind('windowEndMin')} label="終了" placeholder="例 8:00" />
+        </View>
+      )}
+    </>
+  );
+}
+
+function CapFields({ editor, row }: Props<'cap'>): ReactElement {
+  const bind = bindRow(editor, row);
+  return (
+    <>
+      <LaterField {...bind('fromMinutes')} units={LENGTH_UNITS.laterCap} placeholder="例 4" />
+      <View className={PAIR}>
+        <FigureField {...bind('amountYen')} label="最大料金" unit="円" placeholder="例 1200" />
+        {row.kind === 'rolling' && <FigureField {...bind('hours')} label="入庫後" unit="時間" />}
+      </View>
+      <CapSpanFields editor={editor} row={row} />
+      <DayPicker {...bind('dayType')} holidaysApart={holidaysAreApart(editor.reading.terms)} />
+      <Choices label="繰り返し" options={REPEATS} {...bind('repeats')} />
+      <Toggle
+        label="途中からの最大料金（4日目以降など）"
+        value={row.fromMinutes !== null}
+        onChange={(later) => bind('fromMinutes').onChange(later ? typeLength(undefined, LENGTH_UNITS.laterCap) : null)}
+      />
+    </>
+  );
+}
+
+export function RowFields({ editor, row }: Props): ReactElement {
+  switch (row.part) {
+    case 'opening':
+      return <OpeningFields editor={editor} row={row} />;
+    case 'rate':
+      return <RateFields editor={editor} row={row} />;
+    case 'cap':
+      return <CapFields editor={editor} row={row} />;
+    case 'limit':
+      return (
+        <View className={PAIR}>
+          <LengthField
+            {...bindRow(editor, row)('limitMinutes')}
+            label="制限時間"
+            units={LENGTH_UNITS.long}
+            placeholder="例 48"
+          />
+        </View>
+      );
+  }
 }

@@ -1,45 +1,39 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Disclaimer } from '@/components/fees/Amount';
-import { Card } from '@/components/ui/Card';
 import { Txt } from '@/components/ui/Txt';
+import { DISCLAIMER } from '@/constants/wording';
+import { describeAmount } from '@/domain/fees/describe';
 import type { FeeRules } from '@/domain/fees/rules';
 import { SAMPLE_STAYS, sampleFees } from '@/domain/fees/samples';
-import { formatYen } from '@/utils/format';
 
-/** Fees for a few stays, to hold against the sign. */
-export function SampleFees({ rules }: { rules: FeeRules | null }): ReactElement {
+/** Fees for a few stays on each group of days, to hold against the sign. */
+export function SampleFees({ rules }: { rules: FeeRules }): ReactElement | null {
   const [today] = useState(Date.now);
-  const groups = rules && sampleFees(rules, today);
+  const groups = useMemo(() => sampleFees(rules, today), [rules, today]);
+  if (!groups) return null;
+  const unsettled = groups.some(({ amounts }) => amounts.some(({ onceYen }) => onceYen !== null));
   return (
-    <Card title="料金の例">
-      {groups?.map(({ label, yen }) => (
-        <View key={label} className="gap-1">
-          {groups.length > 1 && (
-            <Txt size="small" heavy>
-              {label}
+    <View role="group" aria-label="料金の例" className="gap-2 rounded-[24px] bg-tint p-4">
+      {groups.map(({ label, amounts }) => (
+        <View key={label} className="flex-row flex-wrap gap-1">
+          <Txt role="heading" aria-level={2} size="small" heavy className="w-full">
+            {groups.length > 1 ? `料金の例（${label}）` : '料金の例'}
+          </Txt>
+          {amounts.map((amount, index) => (
+            <Txt key={index} size="caption" className="grow basis-[3.5rem]">
+              {`${SAMPLE_STAYS[index]?.label}\n`}
+              <Txt size="small" heavy>
+                {describeAmount(amount)}
+              </Txt>
             </Txt>
-          )}
-          <View className="flex-row flex-wrap gap-1.5">
-            {SAMPLE_STAYS.map((stay, index) => (
-              <View key={stay.label} className="min-w-[45%] grow basis-[7rem] rounded-[14px] bg-field px-3 py-2">
-                <Txt size="caption" tone="muted">
-                  {stay.label}（{stay.detail}）
-                </Txt>
-                <Txt heavy>{formatYen(yen[index] ?? 0)}</Txt>
-              </View>
-            ))}
-          </View>
+          ))}
         </View>
       ))}
-      {groups ? (
-        <Disclaimer />
-      ) : (
-        <Txt size="small" tone="muted">
-          料金を計算できる内容になると、看板と見比べるための例を表示します。
-        </Txt>
-      )}
-    </Card>
+      <Txt size="caption">
+        ひと晩は20時〜翌8時、ほかは10時入庫の例です。{unsettled && '「〜」は、最大料金が1回限りなら高くなります。'}
+        {DISCLAIMER}
+      </Txt>
+    </View>
   );
 }

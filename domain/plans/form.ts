@@ -1,111 +1,72 @@
-/** A plan as the driver types it: text that may be unfinished or wrong. */
-import {
-  BLANK_RULES,
-  type Cap,
-  type DayType,
-  type FeeRules,
-  type PlanContent,
-  type RatePeriod,
-} from '@/domain/fees/rules';
-import { formatTimeOfDay } from '@/utils/format';
-import { DAY_MINUTES } from '@/utils/jst';
+/** A plan as the driver types it. */
+import { dequal } from 'dequal/lite';
 
-interface Row {
-  /** Stays with the row while others are added and removed. */
-  key: number;
-  dayType: DayType;
-  start: string;
-  end: string;
-  yen: string;
-}
+import { BLANK_PLAN, type PlanContent } from '@/domain/fees/rules';
 
-export interface PeriodRow extends Row {
-  minutes: string;
-}
+import { capRow, limitRow, type Mirror, type NewRow, openingRow, type PlanRow, rateRow } from './rows';
 
-export interface CapRow extends Row {
-  /** Null until chosen, for a cap whose sign does not say. */
-  kind: Cap['kind'] | null;
-  hours: string;
-  repeats: boolean;
-}
+type RowLists = 'openings' | 'periods' | 'caps';
 
-export interface PlanForm extends Pick<FeeRules, 'freeKind' | 'rounding' | 'hasUnsupported'> {
+export interface PlanForm extends Mirror<PlanContent, RowLists | 'limitMinutes' | 'autoNamed'> {
+  /** Blank for a name that is made from the figures. */
   name: string;
-  freeMinutes: string;
-  firstBlockMinutes: string;
-  firstBlockYen: string;
+  /** In the order of `PARTS`. */
+  rows: PlanRow[];
+  rounding: PlanContent['rounding'];
+  hasUnsupported: boolean;
   unsupportedNote: string;
-  periods: PeriodRow[];
-  caps: CapRow[];
 }
 
-const figure = (value: number | undefined): string => (value === undefined ? '' : String(value));
-const time = (minutes: number | undefined): string => (minutes === undefined ? '' : formatTimeOfDay(minutes));
-const nextKey = (rows: readonly Row[]): number => Math.max(-1, ...rows.map(({ key }) => key)) + 1;
+/** The order in which a sign lists them. */
+const PARTS: readonly NewRow['part'][] = ['opening', 'rate', 'cap', 'limit'];
+export const LIMIT_KEY = 'limit';
+export const STARTER_KEY = 'starter';
 
-const periodRow = (period: Partial<RatePeriod>, key: number): PeriodRow => ({
-  key,
-  dayType: period.dayType ?? 'all',
-  start: time(period.startMin),
-  end: time(period.endMin),
-  minutes: period.unitYen === 0 ? '' : figure(period.unitMinutes),
-  yen: figure(period.unitYen),
-});
+export const keyed = (row: NewRow, key: string): PlanRow => ({ ...row, key, removed: false });
 
-const capRow = (cap: Partial<Cap>, key: number): CapRow => ({
-  key,
-  kind: cap.kind ?? null,
-  dayType: cap.dayType ?? 'all',
-  hours: cap.kind === 'rolling' ? figure(cap.hours) : '24',
-  start: cap.kind === 'window' ? time(cap.windowStartMin) : '',
-  end: cap.kind === 'window' ? time(cap.windowEndMin) : '',
-  yen: figure(cap.amountYen),
-  repeats: cap.repeats ?? true,
-});
-
-export const withPeriod = (form: PlanForm, period: Partial<RatePeriod>): PlanForm => ({
-  ...form,
-  periods: [...form.periods, periodRow(period, nextKey(form.periods))],
-});
-
-export const withCap = (form: PlanForm, cap: Partial<Cap>): PlanForm => ({
-  ...form,
-  caps: [...form.caps, capRow(cap, nextKey(form.caps))],
-});
-
-/** Each row's key is its index in the plan. */
-export const planToForm = (plan: PlanContent): PlanForm => ({
-  name: plan.name,
-  freeMinutes: plan.freeMinutes > 0 ? String(plan.freeMinutes) : '',
-  freeKind: plan.freeKind,
-  firstBlockMinutes: figure(plan.firstBlock?.minutes),
-  firstBlockYen: figure(plan.firstBlock?.yen),
-  rounding: plan.rounding,
-  hasUnsupported: plan.hasUnsupported,
-  unsupportedNote: plan.unsupportedNote,
-  periods: plan.periods.map(periodRow),
-  caps: plan.caps.map(capRow),
-});
-
-export const BLANK_FORM: PlanForm = withPeriod(planToForm({ ...BLANK_RULES, name: '', unsupportedNote: '' }), {
-  startMin: 0,
-  endMin: DAY_MINUTES,
-});
-
-/** The form beside the car: one rate all day, and perhaps a cap. */
-export interface QuickForm {
-  minutes: string;
-  yen: string;
-  capYen: string;
-  capKind: 'rolling' | 'calendarDay';
-}
-
-export function quickToForm({ minutes, yen, capYen, capKind }: QuickForm): PlanForm {
-  const cap = capRow(capKind === 'rolling' ? { kind: capKind, hours: 24 } : { kind: capKind }, 0);
+/** `keys` run parallel to the plan's lists. Without them, rows are keyed `rate.0`, `cap.1` and so on. */
+export function planToForm(plan: PlanContent, keys?: Record<RowLists, readonly string[]>): PlanForm {
+  const keyRows = (list: RowLists, rows: NewRow[]): PlanRow[] =>
+    rows.map((row, index) => keyed(row, keys?.[list][index] ?? `${row.part}.${index}`));
   return {
-    ...BLANK_FORM,
-    periods: BLANK_FORM.periods.map((row) => ({ ...row, minutes, yen })),
-    caps: capYen.trim() === '' ? [] : [{ ...cap, yen: capYen }],
+    name: plan.autoNamed ? '' : plan.name,
+    rows: [
+      ...keyRows('openings', plan.openings.map(openingRow)),
+      ...keyRows('periods', plan.periods.map(rateRow)),
+      ...keyRows('caps', plan.caps.map(capRow)),
+      ...(plan.limitMinutes === null ? [] : [keyed(limitRow(plan.limitMinutes), LIMIT_KEY)]),
+    ],
+    rounding: plan.rounding,
+    hasUnsupported: plan.hasUnsupported,
+    unsupportedNote: plan.unsupportedNote,
   };
 }
+
+const STARTER = keyed(rateRow(), STARTER_KEY);
+
+export const BLANK_FORM: PlanForm = { ...planToForm(BLANK_PLAN), rows: [STARTER] };
+
+/** The empty rate that a new form begins with. Nobody asked for it, so it may go unfilled. */
+export const isUntouchedStarter = (row: PlanRow): boolean => dequal(row, STARTER);
+
+/** A key that no row of the form has. */
+export function freshKey({ rows }: PlanForm): string {
+  let count = rows.length;
+  while (rows.some(({ key }) => key === `added.${count}`)) count++;
+  return `added.${count}`;
+}
+
+/** Puts a row after the others of its part, or in place of the one that has its key. */
+export function withRow(form: PlanForm, row: NewRow, key = freshKey(form)): PlanForm {
+  const added = keyed(row, key);
+  const kept = form.rows.filter((other) => other.key === key || !isUntouchedStarter(other));
+  const rows = kept.some((other) => other.key === key)
+    ? kept.map((other) => (other.key === key ? added : other))
+    : [...kept, added];
+  return { ...form, rows: PARTS.flatMap((part) => rows.filter((each) => each.part === part)) };
+}
+
+export const withRowChanged = (form: PlanForm, key: string, change: Partial<PlanRow>): PlanForm => ({
+  ...form,
+  rows: form.rows.map((row) => (row.key === key ? ({ ...row, ...change } as PlanRow) : row)),
+});

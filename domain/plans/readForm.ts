@@ -1,112 +1,125 @@
-import { describeHours } from '@/domain/fees/describe';
-import { findOverlaps, type PeriodHours } from '@/domain/fees/periods';
-import { type Cap, type CapSpan, type FeeRules, PLAN_LIMITS, type PlanContent } from '@/domain/fees/rules';
+import { describeDays, describeHours, suggestPlanName } from '@/domain/fees/describe';
+import { findOpeningOverlaps } from '@/domain/fees/openings';
+import { findOverlaps, lastsAllDay } from '@/domain/fees/periods';
+import { type FeeRules, PLAN_LIMITS, type PlanContent, type RatePeriod } from '@/domain/fees/rules';
 import { formatCount } from '@/utils/format';
-import { DAY_MINUTES } from '@/utils/jst';
-import { countCharacters, type Parsed, parseHours, parseMinutes, parseTimeOfDay, parseYen } from '@/utils/typed';
+import { countCharacters } from '@/utils/typed';
 
-import type { CapRow, PeriodRow, PlanForm } from './form';
+import { isUntouchedStarter, type PlanForm } from './form';
+import { readRow, type Take, type Term } from './readRows';
 
-/** By field: `name`, or `period.3.yen` for the row whose key is 3. */
-export type FormErrors = Record<string, string | undefined>;
+export interface FormProblem {
+  /** `name`, `unsupportedNote`, `rows` for the table as a whole, or a `fieldId`. */
+  field: string;
+  rowKey?: string;
+  message: string;
+}
+
+export type KeyedTerm = Term & { key: string };
 
 export interface FormReading {
-  errors: FormErrors;
-  /** The periods whose hours can be read, whatever their prices; `unitYen` is null while unreadable. */
-  hours: (PeriodHours & { key: number; unitYen: number | null })[];
+  /** From the top of the form down. */
+  problems: FormProblem[];
+  /** What each row in use says, as far as it can be read. */
+  terms: KeyedTerm[];
   /** Null while a field that bears on the fee is wrong. */
   rules: FeeRules | null;
   /** Null while any field is wrong. */
   plan: PlanContent | null;
 }
 
-/** Notes a field's error and gives NaN, so that reading goes on to the other fields. */
-type Take = (field: string, parsed: Parsed<number>) => number;
+export const fieldId = (rowKey: string, field: string): string => `${rowKey}/${field}`;
 
-const isBlank = (text: string): boolean => text.trim() === '';
+const problemAt = (rowKey: string, field: string, message: string): FormProblem => ({
+  field: fieldId(rowKey, field),
+  rowKey,
+  message,
+});
 
-function readSpan(take: Take, field: string, row: { start: string; end: string }): [number, number] {
-  const start = take(`${field}.start`, parseTimeOfDay(row.start)) % DAY_MINUTES;
-  const end = take(`${field}.end`, parseTimeOfDay(row.end)) % DAY_MINUTES;
-  return [start, end === 0 ? DAY_MINUTES : end];
+export const termsOf = <Part extends Term['part']>(
+  terms: readonly KeyedTerm[],
+  part: Part,
+): Extract<KeyedTerm, { part: Part }>[] =>
+  terms.filter((term): term is Extract<KeyedTerm, { part: Part }> => term.part === part);
+
+export const hasReadableHours = ({ startMin, endMin, fromMinutes }: RatePeriod): boolean =>
+  !Number.isNaN(startMin + endMin + fromMinutes);
+
+/** Street meters allow an hour at most. */
+const LONGEST_METER_MINUTES = 60;
+
+/** 「60分 300円 制限時間60分」 is a parking meter. Its one unit is a flat fee, since paying again buys no time. */
+function withMeterFlat(terms: KeyedTerm[]): KeyedTerm[] {
+  const limit = termsOf(terms, 'limit')[0]?.value ?? Infinity;
+  if (limit > LONGEST_METER_MINUTES) return terms;
+  return terms.map((term) =>
+    term.part === 'rate' && term.value.unitMinutes === limit && term.value.unitYen > 0
+      ? { ...term, value: { ...term.value, unitMinutes: lastsAllDay(term.value) ? 'stay' : 'window' } }
+      : term,
+  );
 }
 
-function readPeriod(take: Take, row: PeriodRow): FeeRules['periods'][number] {
-  const field = `period.${row.key}`;
-  const [startMin, endMin] = readSpan(take, field, row);
-  const unitYen = take(`${field}.yen`, parseYen(row.yen, PLAN_LIMITS.unitYen));
-  const free = unitYen === 0;
-  const minutes =
-    free && isBlank(row.minutes) ? 1 : take(`${field}.minutes`, parseMinutes(row.minutes, PLAN_LIMITS.unitMinutes));
-  // Free time passes a minute at a time, so that charging resumes the moment it ends.
-  return { dayType: row.dayType, startMin, endMin, unitMinutes: free ? 1 : minutes, unitYen };
+/** Rows that cannot both hold. The later one is told. */
+function findConflicts(terms: readonly KeyedTerm[]): FormProblem[] {
+  const openings = termsOf(terms, 'opening');
+  const rates = termsOf(terms, 'rate').filter(({ value }) => hasReadableHours(value));
+  const sharedDays = findOpeningOverlaps(openings.map(({ value }) => value)).map(([earlier, later]) => {
+    const days = describeDays(openings[earlier]!.value.dayType);
+    return problemAt(openings[later]!.key, 'overlap', `上の「${days}」の行と曜日が重なっています`);
+  });
+  const sharedHours = findOverlaps(rates.map(({ value }) => value)).map(([earlier, later]) =>
+    problemAt(rates[later]!.key, 'overlap', `「${describeHours(rates[earlier]!.value)}」と時間帯が重なっています`),
+  );
+  return [...sharedDays, ...sharedHours];
 }
 
-function readCapSpan(take: Take, field: string, row: CapRow): CapSpan {
-  if (row.kind === 'rolling') {
-    return { kind: 'rolling', hours: take(`${field}.hours`, parseHours(row.hours, PLAN_LIMITS.capHours)) };
-  }
-  if (row.kind === 'window') {
-    const [windowStartMin, windowEndMin] = readSpan(take, field, row);
-    return { kind: 'window', windowStartMin, windowEndMin };
-  }
-  if (row.kind === null) take(`${field}.kind`, { error: '種類を選んでください' });
-  return { kind: 'calendarDay' };
+const LIST_NAMES = { openings: '無料時間・最初の料金', periods: '時間料金', caps: '最大料金' } as const;
+
+function checkCounts(rules: FeeRules): FormProblem[] {
+  const messages = (['openings', 'periods', 'caps'] as const)
+    .filter((list) => rules[list].length > PLAN_LIMITS[list].max)
+    .map((list) => `${LIST_NAMES[list]}は${PLAN_LIMITS[list].max}件までです`);
+  if (rules.periods.length === 0 && !rules.hasUnsupported) messages.push('時間料金を1つ以上入力してください');
+  return messages.map((message) => ({ field: 'rows', message }));
 }
 
-function readCap(take: Take, row: CapRow): Cap {
-  const field = `cap.${row.key}`;
-  const amountYen = take(`${field}.yen`, parseYen(row.yen, PLAN_LIMITS.capYen));
-  // People type 0 for "no cap", which would make every stay free.
-  if (amountYen === 0) take(`${field}.yen`, { error: '最大料金は1円以上です。ない場合は設定しないでください' });
-  return { ...readCapSpan(take, field, row), amountYen, dayType: row.dayType, repeats: row.repeats };
+function checkLength(field: 'name' | 'unsupportedNote', text: string): FormProblem[] {
+  const { max } = PLAN_LIMITS[field];
+  return countCharacters(text) > max ? [{ field, message: `${formatCount(max)}文字以内で入力してください` }] : [];
 }
 
 export function readPlanForm(form: PlanForm): FormReading {
-  const errors: FormErrors = {};
-  const take: Take = (field, parsed) => {
-    if ('value' in parsed) return parsed.value;
-    errors[field] = parsed.error;
-    return NaN;
-  };
+  // A plan that cannot be computed anyway need not have a rate, but nothing that was typed is passed over.
+  const rows = form.rows.filter((row) => !row.removed && !(form.hasUnsupported && isUntouchedStarter(row)));
+  const found: FormProblem[] = [];
+  const terms = withMeterFlat(
+    rows.map((row) => {
+      const take: Take = (field, parsed) => {
+        if ('value' in parsed) return parsed.value;
+        found.push(problemAt(row.key, field, parsed.error));
+        return NaN;
+      };
+      const term = readRow(take, row);
+      if ('dayType' in row && row.dayType.length === 0) take('dayType', { error: '曜日を1つ以上選んでください' });
+      return { ...term, key: row.key };
+    }),
+  );
+  found.push(...findConflicts(terms));
 
-  // A plan that cannot be computed anyway need not have its rates filled in.
-  const rows = form.periods.filter((row) => !(form.hasUnsupported && isBlank(row.minutes) && isBlank(row.yen)));
-  const periods = rows.map((row) => ({ key: row.key, period: readPeriod(take, row) }));
-  const hours = periods
-    .filter(({ period }) => !Number.isNaN(period.startMin + period.endMin))
-    .map(({ key, period }) => ({ ...period, key, unitYen: Number.isNaN(period.unitYen) ? null : period.unitYen }));
-  for (const [earlier, later] of findOverlaps(hours)) {
-    errors[`period.${hours[later]?.key}.hours`] = `「${describeHours(hours[earlier]!)}」と時間帯が重なっています`;
-  }
-  if (rows.length === 0 && !form.hasUnsupported) errors.periods = '時間料金を1つ以上入力してください';
-  if (rows.length > PLAN_LIMITS.periods.max) errors.periods = `時間料金は${PLAN_LIMITS.periods.max}件までです`;
-  if (form.caps.length > PLAN_LIMITS.caps.max) errors.caps = `最大料金は${PLAN_LIMITS.caps.max}件までです`;
-
-  const rules: FeeRules = {
-    freeMinutes: isBlank(form.freeMinutes)
-      ? 0
-      : take('freeMinutes', parseMinutes(form.freeMinutes, PLAN_LIMITS.freeMinutes)),
-    freeKind: form.freeKind,
-    firstBlock: isBlank(form.firstBlockMinutes + form.firstBlockYen)
-      ? null
-      : {
-          minutes: take('firstBlockMinutes', parseMinutes(form.firstBlockMinutes, PLAN_LIMITS.unitMinutes)),
-          yen: take('firstBlockYen', parseYen(form.firstBlockYen, PLAN_LIMITS.unitYen)),
-        },
+  const rules: Required<FeeRules> = {
+    openings: termsOf(terms, 'opening').map(({ value }) => value),
+    periods: termsOf(terms, 'rate').map(({ value }) => value),
+    caps: termsOf(terms, 'cap').map(({ value }) => value),
+    limitMinutes: termsOf(terms, 'limit')[0]?.value ?? null,
     rounding: form.rounding,
     hasUnsupported: form.hasUnsupported,
-    periods: periods.map(({ period }) => period),
-    caps: form.caps.map((row) => readCap(take, row)),
   };
-  const rulesAreSound = Object.keys(errors).length === 0;
-
-  const words = { name: form.name.trim(), unsupportedNote: form.unsupportedNote.trim() };
-  if (words.name === '') errors.name = 'プラン名を入力してください';
-  for (const field of ['name', 'unsupportedNote'] as const) {
-    const { max } = PLAN_LIMITS[field];
-    if (countCharacters(words[field]) > max) errors[field] = `${formatCount(max)}文字以内で入力してください`;
-  }
-  const plan = Object.keys(errors).length === 0 ? { ...rules, ...words } : null;
-  return { errors, hours, rules: rulesAreSound ? rules : null, plan };
+  const inTable = [...rows.flatMap(({ key }) => found.filter(({ rowKey }) => rowKey === key)), ...checkCounts(rules)];
+  const [name, unsupportedNote] = [form.name.trim(), form.unsupportedNote.trim()];
+  const problems = [...checkLength('name', name), ...inTable, ...checkLength('unsupportedNote', unsupportedNote)];
+  const plan: Required<PlanContent> | null =
+    problems.length === 0
+      ? { ...rules, name: name || suggestPlanName(rules), autoNamed: name === '', unsupportedNote }
+      : null;
+  return { problems, terms, rules: inTable.length === 0 ? rules : null, plan };
 }
