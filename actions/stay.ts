@@ -1,9 +1,10 @@
 /** Changes to what one session's fee depends on. An ended session is priced again. */
+import { repriced } from '@/domain/ending';
 import { sameRules } from '@/domain/fees/compare';
 import { settleCaps } from '@/domain/fees/repeats';
 import { planContentOf } from '@/domain/fees/rules';
 import type { Discount } from '@/domain/fees/stay';
-import { finalEstimate, type Session, stayOf } from '@/domain/sessions';
+import type { Session } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getPlan, putPlan } from '@/storage/plans';
 import { getRecord, updateSession } from '@/storage/sessions';
@@ -16,7 +17,7 @@ export async function changeStay(sql: Sql, id: string, change: Partial<Session>)
   await updateSession(sql, id, change);
   const record = await getRecord(sql, id);
   if (!record || record.session.endedAt === null) return;
-  await updateSession(sql, id, finalEstimate(stayOf(record), record.session.endedAt));
+  await updateSession(sql, id, repriced(record, record.session.endedAt));
 }
 
 /** Puts a saved plan on a session, which if ended takes its own copy. Null takes the plan off. */

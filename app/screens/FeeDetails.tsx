@@ -4,6 +4,7 @@ import { Breakdown } from '@/components/fees/Breakdown';
 import { Ladder } from '@/components/fees/Ladder';
 import { LeaveByBar } from '@/components/fees/LeaveByBar';
 import { LeavingFee } from '@/components/fees/LeavingFee';
+import { SignPhoto } from '@/components/scan/SignPhoto';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { feeBreakdown } from '@/domain/fees/breakdown';
@@ -34,9 +35,10 @@ function Details({ record }: { record: SessionRecord }): ReactElement {
       {priced && <SoFar stay={stay} now={now} unsettled={outlook.onceYen !== null} />}
       {plan && (
         <Card title={plan.name}>
-          {null}
+          <TariffTable rules={plan} />
         </Card>
       )}
+      <SignPhoto record={record} />
     </Page>
   );
 }

@@ -7,13 +7,11 @@ import { describeNoAmount, describeRules } from '@/domain/fees/describe';
 import type { FeePlan } from '@/domain/fees/rules';
 import type { Session } from '@/domain/sessions';
 import { useNearbyPlan } from '@/hooks/useNearbyPlan';
-import { setSessionPlan } from '@/actions/stay';
-import { useRuntime } from '@/context/runtime';
+import { useAttachPlan } from '@/hooks/usePlans';
 import { useRoutes } from '@/hooks/useRoutes';
 
 function Remembered({ sessionId, plan }: { sessionId: string; plan: FeePlan }): ReactElement {
-  const runtime = useRuntime();
-  const attach = (id: string): unknown => setSessionPlan(runtime, sessionId, id);
+  const attach = useAttachPlan(sessionId);
   return (
     <>
       <View>
