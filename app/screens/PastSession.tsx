@@ -1,50 +1,59 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Amount } from '@/components/fees/Amount';
 import { Breakdown } from '@/components/fees/Breakdown';
+import { DiscountFold } from '@/components/fees/DiscountFold';
 import { PinCaption } from '@/components/map/PinCaption';
-import { PhotoStrip } from '@/components/session/PhotoStrip';
+import { SignPhoto } from '@/components/scan/SignPhoto';
+import { PastFee } from '@/components/session/PastFee';
 import { SessionMap } from '@/components/session/SessionMap';
-import { NoteField } from '@/components/session/SpotMemo';
+import { SpotCard } from '@/components/session/SpotCard';
 import { StayTiles } from '@/components/session/StayTiles';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
-import { pinOf, type SessionRecord, spotOf } from '@/domain/sessions';
-import type { ScreenProps } from '@/hooks/useRoutes';
+import { endedBreakdown } from '@/domain/fees/breakdown';
+import { pinOf, type SessionRecord, stayOf } from '@/domain/sessions';
+import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
 import { useSessionEnding } from '@/hooks/useSessionEnding';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
 import { formatDate } from '@/utils/format';
 
 function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }): ReactElement {
-  const { session, plan } = record;
+  const routes = useRoutes();
   const { remove } = useSessionEnding(record);
+  const { session, plan } = record;
+  const stay = stayOf(record);
   const yen = session.finalEstimateYen;
-  const stay = plan && yen !== null && { rules: plan, startedAt: session.startedAt, until: endedAt, ongoing: false };
+  const choosePlan = (
+    <ActionButton
+      look="soft"
+      label={plan ? 'プランを変更' : '料金を設定'}
+      onPress={() => routes.navigate('ChoosePlan', { sessionId: session.id })}
+    />
+  );
+  const priced = stay !== null && yen !== null;
   return (
     <>
       <Card title={formatDate(session.startedAt)}>
-        {stay ? (
-          <Amount label={plan.name} yen={yen} stay={stay} />
-        ) : (
-          <Notice icon="pricetag" title={session.finalEstimateReason ?? ''} text={plan?.unsupportedNote} />
-        )}
+        <PastFee record={record} endedAt={endedAt} />
+        {!priced && choosePlan}
         <StayTiles session={session} endedAt={endedAt} />
       </Card>
-
-      {stay && (
+      <SpotCard record={record} />
+      {priced && (
         <Card title="内訳">
-          <Breakdown {...stay} />
+          <Breakdown lines={endedBreakdown(stay, endedAt, yen)} now={endedAt} />
+          <DiscountFold session={session} />
+          {choosePlan}
         </Card>
       )}
-      <Card title={`とめた場所 ${spotOf(session)}`.trim()}>
+      <Card title="とめた場所">
         {pinOf(session) ? (
           <>
-            <View className="h-48 overflow-hidden rounded-[18px]">
-              <SessionMap record={record} />
+            <View className="overflow-hidden rounded-[18px]">
+              <SessionMap record={record} height={192} />
             </View>
             <PinCaption place={session} />
           </>
@@ -52,10 +61,7 @@ function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }
           <Txt tone="muted">位置情報なし</Txt>
         )}
       </Card>
-      <Card>
-        <NoteField session={session} />
-        <PhotoStrip record={record} />
-      </Card>
+      <SignPhoto record={record} />
       <ActionButton look="danger" label="この履歴を削除" onPress={remove} />
     </>
   );
