@@ -34,8 +34,8 @@ async function showCar({ device, state }: Runtime): Promise<void> {
 }
 
 export function refreshGlances(runtime: Runtime): void {
-  inBackground(runtime.surfaceQueue(() => refreshReminders(runtime)));
-  inBackground(runtime.surfaceQueue(() => showCar(runtime)));
+  inBackground(runtime.glanceQueue(() => refreshReminders(runtime)));
+  inBackground(runtime.glanceQueue(() => showCar(runtime)));
 }
 
 export async function askToNotify(runtime: Runtime): Promise<void> {
@@ -46,5 +46,5 @@ export async function askToNotify(runtime: Runtime): Promise<void> {
 
 /** Gives the widget a picture of the native map, drawn for `record`. */
 export function keepMapSnapshot(runtime: Runtime, record: SessionRecord, pngBase64: string): void {
-  inBackground(runtime.surfaceQueue(() => runtime.device.glances.keepMapSnapshot(parkedCar(record), pngBase64)));
+  inBackground(runtime.glanceQueue(() => runtime.device.glances.keepMapSnapshot(parkedCar(record), pngBase64)));
 }

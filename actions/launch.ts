@@ -5,18 +5,18 @@ import { createQueue } from '@/utils/queue';
 import { createStore } from '@/utils/store';
 
 import { checkAdRemoval } from './ads';
+import { refreshGlances } from './glances';
 import { savePlace } from './locate';
 import { sweepPhotos } from './photos';
 import { takeInPresses } from './presses';
 import { openRecords } from './records';
 import { type Device, inBackground, type Runtime, type Snapshot } from './runtime';
-import { refreshSurfaces } from './surfaces';
 
 /** Catches up with what happened while the app was not in front. */
 export async function resume(runtime: Runtime): Promise<void> {
   // A press that cannot be taken in now stays in the inbox for the next time.
   await takeInPresses(runtime).catch((error: unknown) => console.warn(error));
-  refreshSurfaces(runtime);
+  refreshGlances(runtime);
   inBackground(checkAdRemoval(runtime));
 }
 
@@ -41,7 +41,7 @@ export async function launch(device: Device): Promise<Runtime> {
     device,
     db,
     state,
-    surfaceQueue: createQueue(),
+    glanceQueue: createQueue(),
     appStateQueue: createQueue(),
     askedToNotify: false,
     fixesInHand: [],

@@ -1,12 +1,11 @@
 import type { FeePlan } from '@/domain/fees/rules';
+import { SAME_CAR_PARK_M } from '@/domain/plans/carPark';
 import type { HistoryEntry, SessionRecord } from '@/domain/sessions';
 import { getPlan, listPlans, planLastUsedNear } from '@/storage/plans';
 import { getRecord, listHistory } from '@/storage/sessions';
 import type { LatLng } from '@/utils/geo';
 
 import type { Runtime } from './runtime';
-
-const NEARBY_M = 100;
 
 /** Up to `limit` items of a list that follow `after`. */
 export type PageLoader<Item> = (runtime: Runtime, after: Item | undefined, limit: number) => Promise<Item[]>;
@@ -23,4 +22,4 @@ export const loadRecord = ({ db }: Runtime, id: string): Promise<SessionRecord |
 export const loadPlan = ({ db }: Runtime, id: string): Promise<FeePlan | null> => db.use((sql) => getPlan(sql, id));
 
 export const findNearbyPlan = ({ db }: Runtime, pin: LatLng): Promise<FeePlan | null> =>
-  db.use((sql) => planLastUsedNear(sql, pin, NEARBY_M));
+  db.use((sql) => planLastUsedNear(sql, pin, SAME_CAR_PARK_M));

@@ -76,7 +76,7 @@ export interface Runtime {
   db: Database;
   state: Store<Snapshot>;
   /** Orders the updates of reminders and widgets. */
-  surfaceQueue: Queue;
+  glanceQueue: Queue;
   /** Orders the writes of `appState`. */
   appStateQueue: Queue;
   askedToNotify: boolean;

@@ -1,4 +1,4 @@
-/** Japanese that more than one screen or surface shows. A label used in one place stands where it is used. */
+/** Japanese that more than one screen or glance shows. A label used in one place stands where it is used. */
 
 export const APP_NAME = '駐車メモ';
 export const PARK_HERE = 'ここに駐車';

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { launchChromium, serveFolder } from '@/scripts/lib/browser';
+import { DOUBLE_TAP_MS } from '@/utils/taps';
 
 export const STATION = { latitude: 35.681236, longitude: 139.767125, accuracy: 12 };
 const MINUTE = 60_000;
+const NEARBY_PX = 100;
 
 /** Starts the built app and a browser for one test file. Returns the way to open the app on a fresh profile. */
 export function serveApp(browserArgs = () => []) {
@@ -54,8 +57,19 @@ function driver(page) {
   const text = (words) => page.getByText(words).filter({ visible: true });
   const button = (name, within = page) => within.getByRole('button', { name, exact: typeof name === 'string' });
   const field = (name, within = page) => within.getByRole('textbox', { name, exact: true });
+  let last = { x: -Infinity, y: 0, at: 0 };
+  /** A deliberate tap: on the spot of the last one, it waits until it would no longer be half of a double tap. */
+  const press = async (control) => {
+    await control.scrollIntoViewIfNeeded();
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - last.x, y - last.y) < NEARBY_PX) await sleep(last.at + DOUBLE_TAP_MS + 50 - Date.now());
+    await control.click();
+    last = { x, y, at: Date.now() };
+  };
   const app = {
     page,
+    press,
     text,
     button,
     field,
@@ -63,10 +77,10 @@ function driver(page) {
     group: (name) => page.getByRole('group', { name, exact: true }),
     see: (words) => text(words).first().waitFor(),
     gone: (words) => text(words).first().waitFor({ state: 'detached' }),
-    tap: (name, within) => button(name, within).click(),
-    answer: (name) => button(name, page.getByRole('dialog')).click(),
-    choose: (name, within = page) => within.getByRole('radio', { name, exact: true }).click(),
-    tab: (name) => page.getByRole('tab', { name }).click(),
+    tap: (name, within) => press(button(name, within)),
+    answer: (name) => press(button(name, page.getByRole('dialog'))),
+    choose: (name, within = page) => press(within.getByRole('radio', { name, exact: true })),
+    tab: (name) => press(page.getByRole('tab', { name })),
     fill: (name, value, within) => field(name, within).fill(value),
     wait: (minutes) => page.clock.fastForward(minutes * MINUTE),
     amountIs: (yen) =>
@@ -76,7 +90,7 @@ function driver(page) {
         .waitFor(),
     async park() {
       await app.tap('ここに駐車');
-      await app.see('経過時間');
+      await app.byId('started-at').waitFor();
     },
     async quickPlan(minutes, yen, cap = '') {
       await app.tap('料金を設定');
@@ -84,12 +98,12 @@ function driver(page) {
       await app.fill('料金', yen);
       await app.fill('最大料金（あれば）', cap);
       await app.tap('この料金で計算');
-      await app.see('現在の料金');
+      await app.byId('amount').waitFor();
     },
     async end() {
       await app.tap('駐車を終了');
       await app.answer('終了する');
-      await app.gone('経過時間');
+      await app.byId('started-at').waitFor({ state: 'detached' });
     },
     choosePicture: (files) => page.locator('input[type=file]').setInputFiles(files),
     /** A picture of plain printed lines, as a file to choose. */

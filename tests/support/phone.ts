@@ -57,6 +57,16 @@ export function createPhone() {
       phone.inForeground = inForeground;
       events.lifecycle.emit();
     },
+    /** Makes the `step`th write from now fail, or kills the app there. Returns a check of whether it was reached. */
+    breakAt(step, how) {
+      let count = 0;
+      phone.beforeWrite = (what) => {
+        if (what === 'ROLLBACK' || count++ !== step) return;
+        if (how === 'kill') phone.kill();
+        else throw new Error('disk I/O error');
+      };
+      return () => count > step;
+    },
     query: (source) => sql.raw.exec(source)[0]?.values ?? [],
     /** Ends the app at once. An open transaction is lost, and nothing that the old app does counts any more. */
     kill() {
