@@ -7,9 +7,9 @@ import { updateSession } from '@/storage/sessions';
 import type { LatLng } from '@/utils/geo';
 
 import { commit } from './commit';
+import { refreshGlances } from './glances';
 import type { Runtime } from './runtime';
 import { search, type SearchEnd } from './search';
-import { refreshSurfaces } from './surfaces';
 
 export type SearchOutcome = 'found' | Exclude<SearchEnd, 'settled'>;
 
@@ -51,7 +51,7 @@ async function findCar(
       saves.push(saving);
     },
   });
-  refreshSurfaces(runtime);
+  refreshGlances(runtime);
   if (end === 'cancelled') return end;
   if (end === 'settled' || saves.length > 0) {
     await saves.at(-1);

@@ -1,4 +1,4 @@
-import { keepMapSnapshot } from '@/actions/surfaces';
+import { keepMapSnapshot } from '@/actions/glances';
 import { useRuntime } from '@/context/runtime';
 import type { SessionRecord } from '@/domain/sessions';
 
