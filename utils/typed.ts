@@ -103,6 +103,9 @@ export function parseHours(text: string, bounds: Bounds): Parsed<number> {
   return typed === '' ? REQUIRED : parseWhole(typed.replace(/(時間|h)$/, ''), bounds, '時間');
 }
 
+/** With no 午前 or 午後, hours run on into the next morning. */
+const lastHour = (halved: boolean, afternoon: boolean): number => (halved ? (afternoon ? 23 : 11) : 35);
+
 /** `8:30`, `830`, `8時半`, `午後8時`, `翌8:00`, `25:00`, as minutes after midnight; past 1440 for the next morning's hours. */
 export function parseTimeOfDay(text: string): Parsed<number> {
   const typed = squeeze(text)
@@ -116,8 +119,8 @@ export function parseTimeOfDay(text: string): Parsed<number> {
   const hour = Number(match[2]);
   const minute = match[3] ? 30 : Number(match[4] ?? match[5] ?? 0);
   if (half && hour === 12) return { error: '昼か夜かが紛らわしいので、24時間制で入力してください' };
-  const afternoon = half === '午後' || half === 'pm';
-  if (minute > 59 || hour > (half ? (afternoon ? 23 : 11) : 35)) return wrong;
+  const afternoon = ['午後', 'pm'].includes(half ?? '');
+  if (minute > 59 || hour > lastHour(half !== undefined, afternoon)) return wrong;
   return { value: (afternoon && hour < 12 ? hour + 12 : hour) * 60 + minute };
 }
 

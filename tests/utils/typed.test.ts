@@ -1,4 +1,4 @@
-import { parseCoordinates, parseMinutes, parseMoment, parseTimeOfDay, parseYen } from '@/utils/typed';
+import { parseCoordinates, parseLength, parseMinutes, parseMoment, parseTimeOfDay, parseYen } from '@/utils/typed';
 
 import { jst } from '../support/plans';
 
@@ -55,3 +55,24 @@ test.each([
 ])('%s %j is refused with its cause', (kind, text, cause) => {
   expect(readers[kind](text)).toEqual({ error: expect.stringContaining(cause) });
 });
+
+test.each([
+  ['3', '時間', { value: 180 }],
+  ['1.5', '時間', { value: 90 }],
+  ['９０', '分', { value: 90 }],
+  ['1,440', '分', { value: 1440 }],
+  ['2', '日', { value: 2880 }],
+  ['4', '日目', { value: 4320 }],
+  ['30分以内', '時間', { value: 30 }],
+  ['3時間まで', '分', { value: 180 }],
+  ['４日目以降', '時間', { value: 4320 }],
+  [' ', '時間', { error: '入力してください' }],
+  ['0', '時間', { error: '1以上で入力してください' }],
+  ['-3', '時間', { error: '1以上で入力してください' }],
+  ['1', '日目', { error: '2以上で入力してください' }],
+  ['1.5', '日', { error: expect.stringContaining('小数点') }],
+  ['32', '日', { error: '31日間以内で入力してください' }],
+  ['さん', '時間', { error: '数字で入力してください' }],
+])('%s with %s chosen beside it', (text, unit, expected) =>
+  expect(parseLength({ text, unit }, { min: 1, max: 31 * 1440 })).toEqual(expected),
+);
