@@ -3,7 +3,7 @@ import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing/contrac
 import { within } from '@/utils/deadline';
 import { MINUTE_MS, SECOND_MS, toJstDate } from '@/utils/jst';
 
-import { changeAppState } from './commit';
+import { changeAppState } from './appState';
 import type { Runtime } from './runtime';
 
 /** An ad that takes longer to load would no longer come straight after End. */
@@ -15,7 +15,7 @@ const STORE_SHEET_MS = MINUTE_MS;
  * The full-screen ad for a session that has just ended, if the rules allow one. `isInPlace` says whether the driver is
  * still where End left them; an ad that is not shown does not use up the day's one.
  */
-export async function claimInterstitial(runtime: Runtime, isInPlace = (): boolean => true): Promise<Ad | null> {
+export async function claimInterstitial(runtime: Runtime, isInPlace: () => boolean): Promise<Ad | null> {
   const endedAt = Date.now();
   const allowed = (): boolean => {
     const { active, appState } = runtime.state.get();

@@ -1,4 +1,4 @@
-import { type Fix, improves, isGoodFix, missingPlace, placeFromFix, STILL_AT_CAR_MS } from '@/domain/fixes';
+import { bestFix, isGoodFix, missingPlace, placeAt, STILL_AT_CAR_MS } from '@/domain/fixes';
 import type { Press } from '@/domain/press';
 import { newSession, PENDING_PLACE, pinOf, type Place } from '@/domain/sessions';
 import { isPressTaken, markPressTaken } from '@/storage/presses';
@@ -17,10 +17,10 @@ const isRecent = (press: Press): boolean => Math.abs(Date.now() - press.pressedA
 
 /** The shortcut's best position, and whether the app should look for a better one, the driver being still at the car. */
 function placeOfPress(runtime: Runtime, press: Press): { place: Place; lookFurther: boolean } {
-  const best = press.fixes.reduce<Fix | null>((held, fix) => (improves(fix, held, press.pressedAt) ? fix : held), null);
+  const best = bestFix(press.fixes, press.pressedAt);
   const lookFurther = !(best && isGoodFix(best)) && isRecent(press) && runtime.device.lifecycle.isInForeground();
   const missing = lookFurther ? PENDING_PLACE : missingPlace(press.search === 'denied' ? 'denied' : 'noFix');
-  return { place: labelled(runtime, best ? placeFromFix(best) : missing), lookFurther };
+  return { place: labelled(runtime, best ? placeAt(best) : missing), lookFurther };
 }
 
 /** The active session's id, if `press` began it and it has neither a pin nor a search for one. */

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { askToNotify } from '@/actions/surfaces';
+import { askToNotify } from '@/actions/glances';
 import { useRuntime } from '@/context/runtime';
 import type { LocationAccess } from '@/services/location/contract';
 import type { ReminderPermission } from '@/services/reminders/contract';

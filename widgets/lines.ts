@@ -12,7 +12,11 @@ export const smallLine = (text: string): Line => ({ text, color: BRAND.mist, fon
 
 export const largeLine = (text: string): Line => ({ text, color: BRAND.gold, font: { size: 26, weight: 'heavy' } });
 
-export const feeLines = ({ when, amount, note, disclaimer }: FeeWording): Line[] =>
-  [smallLine(when), largeLine(amount), { ...smallLine(note), color: BRAND.white }, smallLine(disclaimer)].filter(
-    ({ text }) => text !== '',
-  );
+export const feeLines = ({ when, amount, note, disclaimer, leaveBy, overdue }: FeeWording): Line[] =>
+  [
+    smallLine(when),
+    largeLine(amount),
+    { ...smallLine(note), color: BRAND.white },
+    smallLine(disclaimer),
+    { ...smallLine(leaveBy), color: overdue ? BRAND['alarm-light'] : BRAND.gold },
+  ].filter(({ text }) => text !== '');

@@ -1,8 +1,9 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import type { ParkedCar } from '@/domain/parkedCar';
 
+import { saveSmallerPicture } from '../smallerPicture';
 import type { Glances } from './contract';
 import { system } from './system';
 
@@ -39,9 +40,8 @@ export const glances: Glances = {
     if (name === null || name !== mapName(shownCar)) return;
     const folder = system.mapFolder();
     folder.create({ idempotent: true });
-    const picture = ImageManipulator.manipulate(`data:image/png;base64,${pngBase64}`);
-    const small = await picture.resize({ width: system.mapWidthPx }).renderAsync();
-    const { uri } = await small.saveAsync({ format: SaveFormat.PNG });
+    const picture = `data:image/png;base64,${pngBase64}`;
+    const uri = await saveSmallerPicture(picture, () => system.mapWidthPx, { format: SaveFormat.PNG });
     await new File(uri).move(new File(folder, name), { overwrite: true });
     await draw(Date.now());
   },

@@ -14,7 +14,15 @@ const pressFile = v.pipe(
   v.object({
     id: v.string(),
     pressedAt: moment,
-    fixes: v.array(v.object({ lat: v.number(), lng: v.number(), accuracyM: v.number(), takenAt: moment })),
+    fixes: v.array(
+      v.object({
+        lat: v.number(),
+        lng: v.number(),
+        accuracyM: v.number(),
+        takenAt: moment,
+        speed: v.optional(v.number()),
+      }),
+    ),
     search: v.picklist(['pending', 'finished', 'denied']),
   }),
 );

@@ -12,7 +12,7 @@ describe('the full-screen ad', () => {
   async function stay() {
     await park(runtime, Date.now());
     await endParking(runtime, Date.now());
-    return (await claimInterstitial(runtime)) !== null;
+    return (await claimInterstitial(runtime, () => true)) !== null;
   }
   const threeStays = async () => [await stay(), await stay(), await stay()];
 
@@ -52,7 +52,7 @@ describe('the full-screen ad', () => {
     await park(runtime, Date.now());
     await endParking(runtime, Date.now());
     await park(runtime, Date.now());
-    expect(await claimInterstitial(runtime)).toBeNull();
+    expect(await claimInterstitial(runtime, () => true)).toBeNull();
     await askStore(runtime, 'purchase');
     expect(await stay()).toBe(false);
   });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { BRAND } from '@/constants/palette';
 import { SHORT_DISCLAIMER } from '@/constants/wording';
 import { glances } from '@/services/glances';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/jst';
@@ -85,6 +86,22 @@ test('where the steps run out, the widget sends the driver to the app', async ()
   ]);
 });
 
+test('the leave-by time follows the disclaimer, and turns red once it has passed', async () => {
+  const leaveBy = NOW + 10 * MINUTE_MS;
+  await glances.show(car({ leaveBy }), NOW);
+  const lastLine = (view) => {
+    const { text, modifiers } = nodesOf(view).findLast(({ props }) => props.text).props;
+    return [text, JSON.stringify(modifiers).match(/#\w{6}/)[0]];
+  };
+  for (const view of [widgetAt(NOW), activityAt(NOW).banner]) {
+    expect(textsOf(view)).toContain(SHORT_DISCLAIMER);
+    expect(lastLine(view)).toEqual([expect.stringContaining('14:25'), BRAND.gold]);
+  }
+  for (const view of [widgetAt(leaveBy + MINUTE_MS), activityAt(leaveBy + MINUTE_MS).banner]) {
+    expect(lastLine(view)).toEqual([expect.stringContaining('14:25'), BRAND['alarm-light']]);
+  }
+});
+
 test('the coordinates stay beside the map', async () => {
   await glances.show(car({ rules: null }), NOW);
   await glances.keepMapSnapshot(car(), 'cG5n');
@@ -126,7 +143,7 @@ test('whatever is drawn is true for as long as it stays up', async () => {
       for (const { timestamp, props } of system.timeline) {
         expectTrue(textsOf(drawWidget(props)).join(' '), parked, timestamp);
       }
-      for (const at of [now, system.activities[0].staleAt]) {
+      for (const at of [now, system.activities[0].staleAt ?? now]) {
         expectTrue(textsOf(activityAt(at).banner).join(' '), parked, at);
       }
     }),

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { FIX_WAIT_MS, GOOD_ACCURACY_M } from '@/domain/fixes';
+import { endsSearch, FIX_WAIT_MS } from '@/domain/fixes';
 import { pressInbox } from '@/services/pressInbox';
 
 import { Paths } from '../glance/support/fileSystem';
@@ -9,7 +9,7 @@ import { Paths } from '../glance/support/fileSystem';
 jest.mock('expo-file-system', () => jest.requireActual('../glance/support/fileSystem'));
 
 const FOLDER = path.join(Paths.document.path, 'presses');
-const FIX = { lat: 35.6812, lng: 139.7671, accuracyM: 12, takenAt: 1_799_200_001_000 };
+const FIX = { lat: 35.6812, lng: 139.7671, accuracyM: 12, takenAt: 1_799_200_001_000, speed: 0 };
 const press = (id, more = {}) => ({ id, pressedAt: 1_799_200_000_000, fixes: [], search: 'pending', ...more });
 
 function write(name, content) {
@@ -84,6 +84,8 @@ describe('the native shortcuts', () => {
 
   test('listen for as long as the app would', () => {
     expect(swift).toContain(`searchSeconds: TimeInterval = ${FIX_WAIT_MS / 1000}\n`);
-    expect(swift).toContain(`goodMetres: CLLocationAccuracy = ${GOOD_ACCURACY_M}\n`);
+    const sharp = Number(namesIn(swift, /sharpMetres: CLLocationAccuracy = (\d+)/g)[0]);
+    const fixes = [sharp, sharp + 1].map((accuracyM) => ({ ...FIX, accuracyM }));
+    expect(fixes.map((fix) => endsSearch(fix, fix, FIX.takenAt))).toEqual([true, false]);
   });
 });

@@ -18,6 +18,7 @@ jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(async () => null),
   addEventListener: jest.fn(() => ({ remove: () => {} })),
   openSettings: jest.fn(),
+  sendIntent: jest.fn(),
 }));
 jest.mock('@/services/mapKey', () => ({ hasMapKey: jest.fn(() => false) }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -12,6 +12,8 @@ export const ImageManipulator = {
       fs.writeFileSync(file.path, source.replace(/^data:image\/png;base64,/, ''), 'base64');
       return { uri: file.uri };
     };
-    return { resize: () => ({ renderAsync: async () => ({ saveAsync }) }) };
+    const release = () => {};
+    const context = { release, resize: () => context, renderAsync: async () => ({ width: 1170, release, saveAsync }) };
+    return context;
   },
 };
