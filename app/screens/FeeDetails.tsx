@@ -4,6 +4,7 @@ import { Breakdown } from '@/components/fees/Breakdown';
 import { Ladder } from '@/components/fees/Ladder';
 import { LeaveByBar } from '@/components/fees/LeaveByBar';
 import { LeavingFee } from '@/components/fees/LeavingFee';
+import { TariffTable } from '@/components/plans/TariffTable';
 import { SignPhoto } from '@/components/scan/SignPhoto';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';

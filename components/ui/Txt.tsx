@@ -38,7 +38,7 @@ export function Txt({ size = 'body', tone = 'body', heavy = false, className = '
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[size]}
-      className={`${heavy ? 'font-heavy' : 'font-text'} ${SIZES[size]} text-${tone} ${className}`}
+      className={`${heavy ? 'font-heavy' : 'font-text'} ${SIZES[size]} text-${tone} web:[word-break:auto-phrase] ${className}`}
       {...text}
     />
   );
