@@ -1,14 +1,16 @@
+import { dequal } from 'dequal';
+
 import type { AppState } from '@/domain/appState';
 import { saveAppState } from '@/storage/appState';
 import type { Sql } from '@/storage/database';
 import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 
+import { refreshGlances } from './glances';
 import type { Runtime } from './runtime';
-import { refreshSurfaces } from './surfaces';
 
 /** Keeps the old object when nothing in it changed, so that screens showing it are not drawn again. */
 const keepIfSame = <Value>(old: Value, next: Value): Value =>
-  JSON.stringify(old) === JSON.stringify(next) ? old : next;
+  dequal(old, next) ? old : next;
 
 /** Writes in one transaction, then brings the screens, the reminders and the widgets in line with the result. */
 export async function commit<Result>(
@@ -29,7 +31,7 @@ export async function commit<Result>(
     ...(!sameSession && { placeToRestore: null }),
     ...(changes && { [changes]: before[changes] + 1 }),
   });
-  if (runtime.state.get().active !== before.active) refreshSurfaces(runtime);
+  if (runtime.state.get().active !== before.active) refreshGlances(runtime);
   return result;
 }
 

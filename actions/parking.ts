@@ -8,9 +8,9 @@ import { getActiveRecord, insertSession, updateSession } from '@/storage/session
 
 import { changeAppState } from './appState';
 import { commit } from './commit';
+import { refreshGlances } from './glances';
 import { cancelSearch, locate } from './locate';
 import { inBackground, type Runtime } from './runtime';
-import { refreshSurfaces } from './surfaces';
 
 /** What is known of a session before it begins. It starts at the tap unless told otherwise. */
 export interface Start extends Partial<Pick<Session, 'startedAt' | 'feePlanId' | 'discount'>> {
@@ -41,7 +41,7 @@ export async function park(runtime: Runtime, tappedAt: number, start: Start = {}
   });
   if (!active) return false;
   runtime.state.update({ active });
-  refreshSurfaces(runtime);
+  refreshGlances(runtime);
   findCar(runtime, session, tappedAt);
   return true;
 }

@@ -80,7 +80,6 @@ export interface HistoryEntry extends FinalEstimate {
   noteLine: string;
 }
 
-export const FLOORS = ['B3', 'B2', 'B1', '1F', '2F', '3F', '4F', '5F', '6F', '7F', '8F', '屋上'] as const;
 const MEMO_LIMITS: Record<keyof Memo, number> = { floor: 10, bay: 20, note: 20_000 };
 
 export const PENDING_PLACE: Place = {

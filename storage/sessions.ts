@@ -1,5 +1,6 @@
 import { planContentSchema } from '@/domain/fees/schema';
 import type { HistoryEntry, Photo, Session, SessionRecord } from '@/domain/sessions';
+import { noteLineOf } from '@/domain/spot';
 
 import { insertRow, type Sql, type SqlValue } from './database';
 import { parseStored } from './parseStored';
@@ -68,10 +69,6 @@ export async function updateSession(
   await sql.runAsync(`UPDATE sessions SET ${columns.join()} WHERE id = ? ${guard}`, [...Object.values(row), id]);
 }
 
-export async function setActivePlan(sql: Sql, planId: string | null): Promise<void> {
-  await sql.runAsync('UPDATE sessions INDEXED BY oneActiveSession SET feePlanId = ? WHERE endedAt IS NULL', [planId]);
-}
-
 export async function removeSession(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
 }
@@ -90,7 +87,7 @@ async function selectEntries(sql: Sql, clauses: string, params: SqlValue[]): Pro
   );
   return rows.map(({ frozenPlan: stored, note, ...entry }) => {
     const { frozenPlan, planDamaged } = thaw(stored);
-    return { ...entry, planName: frozenPlan?.name ?? null, planDamaged, noteLine: note.trim().split('\n')[0] ?? '' };
+    return { ...entry, planName: frozenPlan?.name ?? null, planDamaged, noteLine: noteLineOf({ note }) };
   });
 }
 

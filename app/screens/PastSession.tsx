@@ -44,7 +44,7 @@ function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }
       <SpotCard record={record} />
       {priced && (
         <Card title="内訳">
-          <Breakdown lines={endedBreakdown(stay, endedAt, yen)} now={endedAt} />
+          <Breakdown lines={endedBreakdown(stay, endedAt, yen)} unsettled={session.finalOnceYen !== null} />
           <DiscountFold session={session} />
           {choosePlan}
         </Card>

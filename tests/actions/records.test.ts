@@ -1,8 +1,9 @@
 import { saveMemo } from '@/actions/memo';
 import { endParking, park, parkAgain } from '@/actions/parking';
-import { attachPlan, deletePlan, savePlan } from '@/actions/plans';
+import { deletePlan, savePlan } from '@/actions/plans';
 import { findNearbyPlan, loadHistoryPage, loadPlan, loadPlansPage, loadRecord } from '@/actions/queries';
 import { changeTimes, deleteSession } from '@/actions/sessions';
+import { setSessionPlan } from '@/actions/stay';
 import { moveBy } from '@/utils/geo';
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -17,7 +18,7 @@ async function stayTwoHours() {
   await park(runtime, Date.now());
   await pass();
   phone.fix(10);
-  const planId = await savePlan(runtime, hourly(300), { attach: true });
+  const planId = await savePlan(runtime, hourly(300), { sessionId: activeSession(runtime).id });
   const { id, startedAt } = activeSession(runtime);
   await pass(2 * HOUR_MS);
   await endParking(runtime, Date.now());
@@ -65,9 +66,9 @@ test('a plan comes back whole, and is never stored as a draft or twice', async (
 
 test('an ended session is priced from its frozen rules, whatever becomes of the plan', async () => {
   const { id, planId, startedAt } = await stayTwoHours();
-  await savePlan(runtime, hourly(9000), { id: planId });
+  await savePlan(runtime, hourly(9000), { planId });
   await park(runtime, Date.now());
-  await attachPlan(runtime, planId);
+  await setSessionPlan(runtime, activeSession(runtime).id, planId);
   await deletePlan(runtime, planId);
   expect(runtime.state.get().active).toMatchObject({ plan: null, session: { feePlanId: null } });
   expect((await loadRecord(runtime, id)).session).toMatchObject({ feePlanId: null, finalEstimateYen: 600 });
