@@ -1,7 +1,5 @@
 import { dequal } from 'dequal';
 
-import type { AppState } from '@/domain/appState';
-import { saveAppState } from '@/storage/appState';
 import type { Sql } from '@/storage/database';
 import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 
@@ -9,8 +7,7 @@ import { refreshGlances } from './glances';
 import type { Runtime } from './runtime';
 
 /** Keeps the old object when nothing in it changed, so that screens showing it are not drawn again. */
-const keepIfSame = <Value>(old: Value, next: Value): Value =>
-  dequal(old, next) ? old : next;
+const keepIfSame = <Value>(old: Value, next: Value): Value => (dequal(old, next) ? old : next);
 
 /** Writes in one transaction, then brings the screens, the reminders and the widgets in line with the result. */
 export async function commit<Result>(
@@ -42,11 +39,3 @@ export const commitToSession = <Result>(
   work: (sql: Sql) => Promise<Result>,
 ): Promise<Result> =>
   commit(runtime, work, runtime.state.get().active?.session.id === id ? undefined : 'historyVersion');
-
-export const changeAppState = (runtime: Runtime, change: (state: AppState) => Partial<AppState>): Promise<void> =>
-  runtime.appStateQueue(async () => {
-    const before = runtime.state.get().appState;
-    const appState = { ...before, ...change(before) };
-    await saveAppState(runtime.device.keyValues, appState);
-    runtime.state.update({ appState });
-  });

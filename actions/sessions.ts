@@ -1,5 +1,5 @@
 import { endingAsShown } from '@/domain/ending';
-import { type Memo, memoError, type Session } from '@/domain/sessions';
+import type { Session } from '@/domain/sessions';
 import { type Span, timesError, withChange } from '@/domain/stayTimes';
 import { getRecord, removeSession, updateSession } from '@/storage/sessions';
 
@@ -26,13 +26,6 @@ export const changeTimes = (
       ...(change.startedAt !== undefined && { startSource: source }),
     });
   });
-
-export async function saveMemo(runtime: Runtime, id: string, field: keyof Memo, text: string): Promise<void> {
-  const error = memoError(field, text);
-  if (error) throw new RangeError(error);
-  // SQLite's bindings end a string at a NUL, which would cut off what follows it.
-  await commitToSession(runtime, id, (sql) => updateSession(sql, id, { [field]: text.replaceAll('\0', '') }));
-}
 
 /** Deletes a session with its photos. An active one is discarded, and does not count as completed. */
 export async function deleteSession(runtime: Runtime, id: string): Promise<void> {

@@ -34,7 +34,9 @@ export async function phoneWithStay({ from = '2027-01-06 14:00', until = undefin
 /** Each stay's start, end and amount, oldest first. */
 export function stays(phone) {
   const shown = (column) => `strftime('%m-%d %H:%M', ${column} / 1000, 'unixepoch', '+9 hours')`;
-  return phone.query(`SELECT ${shown('startedAt')}, ${shown('endedAt')}, finalEstimateYen FROM sessions ORDER BY rowid`);
+  return phone.query(
+    `SELECT ${shown('startedAt')}, ${shown('endedAt')}, finalEstimateYen FROM sessions ORDER BY rowid`,
+  );
 }
 
 export const appState = (phone) => JSON.parse(phone.keyValues.get('appState'));
