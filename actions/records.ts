@@ -9,7 +9,7 @@ import { insertSession } from '@/storage/sessions';
 import type { Device, Snapshot } from './runtime';
 
 /** Why the records did not open. Only `damaged` ones may be set aside: the others are whole. */
-export type OpenFailure = DatabaseRefused['why'] | 'noRoom' | 'damaged';
+export type OpenFailure = DatabaseRefused['why'] | 'noRoom';
 
 export function whyNotOpen(error: unknown): OpenFailure {
   if (error instanceof DatabaseRefused) return error.why;

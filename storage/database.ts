@@ -19,9 +19,9 @@ export interface Database {
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
 }
 
-/** The records exist, but this copy of the app may not touch them. */
+/** The records exist, but this copy of the app cannot use them, however often it tries. */
 export class DatabaseRefused extends Error {
-  readonly why: 'newerVersion' | 'otherTab';
+  readonly why: 'newerVersion' | 'otherTab' | 'damaged';
 
   constructor(why: DatabaseRefused['why']) {
     super(why);
@@ -80,8 +80,9 @@ export async function prepareDatabase(sql: Sql, events: DatabaseEvents): Promise
   };
   const use: Database['use'] = (work) =>
     queue(() => work(watched)).catch(async (error: unknown) => {
-      if (await queue(() => isDamaged(sql))) events.onDamaged();
-      throw error;
+      if (!(await queue(() => isDamaged(sql)))) throw error;
+      events.onDamaged();
+      throw new DatabaseRefused('damaged');
     });
   return {
     use,

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { park } from '@/actions/parking';
@@ -59,6 +59,7 @@ test.each([
   await openApp(phone);
   await tap('履歴', 'tab');
   await tap(/記録が失われた写真/);
+  await tap(/駐車の記録ではありません/);
   expect([screen.getAllByRole('button', { name: /写真.*を開く/ }).length, phone.files.size]).toEqual([1, 1]);
 });
 
@@ -78,7 +79,7 @@ test('a second mount, as when Android recreates the Activity, goes on with the o
 
   render(<Root device={device} />);
   await wait();
-  phone.fix(10);
+  act(() => phone.fix(10));
   await wait(60_000);
   await endParking();
   await connect(DATABASE);

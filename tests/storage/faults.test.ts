@@ -123,6 +123,7 @@ test.each(['{"name":"駅', '{"name":"駅前","periods":7}', 'null'])(
     const { phone, runtime } = await parkedPhone(true);
     const { id } = activeSession(runtime);
     await parkAgain(runtime, Date.now());
+    await pass();
     phone.query(`UPDATE sessions SET frozenPlan = '${damaged}' WHERE endedAt IS NOT NULL`);
     const next = await phone.launch();
     expect(next.state.get()).toMatchObject({ mishap: null, active: { session: { endedAt: null } }, lastEnded: { id } });

@@ -7,7 +7,7 @@ export const sqliteLoaded = initSqlJs();
  * `beforeStatement` may throw, to stand for a write that fails or an app that is killed.
  */
 export async function openSqlite(bytes = undefined, beforeStatement = (_source) => {}) {
-  const raw = new (await sqliteLoaded).Database(bytes);
+  const raw = new (await sqliteLoaded).Database(bytes && new Uint8Array(bytes));
   const sql = {
     raw,
     async execAsync(source) {
