@@ -8,6 +8,8 @@ export interface PictureText {
   lines: TextLine[];
   /** Why there are no lines. */
   problem?: string;
+  /** The reader refused the file, so it may be no picture. */
+  refused?: boolean;
 }
 
 interface Reading {
@@ -37,7 +39,7 @@ export function usePictureText(uri: string | null): Reading {
     const settle = (next: PictureText): unknown => signal.aborted || setResult(next);
     textReader.read(uri, { signal, onProgress: setProgress }).then(
       (lines) => settle({ lines, problem: lines.length === 0 ? UNREADABLE : undefined }),
-      (error: unknown) => settle({ lines: [], problem: wordsOf(error) }),
+      (error: unknown) => settle({ lines: [], problem: wordsOf(error), refused: true }),
     );
     return () => controller.abort();
   }, [textReader, uri, reading]);

@@ -1,73 +1,94 @@
 import { useMemo, useState } from 'react';
 
-import { useDialogs } from '@/context/dialogs';
-import { BLANK_FORM, type PlanForm, planToForm, withRow } from '@/domain/plans/form';
-import { capRow, rateRow } from '@/domain/plans/rows';
-import type { LineRefs, SignAnswers, SignDraft, SignQuestion } from '@/domain/signs/draft';
+import { corrected, hasCorrections, NO_CORRECTIONS, withEdit, withoutRow } from '@/domain/review/corrections';
+import {
+  type Answer,
+  blankKey,
+  blankRow,
+  choicesOf,
+  draftedForm,
+  linesByRow,
+  MOST_QUESTIONS,
+  openQuestions,
+} from '@/domain/review/progress';
+import type { LineRefs, SignDraft, SignQuestion } from '@/domain/signs/draft';
 import { readSign } from '@/domain/signs/readSign';
 import type { TextLine } from '@/domain/text/lines';
 
+import { type PlanFormState, usePlanForm } from './usePlanForm';
+
+/** What the driver chose to do about a picture that needs too many questions. */
+type Way = 'answer' | 'type';
+
 export interface SignDraftState {
   draft: SignDraft;
-  form: PlanForm;
-  setForm: (form: PlanForm) => void;
+  editor: PlanFormState;
   edited: boolean;
-  /** The questions that still stand between the draft and saving. */
+  /** The questions that still stand between the draft and saving. The first is on screen. */
   open: SignQuestion[];
-  choose: (question: SignQuestion, choiceId: string) => Promise<void>;
-  /** Settles a question in the editor: adds its row to complete, if it has one. */
-  settleByHand: (question: SignQuestion) => void;
-  /** Null until there is an answer to take back. */
-  startOver: (() => Promise<void>) | null;
-  /** The lines behind a part of the editor, such as `period.2`. */
-  linesOf: (part: string) => LineRefs;
+  /** True until the driver has chosen a way. */
+  tooMany: boolean;
+  chooseWay: (way: Way) => void;
+  /** True when the table is the driver's own for want of anything read. */
+  nothingRead: boolean;
+  /** With a null choice, adds the question's row for the driver to complete, if it has one. */
+  answer: (question: SignQuestion, choice: string | null) => void;
+  /** Takes back the last answer; null with none. */
+  undo: (() => void) | null;
+  /** The key of the row that a question's words went into. */
+  rowOf: (question: SignQuestion) => string | undefined;
+  /** The lines to light on the photo: what the driver last touched, or else what is being asked. */
+  lit: LineRefs;
+  point: (lines: LineRefs) => void;
 }
 
-/** A sign's draft as the driver answers its questions and corrects it. */
-export function useSignDraft(lines: TextLine[]): SignDraftState {
-  const dialogs = useDialogs();
-  const [answers, setAnswers] = useState<SignAnswers>({});
-  const [settled, setSettled] = useState<string[]>([]);
-  const [edits, setEdits] = useState<PlanForm | null>(null);
-  const draft = useMemo(() => readSign(lines, answers), [lines, answers]);
-  const drafted = useMemo(() => (draft.plan ? planToForm(draft.plan) : BLANK_FORM), [draft]);
-  const form = edits ?? drafted;
+const NO_LINES: TextLine[] = [];
 
-  const redraft = async (next: SignAnswers): Promise<void> => {
-    const sure =
-      !edits ||
-      (await dialogs.confirm({
-        icon: 'refresh',
-        title: '下書きを作り直しますか？',
-        message: '手で直した内容は、看板の読み取り結果に戻ります。',
-        action: '作り直す',
-      }));
-    if (!sure) return;
-    setAnswers(next);
-    setEdits(null);
-    setSettled([]);
-  };
+/** A sign's draft as the driver answers its questions and corrects it, in any order. */
+export function useSignDraft(read: TextLine[]): SignDraftState {
+  const [way, chooseWay] = useState<Way | null>(null);
+  const [answers, setAnswers] = useState<Answer[]>([]);
+  const [corrections, setCorrections] = useState(NO_CORRECTIONS);
+  const [pointed, point] = useState<LineRefs | 'openRow' | null>(null);
+  const lines = way === 'type' ? NO_LINES : read;
+  const draft = useMemo(() => readSign(lines, choicesOf(answers)), [lines, answers]);
+  const drafted = useMemo(() => draftedForm(draft), [draft]);
+  const form = useMemo(() => corrected(drafted, corrections), [drafted, corrections]);
+  const editor = usePlanForm({
+    form,
+    onChange: (next) => setCorrections((last) => withEdit(last, drafted, next)),
+    onTouch: (part) => point(part === 'name' || part === 'unsupported' ? draft.sources[part] : 'openRow'),
+  });
+  const open = openQuestions(draft, answers);
+  const rowLines = linesByRow(draft, answers);
+  const tooMany = way === null && answers.length === 0 && open.length > MOST_QUESTIONS;
+  const touched = pointed === 'openRow' ? rowLines.get(editor.openKey ?? '') : pointed;
+  const last = answers.at(-1);
 
-  // With no plan the fields are blank and wholly the driver's own, so nothing is left to answer.
-  const asked = draft.plan ? draft.questions : draft.questions.filter(({ choices }) => choices.length > 0);
   return {
     draft,
-    form,
-    setForm: setEdits,
-    edited: edits !== null,
-    // A choice drafts the plan anew, so those questions come before the ones that are answered by typing.
-    open: asked.filter(({ id }) => !settled.includes(id)).sort((a, b) => Number(!!a.blank) - Number(!!b.blank)),
-    choose: (question, choiceId) => redraft({ ...answers, [question.id]: choiceId }),
-    settleByHand({ id, blank }) {
-      setSettled([...settled, id]);
-      if (blank) setEdits(withRow(form, 'period' in blank ? rateRow(blank.period) : capRow(blank.cap)));
+    editor,
+    edited: hasCorrections(corrections),
+    open,
+    tooMany,
+    chooseWay,
+    nothingRead: way === null && !draft.plan && open.length === 0 && !answers.some(({ question }) => question.blank),
+    answer(question, choice) {
+      setAnswers([...answers, { question, choice }]);
+      point(null);
+      const row = choice === null && blankRow(question);
+      if (row) editor.add(row, blankKey(question));
     },
-    startOver: settled.length + Object.keys(answers).length > 0 ? () => redraft({}) : null,
-    linesOf(part) {
-      const [kind, key] = part.split('.');
-      const { periods, caps, ...singles } = draft.sources;
-      if (kind === 'period' || kind === 'cap') return (kind === 'cap' ? caps : periods)[Number(key)] ?? [];
-      return singles[kind as keyof typeof singles] ?? [];
-    },
+    undo: last
+      ? () => {
+          setAnswers(answers.slice(0, -1));
+          setCorrections(withoutRow(corrections, blankKey(last.question)));
+          point(null);
+        }
+      : null,
+    rowOf: ({ lines: asked }) =>
+      form.rows.find(({ key }) => rowLines.get(key)?.some((line) => asked.includes(line)))?.key,
+    lit: tooMany ? [] : (touched ?? open[0]?.lines ?? []),
+    point,
   };
 }

@@ -3,82 +3,90 @@ import { type ReactElement, useState } from 'react';
 import { PlanName, PlanTerms } from '@/components/plans/PlanTerms';
 import { TariffEditor } from '@/components/plans/TariffEditor';
 import { ReviewFrame, type ReviewProps, WhenRead } from '@/components/scan/ReviewFrame';
-import { SignFindings, UnusedLines } from '@/components/scan/SignFindings';
+import { SignFindings } from '@/components/scan/SignFindings';
+import { SignFooter } from '@/components/scan/SignFooter';
+import { CurrentQuestion, NothingRead, TooManyQuestions } from '@/components/scan/SignQuestions';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
-import type { LineRefs } from '@/domain/signs/draft';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { PictureText } from '@/hooks/usePictureText';
-import { usePlanForm } from '@/hooks/usePlanForm';
-import { useSavePlan } from '@/hooks/usePlans';
 import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
-import { useActiveRecord } from '@/hooks/useSessionRecord';
-import { useSignDraft } from '@/hooks/useSignDraft';
+import { type SignDraftState, useSignDraft } from '@/hooks/useSignDraft';
+import { type SignUse, useSignSaving } from '@/hooks/useSignSaving';
 
-function Draft({ text, attach, ...review }: ReviewProps & { text: PictureText; attach: boolean }): ReactElement {
+interface Props extends ReviewProps {
+  text: PictureText;
+  attach: boolean;
+  scannedAt: number;
+}
+
+interface BodyProps {
+  sign: SignDraftState;
+  text: PictureText;
+  hasPhoto: boolean;
+  revealRequest: number;
+  retake: () => void;
+}
+
+function Body({ sign, text, hasPhoto, revealRequest, retake }: BodyProps): ReactElement {
+  const { draft, editor, undo } = sign;
+  const [question] = sign.open;
+  const failed = hasPhoto && sign.nothingRead;
+  // A condition that stops the estimate must be seen before the driver parks on it.
+  const termsFirst = draft.plan?.hasUnsupported && !question;
+  return (
+    <>
+      {failed && <NothingRead reason={text.problem ?? draft.questions[0]?.text} retake={retake} />}
+      {question && <CurrentQuestion key={question.id} question={question} sign={sign} revealRequest={revealRequest} />}
+      {termsFirst && <PlanTerms editor={editor} />}
+      <TariffEditor editor={editor} />
+      <SignFindings lines={text.lines} sign={sign} />
+      <PlanName editor={editor} />
+      {!termsFirst && <PlanTerms editor={editor} />}
+      {undo && !question && <ActionButton look="outline" icon="arrow-undo" label="質問に答え直す" onPress={undo} />}
+      {!failed && <ActionButton look="outline" icon="camera" label="撮り直す" onPress={retake} />}
+    </>
+  );
+}
+
+function Draft({ text, attach, scannedAt, ...review }: Props): ReactElement {
   const routes = useRoutes();
   const sign = useSignDraft(text.lines);
-  const { draft, open } = sign;
-  const [pointed, setPointed] = useState<{ lines: LineRefs; during: unknown } | null>(null);
-  const point = (lines: LineRefs): void => setPointed({ lines, during: open[0] });
-  const editor = usePlanForm({ form: sign.form, onChange: sign.setForm, onTouch: (part) => point(sign.linesOf(part)) });
-  const release = useLeaveGuard(sign.edited);
-  const savePlan = useSavePlan();
-  const activeId = useActiveRecord()?.session.id;
-  const save = async (): Promise<void> => {
+  const { draft, editor, open } = sign;
+  const { offered, save } = useSignSaving(scannedAt, sign.edited);
+  const [revealRequest, setRevealRequest] = useState(0);
+  const discount = draft.discount.minutes + draft.discount.yen > 0 ? draft.discount : null;
+  const retake = (): void => routes.replace('Capture', { purpose: 'sign', attach });
+  const confirm = (use: SignUse): void => {
     const plan = editor.confirm();
-    if (!plan || !(await savePlan(plan, { sessionId: attach ? activeId : undefined }))) return;
-    release();
-    if (attach) routes.popTo('ActiveSession');
-    else routes.goBack();
+    if (plan) void save(use, { plan, discount, photoUri: text.refused ? null : review.uri });
   };
-  const lit = pointed && pointed.during === open[0] ? pointed.lines : (open[0]?.lines ?? []);
-  const ready = attach ? '保存して計算' : 'プランを保存';
-  const retake = (
-    <ActionButton
-      look="outline"
-      icon="camera"
-      label="撮り直す"
-      onPress={() => routes.replace('Capture', { purpose: 'sign', attach })}
-    />
-  );
+  const backToQuestion = (): void => {
+    editor.open(null);
+    setRevealRequest(revealRequest + 1);
+  };
+  const inTable = editor.openKey !== null || sign.edited;
+  const footer =
+    open.length === 0 ? (
+      <SignFooter offered={offered} forStay={attach} scannedAt={scannedAt} discount={discount} onSave={confirm} />
+    ) : (
+      inTable && <ActionButton label={`質問に答える（あと${open.length}件）`} onPress={backToQuestion} />
+    );
 
   return (
-    <ReviewFrame
-      {...review}
-      lines={text.lines}
-      lit={lit}
-      footer={
-        <ActionButton
-          label={open.length > 0 ? `質問があと${open.length}件` : ready}
-          disabled={open.length > 0}
-          onPress={save}
-        />
-      }
-    >
-      {review.uri && !draft.plan && (
-        <Notice
-          look="warn"
-          icon="alert-circle"
-          title="料金を読み取れませんでした"
-          text={`${text.problem ?? draft.questions[0]?.text ?? ''}\n撮り直すか、下の欄に入力してください。`.trim()}
-        >
-          {retake}
-        </Notice>
+    <ReviewFrame {...review} lines={text.lines} lit={sign.lit} footer={footer}>
+      {sign.tooMany ? (
+        <TooManyQuestions sign={sign} retake={retake} />
+      ) : (
+        <Body sign={sign} text={text} hasPhoto={review.uri !== null} revealRequest={revealRequest} retake={retake} />
       )}
-      <SignFindings sign={sign} rules={editor.reading.rules} onPoint={point} />
-
-      <TariffEditor editor={editor} />
-      <PlanName editor={editor} />
-      <PlanTerms editor={editor} />
-      <UnusedLines lines={text.lines} sign={sign} onPoint={point} />
-      {draft.plan && retake}
     </ReviewFrame>
   );
 }
 
 export function SignReview({ route }: ScreenProps<'SignReview'>): ReactElement {
   const { uri, attach } = route.params;
-  const review = { title: '看板を確認', uri };
-  return <WhenRead {...review}>{(text) => <Draft {...review} text={text} attach={attach} />}</WhenRead>;
+  const [scannedAt] = useState(Date.now);
+  const review = { title: uri ? '看板を確認' : '料金を入力', uri };
+  return (
+    <WhenRead {...review}>{(text) => <Draft {...review} text={text} attach={attach} scannedAt={scannedAt} />}</WhenRead>
+  );
 }

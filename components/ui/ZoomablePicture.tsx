@@ -15,11 +15,6 @@ interface Props {
 }
 
 const WHOLE: TextBox = { x: 0, y: 0, width: 1, height: 1 };
-/**
- * Zooming needs every pixel. With `fill`, Android shrinks only a picture that is too large to draw, which would end
- * the app; iOS would shrink any picture to its view.
- */
-const SIZE_GUARD = { contentFit: 'fill', allowDownscaling: Platform.OS === 'android' } as const;
 
 /** Where a part of the picture lies in a view that shows `crop`. */
 const placeIn = (crop: TextBox, part: TextBox): ViewStyle => ({
@@ -44,7 +39,10 @@ export function ZoomablePicture({ uri, label, crop = WHOLE, highlights = [] }: P
         <View style={fitted ?? { width: 1, height: 1, opacity: 0 }} className="pointer-events-none">
           <View style={placeIn(crop, WHOLE)}>
             <Image
-              {...SIZE_GUARD}
+              // Zooming needs every pixel. With `fill`, Android shrinks only a picture that is too large to draw, which
+              // would end the app; iOS would shrink any picture to its view.
+              contentFit="fill"
+              allowDownscaling={Platform.OS === 'android'}
               source={{ uri }}
               accessibilityLabel={label}
               cachePolicy="none"

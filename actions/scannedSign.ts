@@ -1,0 +1,33 @@
+import type { PlanContent } from '@/domain/fees/rules';
+import type { Discount } from '@/domain/fees/stay';
+
+import { addPhoto } from './photos';
+import { savePlan } from './plans';
+import type { Runtime } from './runtime';
+import { setDiscount } from './stay';
+
+export interface ConfirmedSign {
+  plan: PlanContent;
+  /** Null when the sign gives none today, which leaves the stay's own as it is. */
+  discount: Discount | null;
+  /** Null for a plan that was typed with no picture. */
+  photoUri: string | null;
+}
+
+/** Gives a stay the sign's plan, discount and photo. It can be run again after a failure. */
+export async function applySign(
+  runtime: Runtime,
+  sessionId: string,
+  { plan, discount, photoUri }: ConfirmedSign,
+): Promise<{ photoLost: boolean }> {
+  await savePlan(runtime, plan, { sessionId });
+  if (discount) await setDiscount(runtime, sessionId, discount);
+  try {
+    if (photoUri) await addPhoto(runtime, sessionId, photoUri, 'sign');
+    return { photoLost: false };
+  } catch (error) {
+    // The photo is only evidence, so no room for it does not cost the driver the fee.
+    console.warn(error);
+    return { photoLost: true };
+  }
+}
