@@ -7,11 +7,18 @@ import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chips';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
-import { BROWSER_NOTICE, ESTIMATE_NOTICE, LOCK_SCREEN_NOTICE, PRIVACY_NOTICE } from '@/constants/notices';
+import {
+  BROWSER_NOTICE,
+  ESTIMATE_NOTICE,
+  IPHONE_NOTICE,
+  LOCK_SCREEN_NOTICE,
+  PRIVACY_NOTICE,
+} from '@/constants/notices';
 import { useReminderLead } from '@/hooks/useReminderLead';
 
 const LEADS = [[null, 'オフ'] as const, ...[5, 10, 30, 60].map((minutes) => [minutes, `${minutes}分前`] as const)];
-const NOTICES = [ESTIMATE_NOTICE, PRIVACY_NOTICE, Platform.OS === 'web' ? BROWSER_NOTICE : LOCK_SCREEN_NOTICE];
+const SYSTEM_NOTICE = Platform.select({ web: BROWSER_NOTICE, ios: IPHONE_NOTICE, default: LOCK_SCREEN_NOTICE });
+const NOTICES = [ESTIMATE_NOTICE, PRIVACY_NOTICE, SYSTEM_NOTICE];
 
 export function Preferences(): ReactElement {
   const [lead, setLead] = useReminderLead();
