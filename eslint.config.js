@@ -36,6 +36,7 @@ module.exports = defineConfig([
     files: source,
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      complexity: ['error', 15],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
@@ -49,6 +50,19 @@ module.exports = defineConfig([
   {
     files: ['actions/**', 'domain/**', 'utils/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'node:*'] }] },
+  },
+  {
+    files: ['app/**', 'components/**'],
+    ignores: ['app/Root.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: ['@/actions/*', '@/storage/*'], message: 'Screens compose: go through a hook.' }],
+          paths: [{ name: '@/context/runtime', importNames: ['useRuntime'], message: 'Screens compose: go through a hook.' }],
+        },
+      ],
+    },
   },
   {
     files: ['domain/**'],

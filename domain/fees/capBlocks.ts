@@ -40,7 +40,9 @@ export class CapBlocks {
       this.length = modulo(cap.windowEndMin - cap.windowStartMin, DAY_MINUTES) || DAY_MINUTES;
     }
     this.rows = [cap];
-    for (const other of tariff.rules.caps) {
+    const { caps } = tariff.rules;
+    for (let index = 0; index < caps.length; index++) {
+      const other = caps[index]!;
       if (other.fromMinutes > cap.fromMinutes && spanKey(other) === spanKey(cap)) this.rows.push(other);
     }
   }

@@ -73,7 +73,7 @@ const LAST_LISTED_DAY = dayOf(`${holidays.at(-1)?.date.slice(0, 4)}-12-31`);
 export const dayKindOf = (day: number, holidaysApart: boolean): DayKind =>
   holidaysApart && HOLIDAYS.has(day) ? DAY_KIND.holiday : 1 << weekdayOf(day - 1);
 
-export const holdsOnKind = (dayType: DayType, kind: DayKind): boolean => (maskOf(dayType) & kind) !== 0;
+export const holdsOnKind = (dayType: DayType, kind: DayKind): boolean => dayType === 'all' || (maskOf(dayType) & kind) !== 0;
 
 /** Whether some row's holding on `day` turns on a holiday that the bundled list cannot tell us about. */
 export const isUndecidable = (rows: readonly DayRow[], day: number, holidaysApart: boolean): boolean =>

@@ -56,9 +56,10 @@ export function nextEdge(periods: readonly PeriodHours[], minute: number): numbe
 
 /** The earliest time of day that has no period, from the moment of entry, on some kind of day. */
 export function firstGap(periods: readonly PeriodHours[], holidaysApart = setsHolidaysApart(periods)): number | null {
+  const everyDay = everyDayMask(holidaysApart);
   for (let minute = 0; minute < DAY_MINUTES; minute = nextEdge(periods, minute)) {
-    let open = everyDayMask(holidaysApart);
-    for (let index = 0; index < periods.length; index++) {
+    let open = everyDay;
+    for (let index = 0; open !== 0 && index < periods.length; index++) {
       const period = periods[index]!;
       if (period.fromMinutes === 0 && covers(period, minute)) open &= ~maskOf(period.dayType);
     }

@@ -1,6 +1,6 @@
 import type { Cap, FeeRules } from './rules';
 
-const isUnsettled = (cap: Cap): boolean => cap.repeats === 'unknown';
+export const isUnsettled = (cap: Cap): boolean => cap.repeats === 'unknown';
 
 /** The caps whose sign does not say whether they repeat. */
 export const unsettledCaps = ({ caps }: FeeRules): Cap[] => caps.filter(isUnsettled);

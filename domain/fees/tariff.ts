@@ -1,8 +1,8 @@
 import { DAY_MINUTES, jstDay } from '@/utils/jst';
 
-import { type DayKind, dayKindOf, dayRowsOf, holdsOnKind, isUndecidable, setsHolidaysApart } from './days';
+import { type DayKind, dayKindOf, holdsOnKind, isUndecidable, setsHolidaysApart } from './days';
 import { firstGap, nextEdge, periodAt } from './periods';
-import { settleCaps, unsettledCaps } from './repeats';
+import { isUnsettled, settleCaps } from './repeats';
 import type { FeeRules, Opening, RatePeriod } from './rules';
 
 /** A stretch of a day under one period. */
@@ -24,18 +24,20 @@ export class Tariff {
   /** The same rules with every unsettled cap taken as one-time; null when none is unsettled. */
   readonly onceRules: FeeRules | null;
   /** By the number of thresholds passed and the kind of day, filled in as far as a stay has needed. */
-  private readonly days = new Map<number, Slot[]>();
+  private readonly days: Slot[][][] = [];
 
   constructor(rules: FeeRules) {
     this.rules = rules;
-    this.holidaysApart = setsHolidaysApart(dayRowsOf(rules));
-    this.gapMin = firstGap(rules.periods, this.holidaysApart);
-    this.onceRules = unsettledCaps(rules).length > 0 ? settleCaps(rules, false) : null;
-    for (const { fromMinutes, unitMinutes } of rules.periods) {
+    const { openings, periods, caps } = rules;
+    this.holidaysApart = setsHolidaysApart(periods) || setsHolidaysApart(caps) || setsHolidaysApart(openings);
+    this.gapMin = firstGap(periods, this.holidaysApart);
+    this.onceRules = caps.some(isUnsettled) ? settleCaps(rules, false) : null;
+    for (let index = 0; index < periods.length; index++) {
+      const { fromMinutes, unitMinutes } = periods[index]!;
       if (fromMinutes > 0) this.thresholds.push(fromMinutes);
       if (unitMinutes === 'window') this.hasFlatWindow = true;
     }
-    this.thresholds.sort((a, b) => a - b);
+    if (this.thresholds.length > 1) this.thresholds.sort((a, b) => a - b);
   }
 
   kindOf(day: number): DayKind {
@@ -52,9 +54,7 @@ export class Tariff {
 
   /** The slot that holds a minute of the day. The rules must have no gap. */
   slotAt(kind: DayKind, minute: number, stage: number): Slot {
-    const key = stage * 256 + kind;
-    let slots = this.days.get(key);
-    if (!slots) this.days.set(key, (slots = []));
+    const slots = ((this.days[stage] ??= [])[31 - Math.clz32(kind)] ??= []);
     for (let index = 0; index < slots.length; index++) if (slots[index]!.endMin > minute) return slots[index]!;
 
     const { periods } = this.rules;

@@ -12,6 +12,8 @@ export const ELSEWHERE = { lat: 35.6838, lng: 139.7702 };
 /** Lets `ms` pass on Jest's fake clock, and whatever is under way finish. */
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
+const isDatabase = (bytes) => !bytes?.length || Buffer.from(bytes.subarray(0, 6)).toString() === 'SQLite';
+
 const listeners = () => {
   const all = new Set();
   return {
@@ -73,8 +75,8 @@ export function createPhone() {
       life++;
       Object.values(events).forEach(({ all }) => all.clear());
       for (const [name, { raw }] of connections) {
-        // Exporting closes the database, which rolls back.
-        phone.databases.set(name, raw.export());
+        // Exporting rolls back. sql.js cannot export a file that is no database, which nothing can have written to.
+        if (isDatabase(phone.databases.get(name))) phone.databases.set(name, raw.export());
         raw.close();
       }
       connections.clear();
