@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/shell/Recovery';
 import { TabBar } from '@/components/shell/TabBar';
 import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { APP_NAME } from '@/constants/wording';
-import { useRuntime } from '@/context/runtime';
+import { useOpenedParked } from '@/hooks/useOpenedParked';
 import { useOutsideEvents } from '@/hooks/useOutsideEvents';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -49,12 +49,9 @@ function Tabs(): ReactElement {
 }
 
 export function Navigation(): ReactElement {
-  const { state } = useRuntime();
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const [initialState] = useState(() =>
-    state.get().active ? { routes: [{ name: 'Tabs' }, { name: 'ActiveSession' }] } : undefined,
-  );
+  const initialState = useOpenedParked() ? { routes: [{ name: 'Tabs' }, { name: 'ActiveSession' }] } : undefined;
   useOutsideEvents(navigation);
   return (
     <NavigationContainer
