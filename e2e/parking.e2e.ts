@@ -11,15 +11,17 @@ test('park, plan, estimate, end and reload', async (t) => {
   await app.see('35.6812, 139.7671');
   await app.quickPlan('３０分', '200', '１，２００円');
   await app.wait(18);
-  await app.see('14:30から ¥400（あと12分）');
+  await app.button(/14:30から ¥400\s*（あと12分）/).waitFor();
   await app.amountIs('¥200');
 
+  await app.tap('開始 14:00 を直す');
   await app.tap('10分前');
-  await app.see('14:20から ¥400（あと2分）');
+  await app.tap('この時刻にする');
+  await app.button(/14:20から ¥400\s*（あと2分）/).waitFor();
   await app.page.reload();
   await app.wait(5 * 60);
   await app.amountIs('¥1,200');
-  await app.see('最大料金に到達（明日 13:50まで）');
+  await app.button(/最大料金に到達\s*（明日 13:50まで）/).waitFor();
 
   await app.tap('この先の料金・内訳');
   await app.tap('出庫の日時を指定');
@@ -68,7 +70,7 @@ test('a gap gives its reason, and is mended from there', async (t) => {
   await app.see('小数点は使えません');
   await app.fill('料金', '200');
   await app.tap('保存');
-  await app.see('2:00からの料金が未設定です');
+  await app.see('2:00〜8:00の料金が未設定です');
   await app.tap('足りない時間帯を入力');
   await app.tap('無料にする');
   await app.tap('保存');
@@ -92,16 +94,17 @@ test('history: a forgotten end is corrected from the frozen rules, after the pla
   await app.tap(/¥3,000/);
   await app.tap(/^終了 /);
   await app.fill('時刻', '13:00');
-  await app.see('開始時刻は終了時刻より前にしてください');
+  await app.see(/終了時刻は開始時刻.*より後にしてください/);
   await app.fill('時刻', '15:30');
   assert.match(await app.group('変更前').innerText(), /¥3,000/);
   assert.match(await app.group('変更後').innerText(), /¥600/);
   await app.tap('この時刻にする');
   await app.amountIs('¥600');
+  await app.press(app.byId('spot'));
   await app.fill('メモ', '柱の横');
+  await app.tap('完了');
   await app.tap('戻る');
-  await app.tap(/¥600/);
-  assert.equal(await app.field('メモ').inputValue(), '柱の横');
+  await app.button(/¥600.*柱の横|柱の横.*¥600/).waitFor();
 });
 
 test('a reminder comes while the page is open', async (t) => {
@@ -115,7 +118,7 @@ test('a reminder comes while the page is open', async (t) => {
   await app.wait(24 * 60 - 11);
   assert.deepEqual(await app.page.evaluate('shown'), []);
   await app.wait(1);
-  assert.deepEqual(await app.page.evaluate('shown'), ['14:00に最大料金の区切りを迎えます']);
+  assert.deepEqual(await app.page.evaluate('shown'), ['最大料金は14:00までです']);
 });
 
 test('the fourth end shows an ad, and a purchase removes the banners for good', async (t) => {
@@ -127,10 +130,10 @@ test('the fourth end shows an ad, and a purchase removes the banners for good', 
   await app.tap('広告を閉じる');
   await app.byId('ad-banner').waitFor();
   await app.tab('設定');
-  await app.tap('広告を非表示にする');
+  await app.tap(/広告の非表示を購入/);
   await app.see('購入済み');
   await app.page.reload();
-  await app.see('前回の駐車');
+  await app.see('駐車を終了しました');
   assert.equal(await app.byId('ad-banner').count(), 0);
 });
 
