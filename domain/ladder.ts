@@ -17,22 +17,28 @@ export interface Rung extends Amount {
   capped: boolean;
 }
 
-/** When the rung of the cap that is reached, or is the next to be, begins. */
-const cappedFrom = (stay: Stay, now: number): number | undefined =>
-  reachedCap(stay, now) ? -Infinity : comingCap(stay, now)?.at;
+/** The cap that is reached, or is the next to be: when its rung begins, and when its block ends. */
+function nextCap(stay: Stay, now: number): { from: number; to: number } | null {
+  const reached = reachedCap(stay, now);
+  if (reached) return { from: -Infinity, to: reached.at };
+  const coming = comingCap(stay, now);
+  return coming && { from: coming.at, to: reachedCap(stay, coming.at + 1)?.at ?? Infinity };
+}
 
-/** One rung for the amount now and one for each step of `outlook`, up to a time limit that is still ahead. */
+/** One rung for the amount now and one for each step of `outlook`, up to the time limit. None once that has passed. */
 export function feeLadder(stay: Stay, outlook: FeeOutlook, limit: number, now: number): Rung[] {
-  const top = now > limit ? Infinity : limit;
+  if (now > limit) return [];
   // Rounding down, a unit is owed at the very moment of its step.
   const margin = stay.rules.rounding === 'down' ? 1 : 0;
-  const capFrom = cappedFrom(stay, now);
-  const levels = [{ ...outlook, at: -Infinity }, ...outlook.steps.filter(({ at }) => at - margin < top)];
+  const cap = nextCap(stay, now);
+  const levels = [{ ...outlook, at: -Infinity }, ...outlook.steps.filter(({ at }) => at - margin < limit)];
   return levels.map(({ at, yen, onceYen }, index) => {
     const rise = outlook.steps[index];
-    const until = (rise?.at ?? outlook.knownUntil) - margin;
-    const end = until >= top ? 'limit' : rise ? 'rise' : 'open';
-    return { yen, onceYen, until: Math.min(until, top), end, capped: at === capFrom };
+    const capped = at === cap?.from;
+    // Operators differ on a unit that runs past a cap's end, so its rung stops where the sign says.
+    const last = Math.min((rise?.at ?? outlook.knownUntil) - margin, capped ? cap.to : Infinity);
+    const until = Math.min(last, limit);
+    return { yen, onceYen, until, end: until === limit ? 'limit' : rise ? 'rise' : 'open', capped };
   });
 }
 

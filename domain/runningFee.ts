@@ -13,6 +13,11 @@ export interface Doubt {
   when: string;
 }
 
+export function firstDoubt(shown: readonly FeeStep[], now: number): Doubt | null {
+  const step = shown.find(({ onceYen }) => onceYen !== null);
+  return step ? { amount: step, when: step.at > now ? formatMoment(step.at, now) : '' } : null;
+}
+
 export interface RunningFee {
   amount: Amount | NoAmount;
   /** The next rise, the cap and the leave-by time, in that order, each where there is one. */
@@ -36,9 +41,14 @@ function nextRise(yen: number, next: FeeStep | null, limit: number, now: number)
   if (!next || next.at >= limit) {
     return { prospect: calm(next || limit < Infinity ? '制限時間まで同額' : 'しばらく料金は上がりません') };
   }
-  const price =
-    next.yen === yen && next.onceYen !== null ? `1回限りなら${formatYen(next.onceYen)}` : describeAmount(next);
-  return { prospect: countdown(`${formatMoment(next.at, now)}から ${price}`, next.at, now), step: next };
+  const from = `${formatMoment(next.at, now)}から`;
+  const prospect = countdown(`${from} ${describeAmount(next)}`, next.at, now);
+  if (next.yen > yen || next.onceYen === null) return { prospect, step: next };
+  // Only the one-time reading of an unsettled cap rises.
+  return {
+    prospect: { ...prospect, text: `${from} ${formatYen(next.onceYen)}`, aside: '（1回限りなら）' },
+    step: next,
+  };
 }
 
 function capPart(stay: Stay, limit: number, now: number): Part | null {
@@ -67,13 +77,11 @@ export function runningFee(stay: Stay | null, times: readonly LeaveBy[], now: nu
   const parts = [nextRise(estimate.yen, estimate.next, limit, now), capPart(stay, limit, now)].filter(
     (part) => part !== null,
   );
-  const doubts = parts.flatMap(({ step }) =>
-    step ? [{ amount: step, when: `${formatMoment(step.at, now)}から` }] : [],
-  );
+  const steps = parts.flatMap(({ step }) => step ?? []);
   return {
     amount: estimate,
     prospects: [...parts.map(({ prospect }) => prospect), ...leaving],
-    doubt: [{ amount: estimate, when: '' }, ...doubts].find(({ amount }) => amount.onceYen !== null) ?? null,
+    doubt: firstDoubt([{ ...estimate, at: now }, ...steps], now),
     followsEntryDay: capOutlastsItsDay(stay, now, Infinity),
   };
 }

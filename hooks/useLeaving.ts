@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
 
+import { CHART_RANGES, type ChartRange } from '@/domain/feeChart';
 import { capOutlastsItsDay } from '@/domain/fees/capState';
-import { type Amount, feeAt, feeOutlook, type FeeOutlook, LOOKAHEAD_MS, type NoAmount } from '@/domain/fees/estimate';
+import { type Amount, feeAt, type FeeOutlook, feeOutlook, LOOKAHEAD_MS, type NoAmount } from '@/domain/fees/estimate';
 import type { Stay } from '@/domain/fees/stay';
-import { feeLadder, leavingTime, type Rung } from '@/domain/ladder';
+import { feeLadder, leavingTime, type Rung, shownRungs } from '@/domain/ladder';
 import { type LeaveBy, leaveByAt, leaveByTimes, limitOf } from '@/domain/leaveBy';
+import { type Doubt, firstDoubt } from '@/domain/runningFee';
 import type { SessionRecord } from '@/domain/sessions';
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -13,25 +15,49 @@ import { useStay } from './useRunningFee';
 import { useStayChanges } from './useStayChanges';
 
 const SNAP_MS = 10 * MINUTE_MS;
+const FIRST_RUNGS = 8;
+const MORE_RUNGS = 24;
+
+interface Tried {
+  at: number;
+  fee: Amount | NoAmount;
+  followsEntryDay: boolean;
+}
 
 /** What Fee details knows: the coming fees, the time being tried, and the stay's leave-by time. */
 export interface Leaving {
   now: number;
   stay: Stay | null;
   outlook: FeeOutlook | NoAmount;
-  rungs: Rung[];
+  range: ChartRange;
+  setRange: (range: ChartRange) => void;
+  /** Null stands for rungs that are left out. */
+  rungs: (Rung | null)[];
+  /** Null when every rung is shown. */
+  showMoreRungs: (() => void) | null;
   /** As it was picked or typed; null while that is no time. */
   picked: number | null;
   pick: (at: number | null) => void;
   /** Picks the round time nearest to `at` that is still ahead. */
   pickNear: (at: number) => void;
   /** The time that `picked` means, and its fee; null if it has passed or is too far off. */
-  tried: { at: number; fee: Amount | NoAmount; followsEntryDay: boolean } | null;
+  tried: Tried | null;
+  /** The first amount on the screen that an unsettled cap leaves open. */
+  doubt: Doubt | null;
   /** The end of the time limit; infinite if there is none. */
   limit: number;
   leaveBy: LeaveBy | null;
   /** Makes a time the leave-by time, or takes the driver's own away. */
   choose: (at: number | null) => Promise<void>;
+}
+
+const snap = (at: number, now: number): number =>
+  Math.max(Math.round(at / SNAP_MS), Math.ceil(now / SNAP_MS)) * SNAP_MS;
+
+/** The driver's own leave-by time, or else about an hour ahead, within the limit. */
+function firstPick(times: readonly LeaveBy[], now: number): number {
+  const next = times.find(({ at }) => at > now);
+  return next?.kind === 'chosen' ? next.at : Math.min(snap(now + HOUR_MS, now), next?.at ?? Infinity);
 }
 
 export function useLeaving(record: SessionRecord): Leaving {
@@ -41,28 +67,40 @@ export function useLeaving(record: SessionRecord): Leaving {
   const { setLeaveBy } = useStayChanges(session.id);
   const times = leaveByTimes(session.leaveBy, stay);
   const limit = limitOf(times);
-  const snap = (at: number): number => Math.max(Math.round(at / SNAP_MS), Math.ceil(now / SNAP_MS)) * SNAP_MS;
-  const [picked, pick] = useState<number | null>(() => times.find(({ at }) => at > now)?.at ?? snap(now + HOUR_MS));
+  const [range, setRange] = useState<ChartRange>(CHART_RANGES[0]);
+  const [rungCount, setRungCount] = useState(FIRST_RUNGS);
+  const [picked, pick] = useState<number | null>(() => firstPick(times, now));
   const at = leavingTime(picked, now);
 
-  const { outlook, rungs } = useMemo(() => {
+  const { outlook, ladder } = useMemo(() => {
     const ahead = feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: Infinity });
-    return { outlook: ahead, rungs: stay && 'steps' in ahead ? feeLadder(stay, ahead, limit, now) : [] };
+    return { outlook: ahead, ladder: stay && 'steps' in ahead ? feeLadder(stay, ahead, limit, now) : [] };
   }, [stay, limit, now]);
   const tried = useMemo(() => {
     if (at === null) return null;
     return { at, fee: feeAt(stay, at), followsEntryDay: stay !== null && capOutlastsItsDay(stay, at, at) };
   }, [stay, at]);
 
+  const rungs = shownRungs(ladder, rungCount);
+  const shown = [
+    ...(tried && 'yen' in tried.fee ? [{ ...tried.fee, at: tried.at }] : []),
+    ...rungs.flatMap((rung) => (rung ? [{ ...rung, at: rung.until }] : [])),
+    ...('steps' in outlook ? outlook.steps.filter((step) => step.at < now + range.hours * HOUR_MS) : []),
+  ];
+
   return {
     now,
     stay,
     outlook,
+    range,
+    setRange,
     rungs,
+    showMoreRungs: ladder.length > rungCount ? () => setRungCount(rungCount + MORE_RUNGS) : null,
     picked,
     pick,
-    pickNear: (near) => pick(snap(near)),
+    pickNear: (near) => pick(snap(near, now)),
     tried,
+    doubt: firstDoubt(shown, now),
     limit,
     leaveBy: leaveByAt(times, now),
     async choose(chosen) {

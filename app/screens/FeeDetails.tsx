@@ -4,6 +4,7 @@ import { Breakdown } from '@/components/fees/Breakdown';
 import { Ladder } from '@/components/fees/Ladder';
 import { LeaveByBar } from '@/components/fees/LeaveByBar';
 import { LeavingFee } from '@/components/fees/LeavingFee';
+import { RepeatsQuestion } from '@/components/fees/RepeatsQuestion';
 import { TariffTable } from '@/components/plans/TariffTable';
 import { SignPhoto } from '@/components/scan/SignPhoto';
 import { Card } from '@/components/ui/Card';
@@ -27,12 +28,13 @@ function SoFar({ stay, now, unsettled }: { stay: Stay; now: number; unsettled: b
 function Details({ record }: { record: SessionRecord }): ReactElement {
   const { session, plan } = record;
   const leaving = useLeaving(record);
-  const { stay, now, outlook } = leaving;
+  const { stay, now, outlook, doubt } = leaving;
   const priced = stay && 'steps' in outlook;
   return (
     <Page title={priced ? TITLE : '出庫時刻を決める'} footer={<LeaveByBar leaving={leaving} />}>
       <LeavingFee leaving={leaving} note={plan?.unsupportedNote ?? ''} />
-      {priced && <Ladder sessionId={session.id} leaving={leaving} />}
+      {doubt && <RepeatsQuestion sessionId={session.id} {...doubt} />}
+      <Ladder leaving={leaving} />
       {priced && <SoFar stay={stay} now={now} unsettled={outlook.onceYen !== null} />}
       {plan && (
         <Card title={plan.name}>

@@ -52,7 +52,7 @@ export function Amount({ label, amount, aside }: Props): ReactElement {
           </Txt>
         ) : null}
       </View>
-      <Txt testID="amount" size={figure.length > HERO_LENGTH ? 'figure' : 'hero'} heavy>
+      <Txt testID="amount" size={figure.length > HERO_LENGTH ? 'figure' : 'hero'} heavy className="-mt-0.5 mb-0.5">
         {figure}
       </Txt>
       <Disclaimer />

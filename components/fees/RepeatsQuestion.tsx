@@ -10,7 +10,7 @@ import { formatYen } from '@/utils/format';
 interface Props {
   sessionId: string;
   amount: Amount;
-  /** For a forecast, when the amount is owed: `明日 9:00から`. */
+  /** For a forecast, when the amount is owed: `明日 9:00`. */
   when?: string;
 }
 
