@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DOUBLE_TAP_MS } from '@/utils/taps';
+
 import { serveApp } from './support/app';
 
 const open = serveApp();
 const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
 
 const typeIn = (app, text) => app.page.keyboard.type(text);
-const openRow = (app, title) => app.group(title).getByRole('button').first().click();
+const openRow = (app, title) => app.press(app.group(title).getByRole('button').first());
 const cards = (app) => app.button(/終日|8:00〜20:00/);
 const words = async (locator) => (await locator.innerText()).replace(/[\s\p{Co}]+/gu, ' ').trim();
 
@@ -73,7 +75,7 @@ test('a day and night tariff with weekday, holiday and night caps takes 13 taps'
   );
   assert.equal(
     table,
-    '30分 ¥200・最大¥1,500 全日 8:00〜20:00 30分 ¥200 全日 20:00〜8:00 60分 ¥100 ' +
+    '30分 ¥200・最大¥1,500 1/6 全日 8:00〜20:00 30分 ¥200 全日 20:00〜8:00 60分 ¥100 ' +
       '平日 8:00〜20:00 最大¥1,500 土日祝 8:00〜20:00 最大¥1,000 全日 20:00〜8:00 最大¥400',
   );
   assert.equal(await app.page.evaluate('taps'), 13);
@@ -138,7 +140,7 @@ test('a typo is corrected in the same plan, whose name follows', async (t) => {
   await app.amountIs('¥200');
   await app.end();
   await app.tab('料金プラン');
-  assert.equal(await words(cards(app)), '30分 ¥200 全日 終日 30分 ¥200');
+  assert.equal(await words(cards(app)), '30分 ¥200 1/6 全日 終日 30分 ¥200');
 });
 
 test('a double tap on a bin removes one row, which can be brought back', async (t) => {
@@ -151,6 +153,7 @@ test('a double tap on a bin removes one row, which can be brought back', async (
   }
   for (const title of ['時間料金1', '最大料金1', '最大料金2']) {
     await openRow(app, title);
+    await app.page.waitForTimeout(DOUBLE_TAP_MS);
     await app.button(`${title}を削除`).dblclick({ delay: 60 });
     assert.equal(await app.text('削除しました').count(), 1);
     await app.tap('元に戻す');
@@ -168,7 +171,7 @@ test('a failed save brings its error into view, from a closed row or a closed �
   await app.tap('最大料金を追加');
   await typeIn(app, '1200');
   await app.tap('詳細');
-  await app.page.getByRole('switch', { name: '計算できない条件がある' }).click();
+  await app.press(app.page.getByRole('switch', { name: '計算できない条件がある' }));
   await app.fill('条件のメモ', 'あ'.repeat(1001));
   await app.tap('詳細');
 

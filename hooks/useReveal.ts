@@ -1,5 +1,5 @@
 import { createContext, type RefObject, use, useEffect, useRef } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { Keyboard, type ScrollView, type View } from 'react-native';
 
 import { clamp } from '@/utils/clamp';
 
@@ -28,13 +28,19 @@ async function reveal(view: View, { scroller, content }: ScrollParts): Promise<v
 
 /**
  * Gives a ref for a view that the page scrolls to, as little as will show it, whenever `request` takes a new value
- * above 0. Of a view taller than the page, the top is shown.
+ * above 0. Of a view taller than the page, the top is shown. While it is `typedIn`, it is also kept clear of a keyboard
+ * that comes up.
  */
-export function useReveal(request: number): RefObject<View | null> {
+export function useReveal(request: number, typedIn = false): RefObject<View | null> {
   const parts = use(ScrollPartsContext);
   const ref = useRef<View>(null);
   useEffect(() => {
     if (request > 0 && parts && ref.current) void reveal(ref.current, parts);
   }, [request, parts]);
+  useEffect(() => {
+    if (!typedIn || !parts) return;
+    const keyboard = Keyboard.addListener('keyboardDidShow', () => ref.current && void reveal(ref.current, parts));
+    return () => keyboard.remove();
+  }, [typedIn, parts]);
   return ref;
 }

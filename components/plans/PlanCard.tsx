@@ -9,19 +9,21 @@ import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
 import { describeNoAmount } from '@/domain/fees/describe';
 import { whyNoAmount } from '@/domain/fees/estimate';
-import type { PlanContent } from '@/domain/fees/rules';
+import type { FeePlan } from '@/domain/fees/rules';
+import { formatMonthDay } from '@/utils/format';
 
 import { TariffTable } from './TariffTable';
 
 const MOST_LINES = 5;
 
 interface Props {
-  plan: PlanContent;
+  plan: FeePlan;
   /** Says which stay is using it. */
   badge?: string;
   onPress: () => unknown;
 }
 
+/** Two car parks' plans can be alike to the name, so each says when it was saved. */
 export function PlanCard({ plan, badge, onPress }: Props): ReactElement {
   const noAmount = whyNoAmount(plan);
   return (
@@ -29,6 +31,9 @@ export function PlanCard({ plan, badge, onPress }: Props): ReactElement {
       <View className="flex-row items-center gap-2 self-stretch">
         <Txt heavy className="flex-1">
           {plan.name}
+        </Txt>
+        <Txt size="caption" tone="muted">
+          {formatMonthDay(plan.updatedAt)}
         </Txt>
         <Icon name="chevron-forward" tone="muted" />
       </View>

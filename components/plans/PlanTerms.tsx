@@ -24,6 +24,7 @@ interface Props {
 export function PlanName({ editor: { form, reading, change, touch, status } }: Props): ReactElement {
   return (
     <Field
+      className="rounded-[24px] bg-card px-4 pb-3 pt-2.5"
       label="プラン名"
       placeholder={reading.rules ? suggestPlanName(reading.rules) : '空欄なら料金から付けます'}
       value={form.name}

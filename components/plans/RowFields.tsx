@@ -9,7 +9,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
 import { describeCapSpan } from '@/domain/fees/describe';
 import { PLAN_LIMITS } from '@/domain/fees/rules';
-import { holidaysAreApart, windowsOf } from '@/domain/plans/offers';
+import { holidaysAreApart, openingForOtherDays, windowsOf } from '@/domain/plans/offers';
 import { fieldId } from '@/domain/plans/readForm';
 import { hasHours } from '@/domain/plans/readRows';
 import { capRow, LENGTH_UNITS, type PlanRow, type TierText, withTierAdded } from '@/domain/plans/rows';
@@ -82,6 +82,7 @@ function OpeningFields({ editor, row }: Props<'opening'>): ReactElement {
         </Txt>
       )}
       <DayPicker {...bind('dayType')} holidaysApart={holidaysAreApart(editor.reading.terms)} />
+      <Chip label="＋ 曜日で違う設定" onPress={() => editor.add(openingForOtherDays(row, editor.reading.terms))} />
     </>
   );
 }

@@ -1,11 +1,11 @@
 /** What the form can fill in for the driver, from what is already there. */
 import { dequal } from 'dequal/lite';
 
-import { dayTypeOfMask, everyDayMask, maskOf, setsHolidaysApart } from '@/domain/fees/days';
+import { type DayRow, dayTypeOfMask, everyDayMask, maskOf, setsHolidaysApart } from '@/domain/fees/days';
 import { findGaps, lastsAllDay, type PeriodHours } from '@/domain/fees/periods';
 import type { Cap, CapSpan, DayType } from '@/domain/fees/rules';
 
-import { freshKey, LIMIT_KEY, type PlanForm } from './form';
+import { LIMIT_KEY, type PlanForm } from './form';
 import { hasReadableHours, type KeyedTerm, termsOf } from './readForm';
 import {
   capRow,
@@ -21,6 +21,13 @@ import {
 
 export const holidaysAreApart = (terms: readonly KeyedTerm[]): boolean =>
   setsHolidaysApart(terms.flatMap((term) => (term.part === 'limit' ? [] : [term.value])));
+
+/** The days on which none of `rows` holds; null if there are none. */
+function daysLeftBy(rows: readonly DayRow[], terms: readonly KeyedTerm[]): DayType | null {
+  const apart = holidaysAreApart(terms);
+  const left = rows.reduce((mask, { dayType }) => mask & ~maskOf(dayType), everyDayMask(apart));
+  return left === 0 ? null : dayTypeOfMask(left, apart);
+}
 
 /** The hours that no rate covers. While some rate's hours are unfinished, none can be told. */
 export function gapsOf(terms: readonly KeyedTerm[]): PeriodHours[] {
@@ -54,13 +61,12 @@ const MOST_CAP_OFFERS = 3;
 export function capsToOffer(cap: Cap, terms: readonly KeyedTerm[]): CapOffer[] {
   if (Object.values(placeOf(cap)).some(Number.isNaN)) return [];
   const caps = termsOf(terms, 'cap').map(({ value }) => value);
-  const apart = holidaysAreApart(terms);
   const places = distinct([placeOf(cap), ...windowsOf(terms).map((window) => ({ ...window, fromMinutes: 0 }))]);
   return places
     .flatMap((place) => {
       const taken = caps.filter((other) => dequal(placeOf(other), place));
-      const left = taken.reduce((mask, { dayType }) => mask & ~maskOf(dayType), everyDayMask(apart));
-      return left === 0 ? [] : [{ ...place, dayType: dayTypeOfMask(left, apart), repeats: cap.repeats }];
+      const dayType = daysLeftBy(taken, terms);
+      return dayType ? [{ ...place, dayType, repeats: cap.repeats }] : [];
     })
     .slice(0, MOST_CAP_OFFERS);
 }
@@ -81,18 +87,26 @@ const addRate =
     return { row: { ...rateRow(gap), charge } };
   };
 
+const openingDaysLeft = (terms: readonly KeyedTerm[]): DayType | null =>
+  daysLeftBy(
+    termsOf(terms, 'opening').map(({ value }) => value),
+    terms,
+  );
+
 /** Free time and tiers share one row for the same days, so every day's is opened again, and other days get a new one. */
 const addToOpening =
   (change: (row: OpeningText) => OpeningText): Adder =>
-  (form, terms) => {
-    const rows = form.rows.flatMap((row) => (row.part === 'opening' && !row.removed ? [row] : []));
-    const general = rows.find(({ dayType }) => dayType === 'all');
-    if (general) return { row: change(general), key: general.key };
-    const apart = holidaysAreApart(terms);
-    const left = rows.reduce((mask, { dayType }) => mask & ~maskOf(dayType), everyDayMask(apart));
-    const dayType: DayType = left === 0 ? 'all' : dayTypeOfMask(left, apart);
-    return { row: change(openingRow({ dayType })), key: freshKey(form) };
+  ({ rows }, terms) => {
+    const general = rows.find((row) => row.part === 'opening' && !row.removed && row.dayType === 'all');
+    if (general?.part === 'opening') return { row: change(general), key: general.key };
+    return { row: change(openingRow({ dayType: openingDaysLeft(terms) ?? [] })) };
   };
+
+/** A row for some days replaces every day's whole, so it begins as a copy. Its days are those left, or yet to be chosen. */
+export const openingForOtherDays = (row: OpeningText, terms: readonly KeyedTerm[]): OpeningText => ({
+  ...row,
+  dayType: openingDaysLeft(terms) ?? [],
+});
 
 export type AdderName =
   'rate' | 'cap' | 'freeTime' | 'tiers' | 'perStay' | 'perDay' | 'perNight' | 'laterRate' | 'laterCap' | 'limit';

@@ -2,7 +2,7 @@ import type { QuickForm } from '@/constants/quickForm';
 import { whyNoAmount } from '@/domain/fees/estimate';
 import type { PlanContent } from '@/domain/fees/rules';
 
-import { BLANK_FORM, freshKey, type PlanForm, planToForm, STARTER_KEY, withRow } from './form';
+import { BLANK_FORM, freshKey, type PlanForm, planToForm, withRow } from './form';
 import { quickToForm } from './quick';
 import { readPlanForm } from './readForm';
 import { rateRow } from './rows';
@@ -13,14 +13,15 @@ export interface StartingRow {
   focus?: boolean;
 }
 
-/** How the editor opens: on the quick form's figures, on a saved plan, at that plan's gap, or blank. */
+/** How the editor opens: on a saved plan, at its gap, or at the first unfinished row of the quick form or a blank one. */
 export function startEditing(
   plan: PlanContent | null,
   { quick, atGap }: { quick?: QuickForm; atGap?: boolean },
 ): { form: PlanForm; start?: StartingRow } {
   if (quick || !plan) {
     const form = quick ? quickToForm(quick) : BLANK_FORM;
-    return { form, start: { key: readPlanForm(form).problems[0]?.rowKey ?? STARTER_KEY } };
+    const key = readPlanForm(form).problems[0]?.rowKey;
+    return { form, start: key === undefined ? undefined : { key } };
   }
   const form = planToForm(plan);
   const flaw = atGap ? whyNoAmount(plan) : null;

@@ -6,7 +6,7 @@ import { feeAt } from '@/domain/fees/estimate';
 import { feeRulesSchema } from '@/domain/fees/schema';
 import { newStay } from '@/domain/fees/stay';
 import { BLANK_FORM, planToForm, STARTER_KEY, withRow, withRowChanged } from '@/domain/plans/form';
-import { capsToOffer, gapsOf } from '@/domain/plans/offers';
+import { capsToOffer, gapsOf, openingForOtherDays } from '@/domain/plans/offers';
 import { planToQuick, quickToForm } from '@/domain/plans/quick';
 import { readPlanForm } from '@/domain/plans/readForm';
 import { capRow, rateRow } from '@/domain/plans/rows';
@@ -176,6 +176,14 @@ test.each([
 test('two rows of free time may not share a day', () => {
   const form = entered(rate('30分', '100'), free('60分', { dayType: 'weekday' }), free('30分', { dayType: ['fri'] }));
   expect(Object.values(messages(form))).toEqual(['上の「平日」の行と曜日が重なっています']);
+});
+
+test("an opening for other days begins with every day's free time, and asks which days", () => {
+  const form = entered(rate('30分', '100'), free('30分'));
+  const added = withRow(form, openingForOtherDays(form.rows[0], readPlanForm(form).terms), 'other');
+  expect(messages(added)).toEqual({ 'other/dayType': '曜日を1つ以上選んでください' });
+  const { openings } = readPlanForm(withRowChanged(added, 'other', { dayType: 'weekday' })).rules;
+  expect(openings).toEqual([opening(30), opening(30, [], { dayType: 'weekday' })]);
 });
 
 test('a rate typed as free passes by the minute, so that charging resumes on time', () =>
