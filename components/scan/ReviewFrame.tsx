@@ -9,10 +9,11 @@ import { Progress } from '@/components/ui/Progress';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { ZoomablePicture } from '@/components/ui/ZoomablePicture';
 import type { LineRefs } from '@/domain/signs/draft';
-import { cropTo, outlineOf } from '@/domain/text/crop';
+import { cropTo, heightInLines, outlineOf } from '@/domain/text/crop';
 import type { TextLine } from '@/domain/text/lines';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { type PictureText, usePictureText } from '@/hooks/usePictureText';
+import { clamp } from '@/utils/clamp';
 
 export interface ReviewProps {
   title: string;
@@ -27,20 +28,24 @@ interface FrameProps extends ReviewProps {
   children: ReactNode;
 }
 
-/** The photo's share of the window's height. */
-const PHOTO_HEIGHT = { typing: 0.14, usual: 0.25, enlarged: 0.62 };
+/** The photo's share of the window's height. Between `least` and `most`, it grows until its lines can be read. */
+const PHOTO_HEIGHT = { typing: 0.14, least: 0.22, most: 0.35, enlarged: 0.62 };
+const LEGIBLE_LINE = 15;
+/** In a narrower window the title has no room for the pill, which the camera has just shown. */
+const PILL_WIDTH = 360;
 
 /** The photo, cropped to its writing and staying in view above what was read from it. */
 export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children }: FrameProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const typing = useKeyboardShown();
   const [enlarged, setEnlarged] = useState(false);
   const litBoxes = lit.flatMap((index) => lines[index]?.box ?? []);
   const writing = lines.flatMap(({ box }) => box ?? []);
-  const size = enlarged ? 'enlarged' : 'usual';
+  const legible = clamp((LEGIBLE_LINE * heightInLines(writing)) / height, PHOTO_HEIGHT.least, PHOTO_HEIGHT.most);
+  const share = enlarged ? PHOTO_HEIGHT.enlarged : legible;
   const aside = (
     <>
-      <Pill look="gold" label="ベータ" />
+      {width >= PILL_WIDTH && <Pill look="gold" label="ベータ" />}
       {uri && (
         <RoundButton
           icon={enlarged ? 'contract' : 'expand'}
@@ -54,7 +59,7 @@ export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children
     <PageFrame title={title} aside={aside} footer={typing ? undefined : footer}>
       {uri && (
         <View
-          style={{ height: height * PHOTO_HEIGHT[typing ? 'typing' : size] }}
+          style={{ height: height * (typing ? PHOTO_HEIGHT.typing : share) }}
           className="mx-4 mb-2 overflow-hidden rounded-[18px]"
         >
           <ZoomablePicture

@@ -55,7 +55,7 @@ export function ZoomablePicture({ uri, label, crop = WHOLE, highlights = [] }: P
               key={index}
               testID="highlight"
               style={placeIn(crop, box)}
-              className="rounded-[4px] border-2 border-soon bg-gold/20"
+              className="rounded-[4px] border-2 border-soon bg-gold/10"
             />
           ))}
         </View>

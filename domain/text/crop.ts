@@ -27,3 +27,9 @@ export function cropTo(writing: readonly TextBox[], lit: readonly TextBox[]): Te
   const height = Math.min(sign.y + sign.height, band.y + band.height) - y;
   return sign.width > 0 && height > 0 ? { ...sign, y, height } : undefined;
 }
+
+/** How many times the height of its usual line all the writing is. */
+export function heightInLines(writing: readonly TextBox[]): number {
+  const usual = writing.map(({ height }) => height).sort((a, b) => a - b)[Math.floor(writing.length / 2)];
+  return usual ? around(writing, 0, MARGIN.sign).height / usual : 0;
+}

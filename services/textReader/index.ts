@@ -1,9 +1,10 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import type { TextLine } from '@/domain/text/lines';
 import { compareReadings } from '@/domain/text/twoReadings';
 import { textReaderModule } from '@/modules/phone';
 import { captures } from '@/services/captures';
+import { saveSmallerPicture } from '@/services/smallerPicture';
 
 import type { ReadOptions, TextReader } from './contract';
 
@@ -11,20 +12,11 @@ import type { ReadOptions, TextReader } from './contract';
 const SECOND_SCALE = 0.65;
 const SECOND_QUALITY = 0.92;
 
-async function saveSmaller(imageUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(imageUri);
-  const whole = await context.renderAsync();
-  const smaller = await context.resize({ width: Math.round(whole.width * SECOND_SCALE) }).renderAsync();
-  try {
-    return (await smaller.saveAsync({ format: SaveFormat.JPEG, compress: SECOND_QUALITY })).uri;
-  } finally {
-    // Tens of megabytes each, which the collector cannot see.
-    [context, whole, smaller].forEach((shared) => shared.release());
-  }
-}
-
 async function readSmaller(imageUri: string): Promise<TextLine[]> {
-  const copy = await saveSmaller(imageUri);
+  const copy = await saveSmallerPicture(imageUri, (width) => width * SECOND_SCALE, {
+    format: SaveFormat.JPEG,
+    compress: SECOND_QUALITY,
+  });
   return textReaderModule()
     .read(copy)
     .finally(() => captures.discard(copy).catch(console.warn));

@@ -1,0 +1,164 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createPhone } from '../support/phone';
+import { jst } from '../support/plans';
+import { amount, openApp, tap, type, wait } from '../support/screens';
+
+const SCANNED = jst('2027-01-06 14:00');
+const PLAIN = ['30分 200円', '入庫後24時間最大 900円', '最大料金は繰り返し適用'];
+const OPEN_CAP = ['30分 200円', '最大料金 900円'];
+const MINUTE = 60_000;
+
+beforeEach(() => jest.useFakeTimers({ now: SCANNED }));
+
+const toLines = (texts, more = {}) =>
+  texts.map((text, row) => ({ text, box: { x: 0.1, y: 0.05 + 0.1 * row, width: 0.8, height: 0.06 }, ...more }));
+
+async function scan(lines, before = async () => {}) {
+  const phone = await openApp(Object.assign(createPhone(), { lines }));
+  await before();
+  await tap(/看板/);
+  await tap('撮影');
+  return phone;
+}
+
+const stay = (phone, columns) => phone.query(`SELECT ${columns} FROM sessions`);
+const choices = () => screen.getByLabelText('質問');
+
+describe('scanning first', () => {
+  test('three taps from Home give a running fee, from the scan, with a pin and the photo as evidence', async () => {
+    const phone = await scan(toLines(PLAIN));
+    expect(phone.query('SELECT * FROM feePlans')).toEqual([]);
+    await wait(MINUTE);
+    await tap('この料金でここに駐車');
+    act(() => phone.fix(10));
+    await wait();
+    expect(amount()).toBe('¥200');
+    expect(screen.getByText('この料金で駐車を記録しました')).toBeTruthy();
+    const [[startedAt, status]] = stay(phone, 'startedAt, locationStatus');
+    expect([Math.floor(startedAt / MINUTE) * MINUTE, status]).toEqual([SCANNED, 'ok']);
+    expect(phone.query('SELECT kind FROM photos')).toEqual([['sign']]);
+  });
+
+  test.each([
+    ['14:00から（いま車のそば）', 0, 'ok'],
+    ['14:00から（車を離れた）', 0, 'unavailable'],
+    ['いまから（いま車のそば）', 30, 'ok'],
+  ])('half an hour later the driver is asked: %s', async (choice, minutes, status) => {
+    const phone = await scan(toLines(PLAIN));
+    jest.setSystemTime(SCANNED + 30 * MINUTE);
+    await tap('この料金でここに駐車');
+    expect(stay(phone, 'id')).toEqual([]);
+    await tap(choice);
+    act(() => phone.fix(10));
+    await wait();
+    expect(stay(phone, `(startedAt - ${SCANNED}) / ${MINUTE}, locationStatus`)).toEqual([[minutes, status]]);
+  });
+
+  test('saving alone says so, and starts nothing', async () => {
+    const phone = await scan(toLines(PLAIN));
+    await tap('保存のみ');
+    expect(screen.getByText('プランを保存しました')).toBeTruthy();
+    expect([phone.query('SELECT count(*) FROM feePlans'), stay(phone, 'id'), phone.files.size]).toEqual([[[1]], [], 0]);
+  });
+
+  test('no room for the photo does not cost the fee', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const phone = await scan(toLines(PLAIN));
+    phone.beforeWrite = (what) => {
+      if (what === 'keep file') throw new Error('No space left');
+    };
+    await tap('この料金でここに駐車');
+    expect(amount()).toBe('¥200');
+    expect(screen.getByText(/看板の写真は保存できませんでした/)).toBeTruthy();
+  });
+});
+
+test.each([
+  ['保存して計算', '保存して、いまの駐車に適用しました', 1],
+  ['保存のみ', 'プランを保存しました。いまの駐車には使っていません', 0],
+])('with a stay running, %s says whether the plan was applied', async (button, message, applied) => {
+  const phone = await scan(toLines(PLAIN), () => tap('ここに駐車'));
+  await tap(button);
+  expect(screen.getByText(message)).toBeTruthy();
+  expect(stay(phone, 'feePlanId IS NOT NULL')).toEqual([[applied]]);
+});
+
+describe('a sign with a question', () => {
+  const correct = async () => {
+    await tap(/30分 ¥200/);
+    type('料金', '300');
+  };
+  const answer = () => tap(/24時間/);
+
+  test.each([
+    ['correcting, then answering', [correct, answer]],
+    ['answering, then correcting', [answer, correct]],
+  ])('%s keeps both', async (_, steps) => {
+    const phone = await scan(toLines(OPEN_CAP));
+    expect(screen.queryByText('この料金でここに駐車')).toBeNull();
+    for (const step of steps) await step();
+    await tap('この料金でここに駐車');
+    expect(amount()).toBe('¥300');
+    expect(phone.query('SELECT amountYen FROM caps')).toEqual([[900]]);
+  });
+
+  test('settling it in the table cannot save the plan without its cap', async () => {
+    const phone = await scan(toLines(OPEN_CAP));
+    await tap('表に入力する');
+    await tap('この料金でここに駐車');
+    expect(stay(phone, 'id')).toEqual([]);
+    await tap('当日24時まで', 'radio');
+    await tap('この料金でここに駐車');
+    expect(phone.query('SELECT amountYen FROM caps')).toEqual([[900]]);
+  });
+
+  test('an answer can be taken back, and a row lights its lines', async () => {
+    await scan(toLines(OPEN_CAP));
+    await answer();
+    expect(screen.queryAllByTestId('highlight')).toHaveLength(0);
+    await correct();
+    expect(screen.getAllByTestId('highlight')).toHaveLength(1);
+    await tap('質問に答え直す');
+    expect(choices()).toBeTruthy();
+    expect(screen.getByDisplayValue('300')).toBeTruthy();
+  });
+});
+
+test('a picture that needs more than three questions leads with taking it again or typing', async () => {
+  const blurred = ['8:00〜20:00 30分 200円', '20:00〜8:00 60分 100円', '当日最大 900円', '20:00〜8:00 最大 300円'];
+  await scan(toLines(blurred, { doubtful: true }));
+  expect(screen.getByText('撮り直す')).toBeTruthy();
+  expect(screen.queryByLabelText('質問')).toBeNull();
+  await tap('手で入力');
+  expect(screen.queryByText(/¥200/)).toBeNull();
+  type('単位時間', '30');
+  type('料金', '250');
+  await tap('この料金でここに駐車');
+  expect(amount()).toBe('¥250');
+});
+
+describe('a ticket', () => {
+  async function scanTicket(texts) {
+    const phone = await openApp(Object.assign(createPhone(), { lines: toLines(texts) }));
+    await tap('ここに駐車');
+    await tap(/駐車券/);
+    await tap('撮影');
+    return phone;
+  }
+
+  test('is not saved as yesterday unasked', async () => {
+    const phone = await scanTicket(['入庫 14:30']);
+    await tap('開始時刻にする');
+    expect(stay(phone, 'startSource')).toEqual([['tap']]);
+    await tap('きのうの14:30');
+    await tap('開始時刻にする');
+    expect(stay(phone, 'startedAt')).toEqual([[jst('2027-01-05 14:30')]]);
+  });
+
+  test('that cannot be read can be taken again', async () => {
+    await scanTicket(['入庫 午2:20']);
+    await tap('撮り直す');
+    expect(screen.getByText('駐車券を撮る')).toBeTruthy();
+  });
+});
