@@ -16,6 +16,7 @@ export function keepFixInHand(runtime: Runtime): () => void {
   let stopWatch: (() => void) | undefined;
   let stopped = false;
   const stop = (): void => {
+    if (stopped) return;
     stopped = true;
     clearTimeout(timer);
     stopWatch?.();

@@ -1,6 +1,6 @@
 /** What a map shows, and where on it a place falls. Points are counted from the map's centre, right and down. */
 import { clamp } from '@/utils/clamp';
-import { course, degreesAcross, type LatLng, moveBy, offsetBetween } from '@/utils/geo';
+import { course, degreesAcross, type LatLng, moveBy, type Offset, offsetBetween } from '@/utils/geo';
 
 import type { Position } from './fixes';
 
@@ -37,8 +37,11 @@ export interface Region {
 const SCALES = { nearest: 0.04, usual: 0.3, widest: 8000 };
 /** A pin set from further out than this would be a guess. */
 const WIDEST_PINNING_SCALE = 15;
-/** Points kept clear round what is framed, for the markers. */
-const FRAME_MARGIN = 20;
+/** Points kept clear at the room's edges: for a marker, which at the sides must also miss the map's buttons, and for a circle. */
+const MARKER_MARGIN: Point = { x: 80, y: 18 };
+const CIRCLE_MARGIN: Point = { x: 16, y: 4 };
+/** However small the room, the two markers are drawn twice this far apart, so that neither hides the other. */
+const LEAST_REACH = 14;
 export const WIDEST_CELL = 80;
 /** A new pin further than this from the old one, or from the driver, is likelier a slip than a correction. */
 const FAR_MOVE_M = 1000;
@@ -57,28 +60,28 @@ export function suspectMoveM(to: LatLng, from: Position | null): number | null {
   return metres > (from ? FAR_MOVE_M + (from.accuracyM ?? 0) : JAPAN_RADIUS_M) ? metres : null;
 }
 
-function scaleToFit(acrossM: number, downM: number, { width, height }: Room): number {
-  const points = (side: number): number => Math.max(FRAME_MARGIN, side - 2 * FRAME_MARGIN);
-  return Math.max(acrossM / points(width), downM / points(height), SCALES.usual);
+/** The scale at which a place `offset` from the centre stays `margin` points inside the room. */
+function scaleToHold({ east, north }: Offset, { width, height }: Room, margin: Point): number {
+  const reach = (side: number, kept: number): number => Math.max(LEAST_REACH, side / 2 - kept);
+  return Math.max(Math.abs(east) / reach(width, margin.x), Math.abs(north) / reach(height, margin.y), SCALES.usual);
 }
 
+/** A place with the whole of its accuracy circle. */
 export function viewAround(centre: Position, room: Room): Viewport {
-  const acrossM = 2 * (centre.accuracyM ?? 0);
-  return { centre, metresPerPoint: scaleToFit(acrossM, acrossM, room) };
+  const radius = centre.accuracyM ?? 0;
+  return { centre, metresPerPoint: scaleToHold({ east: radius, north: radius }, room, CIRCLE_MARGIN) };
 }
 
 export const viewAt = (place: LatLng): Viewport => ({ centre: byHand(place), metresPerPoint: SCALES.usual });
 
-/** The pin with its circle, and the driver. */
+/** The pin and the driver. The pin stays in the middle while the driver is inside its circle. */
 export function viewOfBoth(pin: Position, own: LatLng, room: Room): Viewport {
-  const radius = pin.accuracyM ?? 0;
   const { east, north } = offsetBetween(pin, own);
-  if (Math.max(Math.abs(east), Math.abs(north)) <= radius) return viewAround(pin, room);
-  const middle = (offset: number): number => (Math.min(offset, -radius) + Math.max(offset, radius)) / 2;
-  const length = (offset: number): number => radius + Math.max(Math.abs(offset), radius);
+  const inside = Math.hypot(east, north) <= (pin.accuracyM ?? 0);
+  const reach = inside ? { east, north } : { east: east / 2, north: north / 2 };
   return {
-    centre: byHand(moveBy(pin, { east: middle(east), north: middle(north) })),
-    metresPerPoint: scaleToFit(length(east), length(north), room),
+    centre: inside ? pin : byHand(moveBy(pin, reach)),
+    metresPerPoint: Math.max(scaleToHold(reach, room, MARKER_MARGIN), viewAround(pin, room).metresPerPoint),
   };
 }
 

@@ -8,9 +8,9 @@ import { PinMover } from '@/components/map/PinMover';
 import { WayChip } from '@/components/map/WayChip';
 import { SpotCard } from '@/components/session/SpotCard';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Chip } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageFrame, Scroller } from '@/components/ui/Page';
-import { RoundButton } from '@/components/ui/RoundButton';
 import type { SessionRecord } from '@/domain/sessions';
 import { useMapTiles } from '@/hooks/useMapTiles';
 import { useMapView, useMapWidth, useScene } from '@/hooks/useMapView';
@@ -22,14 +22,14 @@ import { useSessionRecord } from '@/hooks/useSessionRecord';
 const COVERED_HEIGHT = 340;
 const LEAST_ROOM = 120;
 
-function NoMap({ sessionId }: { sessionId: string }): ReactElement {
+function NoMap({ sessionId, waiting }: { sessionId: string; waiting: boolean }): ReactElement {
   const routes = useRoutes();
   return (
     <Scroller>
       <EmptyState
         icon="location-outline"
-        title="現在地も地図も使えません"
-        text="階や車室番号、写真を残しておけば、ピンがなくても車に戻れます。"
+        title={waiting ? '現在地を確認しています' : '現在地も地図も使えません'}
+        text={'階や車室番号、写真があれば、\nピンがなくても車に戻れます。'}
       >
         <ActionButton
           icon="create"
@@ -50,6 +50,7 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
   const view = useMapView(useScene(session, whereabouts, { width: useMapWidth(), height }), moving);
   const tiles = useMapTiles(view.pin);
   const draggable = view.pin !== null || view.own !== null || tiles.showing;
+  const noMap = <NoMap sessionId={session.id} waiting={whereabouts.signal === 'awaited'} />;
   const caption = (
     <>
       <SpotCard record={record} />
@@ -59,10 +60,17 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
   return (
     <PageFrame
       title={moving ? 'ピンを合わせる' : '車の位置'}
-      aside={isActive && !moving && <RoundButton icon="move" label="ピンを直す" onPress={onMove} />}
+      aside={
+        isActive &&
+        !moving && (
+          <View>
+            <Chip label="ピンを直す" onPress={onMove} />
+          </View>
+        )
+      }
       footer={moving ? <PinMover session={session} view={view} draggable={draggable} /> : caption}
     >
-      <MovableMap view={view} tiles={tiles} aiming={moving} instead={!draggable && <NoMap sessionId={session.id} />}>
+      <MovableMap view={view} tiles={tiles} aiming={moving} instead={!draggable && noMap}>
         {isActive && !moving && view.pin && (
           <View className="absolute bottom-3 left-4 max-w-[72%] flex-row">
             <WayChip pin={view.pin} whereabouts={whereabouts} />

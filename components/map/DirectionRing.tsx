@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,7 +8,11 @@ import { Txt } from '@/components/ui/Txt';
 import { SHADOWS } from '@/constants/palette';
 import { turnArrow, type WayToCar } from '@/domain/direction';
 import { usePalette } from '@/hooks/usePalette';
+import { clamp } from '@/utils/clamp';
 import { formatDistance } from '@/utils/format';
+
+/** What the title, the notice, the spot and the footer take. */
+const HEIGHT_FOR_THE_REST = 410;
 
 interface Pointing {
   bearing: number;
@@ -41,10 +45,11 @@ function Arrow({ bearing, heading }: Pointing): ReactElement {
 
 /** One large ring around the distance, with an arrow running round it when there is a way to point and a compass. */
 export function DirectionRing({ way, heading }: { way: WayToCar | null; heading: number | null }): ReactElement {
+  const across = clamp(useWindowDimensions().height - HEIGHT_FOR_THE_REST, 216, 288);
   return (
     <View
-      style={SHADOWS.raised}
-      className="h-64 w-64 items-center justify-center rounded-full border-[8px] border-gold bg-card"
+      style={[SHADOWS.raised, { width: across, height: across }]}
+      className="items-center justify-center rounded-full border-[8px] border-gold bg-card"
     >
       {way?.kind === 'pointed' && heading !== null && <Arrow bearing={way.bearing} heading={heading} />}
       {way?.kind === 'near' && <Icon name="car-sport" size={40} />}

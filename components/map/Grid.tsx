@@ -68,6 +68,7 @@ const standStill = (box: ViewStyle, marker: ReactNode): ReactNode => <View style
 
 /** The car with its accuracy circle, the driver, and the line between them. */
 export function GridMarks({ scene: { pin, own, lost, viewport }, stand = standStill }: MarksProps): ReactElement {
+  const { tint } = usePalette();
   const car = pin && project(viewport, pin);
   const driver = own && project(viewport, own);
   const radius = (pin?.accuracyM ?? 0) / viewport.metresPerPoint;
@@ -76,8 +77,8 @@ export function GridMarks({ scene: { pin, own, lost, viewport }, stand = standSt
       {car && radius > 0 && radius < REACH && (
         <View
           testID="accuracy-circle"
-          style={boxAround(car, 2 * radius)}
-          className="rounded-full border border-muted bg-gold/25"
+          style={[boxAround(car, 2 * radius), { backgroundColor: `${tint}99` }]}
+          className="rounded-full border border-muted"
         />
       )}
       {car && driver && <Trail from={driver} to={car} />}
