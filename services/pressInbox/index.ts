@@ -42,6 +42,17 @@ function readPress(entry: Directory | File): Press[] {
   return success && entry.name === fileName(output.id) ? [output] : [];
 }
 
+function watchInbox(listener: () => void): () => void {
+  try {
+    const watch = inbox().watch(() => listener());
+    return () => watch.remove();
+  } catch (error) {
+    // A full disk must not keep the app from opening. Presses are still looked for whenever it comes to the front.
+    console.warn(error);
+    return () => {};
+  }
+}
+
 export const pressInbox: PressInbox = {
   list: async () =>
     inbox()
@@ -53,9 +64,9 @@ export const pressInbox: PressInbox = {
     if (file.exists) file.delete();
   },
   onChange(listener) {
-    const watch = inbox().watch(() => listener());
+    const stop = watchInbox(listener);
     // A shortcut that opens the app can write its press after launch has looked and before anything listens.
     listener();
-    return () => watch.remove();
+    return stop;
   },
 };

@@ -70,6 +70,15 @@ test('tells of a press written before anything listened, and of the next', async
   expect(await pressInbox.list()).toHaveLength(2);
 });
 
+test('listening does not fail where the folder cannot be made', () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  fs.rmSync(Paths.document.path, { recursive: true });
+  const listener = jest.fn();
+  pressInbox.onChange(listener)();
+  expect([listener.mock.calls.length, warn.mock.calls.length]).toEqual([1, 1]);
+  warn.mockRestore();
+});
+
 describe('the native shortcuts', () => {
   const swift = fs.readFileSync('modules/app-intents/PressRecorder.swift', 'utf8');
   const kotlin = fs.readFileSync('modules/phone/android/src/main/java/jp/parkingmemo/phone/ParkActivity.kt', 'utf8');
