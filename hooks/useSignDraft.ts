@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { STARTER_KEY } from '@/domain/plans/form';
 import { corrected, hasCorrections, NO_CORRECTIONS, withEdit, withoutRow } from '@/domain/review/corrections';
 import {
   type Answer,
@@ -46,7 +47,7 @@ const NO_LINES: TextLine[] = [];
 
 /** A sign's draft as the driver answers its questions and corrects it, in any order. */
 export function useSignDraft(read: TextLine[]): SignDraftState {
-  const [way, chooseWay] = useState<Way | null>(null);
+  const [way, setWay] = useState<Way | null>(null);
   const [answers, setAnswers] = useState<Answer[]>([]);
   const [corrections, setCorrections] = useState(NO_CORRECTIONS);
   const [pointed, point] = useState<LineRefs | 'openRow' | null>(null);
@@ -54,12 +55,13 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
   const draft = useMemo(() => readSign(lines, choicesOf(answers)), [lines, answers]);
   const drafted = useMemo(() => draftedForm(draft), [draft]);
   const form = useMemo(() => corrected(drafted, corrections), [drafted, corrections]);
+  const open = openQuestions(draft, answers);
   const editor = usePlanForm({
     form,
+    start: draft.plan || open.length > 0 ? undefined : { key: STARTER_KEY },
     onChange: (next) => setCorrections((last) => withEdit(last, drafted, next)),
     onTouch: (part) => point(part === 'name' || part === 'unsupported' ? draft.sources[part] : 'openRow'),
   });
-  const open = openQuestions(draft, answers);
   const rowLines = linesByRow(draft, answers);
   const tooMany = way === null && answers.length === 0 && open.length > MOST_QUESTIONS;
   const touched = pointed === 'openRow' ? rowLines.get(editor.openKey ?? '') : pointed;
@@ -71,7 +73,10 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
     edited: hasCorrections(corrections),
     open,
     tooMany,
-    chooseWay,
+    chooseWay(chosen) {
+      setWay(chosen);
+      if (chosen === 'type') editor.open(STARTER_KEY);
+    },
     nothingRead: way === null && !draft.plan && open.length === 0 && !answers.some(({ question }) => question.blank),
     answer(question, choice) {
       setAnswers([...answers, { question, choice }]);

@@ -56,10 +56,14 @@ export function useSignSaving(scannedAt: number, edited: boolean): SignSaving {
   const [held, setHeld] = useState<SignSaving['offered'] | null>(null);
   const busy = useRef(false);
 
+  const finish = (message: string): void => {
+    dialogs.toast(message, { lasting: true });
+    release();
+  };
+
   const saveOnly = async ({ plan }: ConfirmedSign): Promise<void> => {
     await savePlan(runtime, plan);
-    dialogs.toast(`プランを保存しました${runtime.state.get().active ? '。いまの駐車には使っていません' : ''}`);
-    release();
+    finish(`プランを保存しました${runtime.state.get().active ? '。いまの駐車には使っていません' : ''}`);
     routes.goBack();
   };
 
@@ -67,8 +71,7 @@ export function useSignSaving(scannedAt: number, edited: boolean): SignSaving {
     const sessionId = runtime.state.get().active?.session.id;
     if (!sessionId) return saveOnly(sign);
     const { photoLost } = await applySign(runtime, sessionId, sign);
-    dialogs.toast(photoLost ? `${done}。看板の写真は保存できませんでした` : done);
-    release();
+    finish(photoLost ? `${done}。看板の写真は保存できませんでした` : done);
     routes.popTo('ActiveSession');
   };
 
