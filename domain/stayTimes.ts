@@ -1,6 +1,6 @@
 /** A stay's start and end as the driver sees and corrects them: in whole minutes. */
-import { formatDayClock, formatDuration, formatMoment } from '@/utils/format';
-import { DAY_MS, fromJstMinute, jstMinute } from '@/utils/jst';
+import { formatClock, formatDayClock, formatDuration, formatMoment } from '@/utils/format';
+import { DAY_MS, fromJstMinute, jstDay, jstMinute } from '@/utils/jst';
 
 export interface Times {
   startedAt: number;
@@ -22,10 +22,13 @@ export const wholeMinute = (ms: number): number => fromJstMinute(jstMinute(ms));
 export const describeLength = ({ startedAt, endedAt }: Span): string =>
   formatDuration(wholeMinute(endedAt) - wholeMinute(startedAt));
 
-/** `昨日 22:10〜8:30（10時間20分）`. */
+/** `9:10〜10:25（1時間15分）`, or `昨日 22:10〜今日 8:30（10時間20分）`. */
 export function describeSpan(span: Span, now: number): string {
-  const today = Math.max(now, span.endedAt);
-  return `${formatMoment(span.startedAt, today)}〜${formatMoment(span.endedAt, today)}（${describeLength(span)}）`;
+  const { startedAt, endedAt } = span;
+  const today = Math.max(now, endedAt);
+  const laterDay = jstDay(endedAt) === jstDay(today) ? `今日 ${formatClock(endedAt)}` : formatMoment(endedAt, today);
+  const end = jstDay(endedAt) === jstDay(startedAt) ? formatClock(endedAt) : laterDay;
+  return `${formatMoment(startedAt, today)}〜${end}（${describeLength(span)}）`;
 }
 
 /** Both times lose their seconds, so that the stay is exactly what the driver sees. */

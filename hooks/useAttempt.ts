@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import { SAVE_FAILED, SAVE_FAILED_ADVICE } from '@/constants/wording';
 import { type Dialogs, useDialogs } from '@/context/dialogs';
+import { DatabaseRefused } from '@/storage/database';
 
 /** Runs a write, offering it again for as long as it fails. Resolves with whether it went through. */
 export async function retrying(
@@ -15,6 +16,8 @@ export async function retrying(
       return true;
     } catch (error) {
       console.warn(error);
+      // The root then says that the file is damaged, and trying again would not help.
+      if (error instanceof DatabaseRefused) return false;
       const again = await dialogs.confirm({
         icon: 'alert-circle',
         title: SAVE_FAILED,

@@ -50,7 +50,7 @@ describe('End', () => {
     expect(side('変更後').getByText('¥400')).toBeOnTheScreen();
     await tap('この時刻で終了');
     expect(stays(phone)).toEqual([['01-06 14:00', '01-06 15:00', 400]]);
-    expect(justEnded().getByText('昨日 14:00〜昨日 15:00（1時間）')).toBeOnTheScreen();
+    expect(justEnded().getByText('昨日 14:00〜15:00（1時間）')).toBeOnTheScreen();
     expect(appState(phone).completedSessions).toBe(1);
   });
 
@@ -176,7 +176,7 @@ describe('a preview', () => {
     await openStay({ from: '2027-01-06 23:30:45' });
     await clockTo('2027-01-07 00:00:05');
     await tap('駐車を終了');
-    expect(screen.getByText('昨日 23:30〜0:00（30分）')).toBeOnTheScreen();
+    expect(screen.getByText('昨日 23:30〜今日 0:00（30分）')).toBeOnTheScreen();
     await tap('出庫時刻を直して終了');
     expect(side('変更後').getByText(/1\/7 0:00まで/)).toBeOnTheScreen();
   });

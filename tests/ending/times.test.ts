@@ -55,7 +55,7 @@ test('after a correction, the seconds of the other time count for nothing', () =
 test('an end that moves past midnight is not called tomorrow, and another year is named', () => {
   const now = jst('2026-12-31 23:59:50');
   const ending = endingAt(recordOf(HALF_HOURLY, jst('2026-12-31 22:59:10')), now);
-  expect(describeSpan(ending, now)).toBe('昨日 22:59〜0:00（1時間1分）');
+  expect(describeSpan(ending, now)).toBe('昨日 22:59〜今日 0:00（1時間1分）');
   expect(describeSpan(ending, jst('2027-01-06 09:00'))).toBe('2026/12/31 22:59〜1/1 0:00（1時間1分）');
 });
 
