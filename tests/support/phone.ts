@@ -75,7 +75,8 @@ export function createPhone() {
       life++;
       Object.values(events).forEach(({ all }) => all.clear());
       for (const [name, { raw }] of connections) {
-        // Exporting rolls back. sql.js cannot export a file that is no database, which nothing can have written to.
+        raw.exec('SAVEPOINT killed; ROLLBACK');
+        // sql.js cannot export a file that is no database, and nothing can have written to one.
         if (isDatabase(phone.databases.get(name))) phone.databases.set(name, raw.export());
         raw.close();
       }
