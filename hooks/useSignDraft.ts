@@ -56,9 +56,10 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
   const drafted = useMemo(() => draftedForm(draft), [draft]);
   const form = useMemo(() => corrected(drafted, corrections), [drafted, corrections]);
   const open = openQuestions(draft, answers);
+  const isEmpty = !draft.plan && open.length === 0;
   const editor = usePlanForm({
     form,
-    start: draft.plan || open.length > 0 ? undefined : { key: STARTER_KEY },
+    start: isEmpty ? { key: STARTER_KEY } : undefined,
     onChange: (next) => setCorrections((last) => withEdit(last, drafted, next)),
     onTouch: (part) => point(part === 'name' || part === 'unsupported' ? draft.sources[part] : 'openRow'),
   });
@@ -77,7 +78,7 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
       setWay(chosen);
       if (chosen === 'type') editor.open(STARTER_KEY);
     },
-    nothingRead: way === null && !draft.plan && open.length === 0 && !answers.some(({ question }) => question.blank),
+    nothingRead: way === null && isEmpty && !answers.some(({ question }) => question.blank),
     answer(question, choice) {
       setAnswers([...answers, { question, choice }]);
       point(null);

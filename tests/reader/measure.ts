@@ -44,7 +44,9 @@ async function main([file, style, ...seeds]) {
   const times = results.map(({ ms }) => Math.round(ms)).sort((a, b) => a - b);
   console.log({
     pictures: results.length,
-    right: count('score', 'right'),
+    signs: new Set(results.map(({ id }) => id.split('/').at(-1))).size,
+    pricedRight: results.filter(({ score, hasPlan }) => score === 'right' && hasPlan).length,
+    rightlyStopped: results.filter(({ score, hasPlan }) => score === 'right' && !hasPlan).length,
     asked: count('score', 'asked'),
     wrong: count('score', 'wrong'),
     rightFromText: count('scoreFromText', 'right'),

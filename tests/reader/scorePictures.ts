@@ -19,6 +19,7 @@ export async function scorePictures(reader, pictures) {
     const read = await reader.read(photo);
     results.push({
       id,
+      hasPlan: Boolean(expect.plan),
       ms: performance.now() - start,
       text: read.map(({ text, doubtful }) => (doubtful ? `${text}(?)` : text)).join(' | '),
       score: scoreDraft(expect, readSign(read)),

@@ -97,6 +97,7 @@ describe('a sign with a question', () => {
   ])('%s keeps both', async (_, steps) => {
     const phone = await scan(toLines(OPEN_CAP));
     expect(screen.queryByText('この料金でここに駐車')).toBeNull();
+    expect(screen.queryByText(/このままでよい|表で直す/)).toBeNull();
     for (const step of steps) await step();
     await tap('この料金でここに駐車');
     expect(amount()).toBe('¥300');
@@ -153,6 +154,20 @@ test('a night rate that the sign does not give must be filled in', async () => {
   type('料金', '100');
   await tap('この料金でここに駐車');
   expect(phone.glance.stay.rules.periods.map(({ unitYen }) => unitYen)).toEqual([200, 100]);
+});
+
+test('a condition that is set aside stays beside the amount', async () => {
+  await scan(toLines(['30分 200円', '※イベント開催日は特別料金となります']));
+  await tap('この条件を除いて計算する');
+  await tap('この料金でここに駐車');
+  expect(amount()).toBe('¥200');
+  expect(screen.getByText(/イベント開催日/)).toBeTruthy();
+});
+
+test('a sign scanned from Home goes onto a stay that has no plan', async () => {
+  await scan(toLines(PLAIN), () => tap('ここに駐車').then(() => tap('戻る')));
+  await tap('保存して計算');
+  expect(amount()).toBe('¥200');
 });
 
 describe('a ticket', () => {
