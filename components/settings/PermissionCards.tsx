@@ -5,6 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { usePermissions } from '@/hooks/usePermissions';
+import type { LocationAccess } from '@/services/location/contract';
+import type { ReminderPermission } from '@/services/reminders/contract';
 import { openSystemSettings, type SettingsPage } from '@/services/systemSettings';
 
 interface Status {
@@ -15,7 +17,7 @@ interface Status {
 }
 
 const NO_PIN = '時刻は記録できますが、場所は記録できません。';
-const STATUSES: Record<string, Status> = {
+const LOCATION_STATUSES: Record<LocationAccess, Status> = {
   precise: { label: '許可済み' },
   approximate: {
     label: 'おおよそのみ',
@@ -26,14 +28,14 @@ const STATUSES: Record<string, Status> = {
   denied: { label: '許可されていません', effect: NO_PIN, page: 'app' },
   undetermined: { label: '未設定', effect: '初めて必要になったときに確認します。' },
 };
-const NOTIFICATION_STATUSES = {
-  granted: STATUSES.precise,
-  undetermined: STATUSES.undetermined,
+const NOTIFICATION_STATUSES: Record<ReminderPermission, Status> = {
+  granted: LOCATION_STATUSES.precise,
+  undetermined: LOCATION_STATUSES.undetermined,
   denied: {
-    ...STATUSES.denied,
+    ...LOCATION_STATUSES.denied,
     effect: '通知が許可されていないため、最大料金のリセットや出庫時刻をお知らせできません。',
   },
-} as Record<string, Status>;
+};
 
 function Permission({ title, status, onAsk }: { title: string; status: Status; onAsk: () => void }): ReactElement {
   const { label, effect, page } = status;
@@ -59,7 +61,7 @@ export function PermissionCards(): ReactElement | null {
   const [location, notifications, alarms] = status;
   return (
     <>
-      <Permission title="通知" status={NOTIFICATION_STATUSES[notifications]!} onAsk={askForNotifications} />
+      <Permission title="通知" status={NOTIFICATION_STATUSES[notifications]} onAsk={askForNotifications} />
       {alarms === 'denied' && (
         <Permission
           title="アラームとリマインダー"
@@ -67,7 +69,7 @@ export function PermissionCards(): ReactElement | null {
           onAsk={openAlarmSettings}
         />
       )}
-      <Permission title="位置情報" status={STATUSES[location]!} onAsk={askForLocation} />
+      <Permission title="位置情報" status={LOCATION_STATUSES[location]} onAsk={askForLocation} />
     </>
   );
 }
