@@ -5,7 +5,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { isSecondTap, type Tap } from '@/utils/taps';
 
 /** The last tap that acted, anywhere in the app. */
-let previous: (Tap & { control: string }) | undefined;
+let previous: (Tap & { control: string; handledAt: number }) | undefined;
 
 /** Undefined for a press from a keyboard or a screen reader, which has no place. */
 function tapOf(event: GestureResponderEvent | undefined): Tap | undefined {
@@ -17,9 +17,17 @@ function tapOf(event: GestureResponderEvent | undefined): Tap | undefined {
 
 function admit(tap: Tap | undefined, control: string, mayRepeat: boolean): boolean {
   if (tap && previous && isSecondTap(previous, tap) && !(mayRepeat && previous.control === control)) return false;
-  previous = tap && { ...tap, control };
+  previous = tap && { ...tap, control, handledAt: performance.now() };
   return true;
 }
+
+/**
+ * For a surface that takes taps by itself, such as a map: whether one that comes now is the second of a double tap on
+ * a control. Without a `place` on the screen, any tap that soon counts.
+ */
+export const followsPress = (place?: Pick<Tap, 'x' | 'y'>): boolean =>
+  previous !== undefined &&
+  isSecondTap({ ...previous, at: previous.handledAt }, { ...previous, ...place, at: performance.now() });
 
 /**
  * Tells whether a press on this control should act. The second tap of a double tap acts only on the control that took

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +9,7 @@ import { type OpenQuestion, type Question, useDialogs } from '@/context/dialogs'
 import { useClockReading } from '@/hooks/useClock';
 import { haptics } from '@/services/haptics';
 
+import { DialogLayer } from './DialogLayer';
 import { Entrance } from './Entrance';
 
 /** More characters than this do not fit across a small phone at the largest size. */
@@ -37,7 +38,11 @@ function LiveBill({ startedAt, read }: NonNullable<Question['bill']>): ReactElem
 
 function QuestionCard({ question }: { question: OpenQuestion }): ReactElement {
   const { icon, title, message, bill, choices, cancel = 'キャンセル', answer } = question;
-  useEffect(() => haptics.tap(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    haptics.tap();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <View className="gap-2.5 rounded-[32px] border border-slate bg-ink p-5">
       <View className="h-12 w-12 items-center justify-center self-center rounded-full bg-slate">
@@ -72,13 +77,7 @@ export function DialogView(): ReactElement | null {
   const question = useSyncExternalStore(state.subscribe, () => state.get().questions[0]);
   if (!question) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={() => question.cancel !== null && question.answer(null)}
-    >
+    <DialogLayer label={question.title} onDismiss={() => question.cancel !== null && question.answer(null)}>
       <ScrollView
         className="flex-1 bg-black/60"
         contentContainerClassName="grow items-center justify-center px-4 py-12"
@@ -87,6 +86,6 @@ export function DialogView(): ReactElement | null {
           <QuestionCard question={question} />
         </Entrance>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
