@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
-import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import type { TextBox } from '@/domain/text/lines';
+import { usePictureZoom } from '@/hooks/usePictureZoom';
 import { type Size, useSize } from '@/hooks/useSize';
 
 interface Props {
@@ -15,6 +17,12 @@ interface Props {
 }
 
 const WHOLE: TextBox = { x: 0, y: 0, width: 1, height: 1 };
+const UNMEASURED: Size = { width: 1, height: 1 };
+
+function fit({ width, height }: Size, frame: Size): Size {
+  const scale = Math.min(frame.width / width, frame.height / height);
+  return { width: width * scale, height: height * scale };
+}
 
 /** Where a part of the picture lies in a view that shows `crop`. */
 const placeIn = (crop: TextBox, part: TextBox): ViewStyle => ({
@@ -25,18 +33,22 @@ const placeIn = (crop: TextBox, part: TextBox): ViewStyle => ({
   height: `${(100 * part.height) / crop.height}%`,
 });
 
-/** Fills its parent. Drag, pinch and double tap move it on the UI thread. */
+/** Fills its parent. It can be dragged, pinched and double-tapped. */
 export function ZoomablePicture({ uri, label, crop = WHOLE, highlights = [] }: Props): ReactElement {
-  const zoom = useRef<ResumableZoomRefType>(null);
   const [frame, onLayout] = useSize();
   const [natural, setNatural] = useState<Size | null>(null);
-  useEffect(() => zoom.current?.reset(false), [crop.x, crop.y, crop.width, crop.height]);
-  const fitted = frame && natural && fitContainer((natural.width * crop.width) / (natural.height * crop.height), frame);
+  const fitted =
+    frame && natural && fit({ width: natural.width * crop.width, height: natural.height * crop.height }, frame);
+  const { gesture, style } = usePictureZoom(frame ?? UNMEASURED, fitted ?? UNMEASURED, Object.values(crop).join());
 
   return (
-    <View onLayout={onLayout} className="flex-1 overflow-hidden bg-ink">
-      <ResumableZoom ref={zoom} extendGestures>
-        <View style={fitted ?? { width: 1, height: 1, opacity: 0 }} className="pointer-events-none">
+    <GestureDetector gesture={gesture}>
+      <View
+        onLayout={onLayout}
+        collapsable={false}
+        className="flex-1 items-center justify-center overflow-hidden bg-ink"
+      >
+        <Animated.View style={[fitted ?? UNMEASURED, { pointerEvents: 'none', opacity: fitted ? 1 : 0 }, style]}>
           <View style={placeIn(crop, WHOLE)}>
             <Image
               // Zooming needs every pixel. With `fill`, Android shrinks only a picture that is too large to draw, which
@@ -58,8 +70,8 @@ export function ZoomablePicture({ uri, label, crop = WHOLE, highlights = [] }: P
               className="rounded-[4px] border-2 border-soon bg-gold/10"
             />
           ))}
-        </View>
-      </ResumableZoom>
-    </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
