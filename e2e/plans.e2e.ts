@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DOUBLE_TAP_MS } from '@/utils/taps';
 
-import { serveApp } from './support/app';
+import { serveApp, STATION } from './support/app';
 
 const open = serveApp();
 const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
@@ -197,4 +197,54 @@ test('a gap is named with its span, and its button opens the editor at it', asyn
   await app.tap('保存');
   await app.wait(1);
   await app.amountIs('¥200');
+});
+
+test('the same figures at two car parks are two plans, and the first is offered unchanged on return', async (t) => {
+  const app = await open(t);
+  const parkAt = async (place) => {
+    await app.page.context().setGeolocation(place);
+    await app.park();
+  };
+  await parkAt(STATION);
+  await app.quickPlan('30', '200', '1200');
+  await app.end();
+  await parkAt({ ...STATION, latitude: STATION.latitude + 0.045 });
+  await app.quickPlan('30', '200', '1200');
+  await app.tap('プランを変更');
+  await app.tap('使用中を編集');
+  await openRow(app, '時間料金1');
+  await app.fill('料金', '300');
+  await app.tap('保存');
+  await app.see('30分 ¥300・最大¥1,200');
+  await app.end();
+  await parkAt(STATION);
+  await app.tap('このプランを使う');
+  await app.wait(1);
+  await app.amountIs('¥200');
+});
+
+test('a past stay is given a plan, which reopens as it was last saved', async (t) => {
+  const app = await open(t);
+  await app.park();
+  await app.wait(45);
+  await app.end();
+  await app.tab('履歴');
+  await app.press(app.byId('history-entry'));
+  await app.tap('料金を設定');
+  await fillAll(app, { 単位時間: '30', 料金: '200', '無料時間（あれば）': '20', 'プラン名（なくても可）': '駅前' });
+  await app.tap('この料金で計算');
+  await app.amountIs('¥200');
+  await app.tap('戻る');
+  await app.tab('料金プラン');
+  for (const [before, after] of [
+    ['200', '250'],
+    ['250', '300'],
+  ]) {
+    await app.tap(new RegExp(`^駅前.*¥${before}`));
+    await openRow(app, '時間料金1');
+    assert.equal(await app.field('料金').inputValue(), before);
+    await app.fill('料金', after);
+    await app.tap('保存');
+  }
+  await app.button(/^駅前.*¥300/).waitFor();
 });

@@ -82,7 +82,8 @@ export function usePlanForm({ form, onChange, onTouch, start }: Options): PlanFo
     add(row, key = freshKey(form)) {
       const next = withRow(form, row, key);
       onChange?.(next);
-      attend(key, 'row', firstField(next, key));
+      // A row that is open already, and grows, may be taller than the page.
+      attend(key, key === attention.openKey ? 'field' : 'row', firstField(next, key));
     },
     changeRow: (key, change) => onChange?.(withRowChanged(form, key, change)),
     remove(key) {

@@ -1,8 +1,9 @@
 /** Saved plans: reading them, and writing them with a failed write offered again. */
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { deletePlan, savePlan, type SaveTarget } from '@/actions/plans';
-import { loadPlan, loadPlansPage } from '@/actions/queries';
+import { loadPlan, loadPlansPage, type PageLoader } from '@/actions/queries';
+import type { Runtime } from '@/actions/runtime';
 import { setSessionPlan } from '@/actions/stay';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime, useSnapshot } from '@/context/runtime';
@@ -15,16 +16,35 @@ import { useRoutes } from './useRoutes';
 
 export const usePlansVersion = (): number => useSnapshot(({ plansVersion }) => plansVersion);
 
-export const usePlanList = (): PagedItems<FeePlan> => usePagedList(loadPlansPage, usePlansVersion());
+/** The plans that lists have loaded since plans last changed. */
+const listed = new WeakMap<Runtime, { version: number; plans: FeePlan[] }>();
+
+const listedNow = (runtime: Runtime): FeePlan[] => {
+  const known = listed.get(runtime);
+  return known?.version === runtime.state.get().plansVersion ? known.plans : [];
+};
+
+const loadAndRemember: PageLoader<FeePlan> = async (runtime, after, limit) => {
+  const version = runtime.state.get().plansVersion;
+  const page = await loadPlansPage(runtime, after, limit);
+  listed.set(runtime, { version, plans: after ? [...listedNow(runtime), ...page] : page });
+  return page;
+};
+
+export const usePlanList = (): PagedItems<FeePlan> => usePagedList(loadAndRemember, usePlansVersion());
 
 export const useActivePlanId = (): string | null => useSnapshot(({ active }) => active?.session.feePlanId ?? null);
 
-/** Undefined while it loads; null with no id, or when there is no such plan. */
+/**
+ * A plan as it was when the screen opened: undefined while it loads, null with no id or no such plan.
+ * One that a list has shown is there at once.
+ */
 export function useStoredPlan(id: string | undefined): FeePlan | null | undefined {
   const runtime = useRuntime();
+  const [known] = useState(() => (id ? listedNow(runtime).find((plan) => plan.id === id) : null));
   const load = useCallback(() => loadPlan(runtime, id ?? ''), [runtime, id]);
-  const plan = useLoaded(id ? load : null);
-  return id ? plan : null;
+  const loaded = useLoaded(known === undefined ? load : null);
+  return known === undefined ? loaded : known;
 }
 
 export function useSavePlan(): (plan: PlanContent, target: SaveTarget) => Promise<boolean> {

@@ -12,11 +12,15 @@ import type { ScreenProps } from '@/hooks/useRoutes';
 
 function Editing({ stored, params }: { stored: FeePlan | null; params: StackRoutes['PlanEditor'] }): ReactElement {
   const { editor, save, remove } = usePlanEditor(stored, params);
+  // What keeps a saved plan from giving an amount is what its editor is opened for.
+  const withheld = stored?.hasUnsupported === true;
+  const terms = <PlanTerms editor={editor} />;
   return (
     <Page title={stored ? 'プランを編集' : '新しいプラン'} footer={<ActionButton label="保存" onPress={save} />}>
+      {withheld && terms}
       <PlanName editor={editor} />
       <TariffEditor editor={editor} />
-      <PlanTerms editor={editor} />
+      {!withheld && terms}
       {remove && <ActionButton look="danger" label="このプランを削除" onPress={remove} />}
     </Page>
   );

@@ -71,7 +71,7 @@ export function TariffRow(props: Props): ReactElement {
         <Icon name={open && !row.removed ? 'chevron-up' : 'chevron-down'} size={16} tone="muted" />
       </Tappable>
       {row.removed && (
-        <View className={`${UNDER_ROW} mb-2`}>
+        <View className={`${UNDER_ROW} mb-2 flex-wrap`}>
           <View>
             <Chip label="元に戻す" onPress={() => editor.changeRow(row.key, { removed: false })} />
           </View>

@@ -15,7 +15,7 @@ interface LineProps {
 export function TariffLine({ line: { days, hours, price, note }, tone }: LineProps): ReactElement {
   const toneOf = (text: string): Tone => tone ?? (text === UNFILLED ? 'muted' : 'body');
   return (
-    <View className="flex-row flex-wrap items-baseline justify-end gap-x-1.5">
+    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
       <Txt size="caption" heavy tone={tone ?? 'muted'} className="w-[2.75rem]">
         {days}
       </Txt>
@@ -27,7 +27,7 @@ export function TariffLine({ line: { days, hours, price, note }, tone }: LinePro
           </Txt>
         )}
       </Txt>
-      <Txt size="small" heavy tone={toneOf(price)}>
+      <Txt size="small" heavy tone={toneOf(price)} className="ml-auto">
         {price}
       </Txt>
     </View>

@@ -57,7 +57,7 @@ export function Field(props: Props): ReactElement {
 
   // An empty field that the driver only passed through is not yet a mistake.
   const shown = revealed || (left && input.value !== '') ? error : undefined;
-  const whole = useReveal(revealed ? focusRequest : 0, focused);
+  const whole = useReveal(focusRequest, focused);
   return (
     <View ref={whole} collapsable={false} className={`gap-1.5 ${className}`}>
       <FieldLabel label={label} />
