@@ -83,8 +83,6 @@ export const placeAt = ({ lat, lng, accuracyM }: Position): Place => ({
   pinByHand: accuracyM === null,
 });
 
-export const placeFromFix: (fix: Fix) => Place = placeAt;
-
 export const missingPlace = (locationProblem: LocationProblem): Place => ({
   ...PENDING_PLACE,
   locationStatus: locationProblem === 'denied' ? 'denied' : 'unavailable',

@@ -180,7 +180,7 @@ test('a rough pin urges a floor, bay and photo, in a card that stays put; they o
   assert.equal(await storedPhotos(), 1);
 
   await app.end();
-  await app.tap(/2027年1月6日/);
+  await app.tap(/B2 C-12/);
   await app.tap('この履歴を削除');
   await app.answer('削除する');
   await app.see('まだ記録がありません');

@@ -84,5 +84,13 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
 export function FullMap({ route, navigation }: ScreenProps<'FullMap'>): ReactElement | null {
   const { sessionId, moving = false } = route.params;
   const record = useSessionRecord(sessionId);
-  return record && <Map record={record} moving={moving} onMove={() => navigation.setParams({ moving: true })} />;
+  return (
+    record && (
+      <Map
+        record={record}
+        moving={moving && record.session.endedAt === null}
+        onMove={() => navigation.setParams({ moving: true })}
+      />
+    )
+  );
 }

@@ -78,7 +78,8 @@ export function GridMarks({ scene: { pin, own, lost, viewport }, stand = standSt
         <View
           testID="accuracy-circle"
           style={[boxAround(car, 2 * radius), { backgroundColor: `${tint}99` }]}
-          className="rounded-full border border-muted"
+          // Unclipped, iOS draws the border into a bitmap as large as the circle.
+          className="overflow-hidden rounded-full border border-muted"
         />
       )}
       {car && driver && <Trail from={driver} to={car} />}
