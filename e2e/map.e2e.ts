@@ -69,7 +69,10 @@ test('550 m from a rough pin the arrow points; standing still keeps it, and a lo
   await app.page.context().setGeolocation(northOfStation(550));
   await app.tap('南へ 約550m・徒歩7分');
   await app.see('ピンは誤差 約600mです。');
-  await app.page.evaluate(`dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', { alpha: 20 }))`);
+  // Chromium reports once that it has no compass, so the stand-in keeps reporting, as a real one does.
+  await app.page.evaluate(
+    `setInterval(() => dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', { alpha: 20 })), 200)`,
+  );
   const arrow = app.page.getByRole('img', { name: '車の方向を指す矢印' });
   await arrow.waitFor();
   await app.page.waitForTimeout(8000);
@@ -155,6 +158,27 @@ test('the pin is moved by dragging the map, and the move is undone', async (t) =
   await app.see('誤差 約12m');
 });
 
+test('a pinch zooms about the place between the fingers', async (t) => {
+  const app = await openApp(t, { hasTouch: true });
+  await app.park();
+  await app.tap('ピンを直す');
+  const car = app.page.getByRole('img', { name: '車の位置' }).filter({ visible: true });
+  await app.button('ここに決定').waitFor();
+  const [x, y] = await middleOf(car);
+  const browser = await app.page.context().newCDPSession(app.page);
+  const fingers = (type, apart) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: apart ? [-1, 1].map((side) => ({ x: x - 60, y: y + side * apart })) : [],
+    });
+  await fingers('touchStart', 30);
+  for (let apart = 35; apart <= 120; apart += 5) await fingers('touchMove', apart);
+  await fingers('touchEnd');
+  await app.see('↑北');
+  const [pinchedX, pinchedY] = await middleOf(car);
+  assert.ok(pinchedX > x + 50 && Math.abs(pinchedY - y) < 15, `${pinchedX - x}, ${pinchedY - y}`);
+});
+
 test('a rough pin urges a floor, bay and photo, in a card that stays put; they outlast a reload and go with their session', async (t) => {
   const app = await openApp(t, { geolocation: { ...STATION, accuracy: 90 }, permissions: ['geolocation', 'camera'] });
   const storedPhotos = () =>
@@ -180,6 +204,7 @@ test('a rough pin urges a floor, bay and photo, in a card that stays put; they o
   assert.equal(await storedPhotos(), 1);
 
   await app.end();
+  await app.tab('履歴');
   await app.tap(/B2 C-12/);
   await app.tap('この履歴を削除');
   await app.answer('削除する');

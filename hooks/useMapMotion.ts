@@ -23,6 +23,7 @@ interface MapMotion {
 export function useMapMotion({ viewport, change, startGliding }: MapView): MapMotion {
   const motion = useSharedValue(STILL);
   const middle = useSharedValue<Point>({ x: 0, y: 0 });
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const underWay = useSharedValue(0);
   const [least, most] = zoomRange(viewport);
   useLayoutEffect(() => motion.set(STILL), [motion, viewport]);
@@ -52,12 +53,17 @@ export function useMapMotion({ viewport, change, startGliding }: MapView): MapMo
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
     .onStart(begin)
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // The pinch's own focal point is relative to the page in a browser. Its touches are relative to the map everywhere.
+    .onTouchesMove(({ allTouches: [a, b] }) => {
+      'worklet';
+      if (a && b) focus.set({ x: (a.x + b.x) / 2 - middle.get().x, y: (a.y + b.y) / 2 - middle.get().y });
+    })
+    .onChange(({ scaleChange }) => {
       'worklet';
       const last = motion.get();
       const scale = clamp(last.scale * scaleChange, least, most);
-      const about = (focus: number, shift: number): number => focus + ((shift - focus) * scale) / last.scale;
-      motion.set({ x: about(focalX - middle.get().x, last.x), y: about(focalY - middle.get().y, last.y), scale });
+      const about = (fixed: number, shift: number): number => fixed + ((shift - fixed) * scale) / last.scale;
+      motion.set({ x: about(focus.get().x, last.x), y: about(focus.get().y, last.y), scale });
     })
     .onEnd(end);
   const tap = Gesture.Tap()

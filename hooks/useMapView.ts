@@ -1,16 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Whereabouts } from '@/domain/direction';
 import { type Fix, type Position, positionOf } from '@/domain/fixes';
 import type { Place } from '@/domain/sessions';
 import { ALL_JAPAN, type Room, viewAround, viewOfBoth, type Viewport } from '@/domain/viewport';
-
-/** The app's column is never wider than this. */
-const WIDEST_MAP = 560;
-
-/** A map is as wide as the screen, so it can be drawn without being measured. */
-export const useMapWidth = (): number => Math.min(WIDEST_MAP, useWindowDimensions().width);
 
 /** What a map draws. */
 export interface Scene {

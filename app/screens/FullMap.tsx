@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { MovableMap } from '@/components/map/MovableMap';
 import { PinCaption } from '@/components/map/PinCaption';
@@ -12,15 +11,12 @@ import { Chip } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageFrame, Scroller } from '@/components/ui/Page';
 import type { SessionRecord } from '@/domain/sessions';
+import { useFullMapRoom } from '@/hooks/useMapRoom';
 import { useMapTiles } from '@/hooks/useMapTiles';
-import { useMapView, useMapWidth, useScene } from '@/hooks/useMapView';
+import { useMapView, useScene } from '@/hooks/useMapView';
 import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
 import { useWhereabouts } from '@/hooks/useSensors';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
-
-/** The title and the footer, and a strip at the map's top and foot for its scale and the distance. */
-const COVERED_HEIGHT = 340;
-const LEAST_ROOM = 120;
 
 function NoMap({ sessionId, waiting }: { sessionId: string; waiting: boolean }): ReactElement {
   const routes = useRoutes();
@@ -45,9 +41,8 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
   const { session } = record;
   const isActive = session.endedAt === null;
   const [whereabouts] = useWhereabouts(isActive);
-  const { top, bottom } = useSafeAreaInsets();
-  const height = Math.max(LEAST_ROOM, useWindowDimensions().height - top - bottom - COVERED_HEIGHT);
-  const view = useMapView(useScene(session, whereabouts, { width: useMapWidth(), height }), moving);
+  const [room, onLayout] = useFullMapRoom();
+  const view = useMapView(useScene(session, whereabouts, room), moving);
   const tiles = useMapTiles(view.pin);
   const draggable = view.pin !== null || view.own !== null || tiles.showing;
   const noMap = <NoMap sessionId={session.id} waiting={whereabouts.signal === 'awaited'} />;
@@ -70,7 +65,7 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
       }
       footer={moving ? <PinMover session={session} view={view} draggable={draggable} /> : caption}
     >
-      <MovableMap view={view} tiles={tiles} aiming={moving} instead={!draggable && noMap}>
+      <MovableMap view={view} tiles={tiles} aiming={moving} onLayout={onLayout} instead={!draggable && noMap}>
         {isActive && !moving && view.pin && (
           <View className="absolute bottom-3 left-4 max-w-[72%] flex-row">
             <WayChip pin={view.pin} whereabouts={whereabouts} />

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import type { SessionRecord } from '@/domain/sessions';
+import { useMapWidth } from '@/hooks/useMapRoom';
 import { useMapSnapshot } from '@/hooks/useMapSnapshot';
 import { useMapTiles } from '@/hooks/useMapTiles';
-import { useMapWidth, useScene } from '@/hooks/useMapView';
+import { useScene } from '@/hooks/useMapView';
 import { useRoutes } from '@/hooks/useRoutes';
 import { useWhereabouts } from '@/hooks/useSensors';
 

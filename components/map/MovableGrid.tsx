@@ -12,7 +12,7 @@ import { GridLines, GridMarks, gridOrigin, GridScale } from './Grid';
 /** The lines are drawn once, a little larger than the map. A pinch past this halves or doubles their squares. */
 const LEAST_LINE_SCALE = 0.8;
 /** How much taller than its `room` the map may be. */
-const SPARE_HEIGHT = 160;
+const SPARE_HEIGHT = 180;
 const CENTRE = { position: 'absolute', left: '50%', top: '50%', pointerEvents: 'none' } as const;
 
 /** The grid under the driver's fingers. Fills its parent. */

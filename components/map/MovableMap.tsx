@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { RoundButton } from '@/components/ui/RoundButton';
 import { moved } from '@/domain/viewport';
@@ -18,6 +18,7 @@ interface Props {
   aiming: boolean;
   /** Shown in place of a map that has nothing on it to steer by. The tiles go on loading under it. */
   instead: ReactNode;
+  onLayout: (event: LayoutChangeEvent) => void;
   /** Stands over the map. */
   children: ReactNode;
 }
@@ -49,9 +50,9 @@ function Buttons({ view }: { view: MapView }): ReactElement {
 }
 
 /** The full map, which drags and zooms: Google's when its tiles are there, and our grid otherwise. Fills its parent. */
-export function MovableMap({ view, tiles, aiming, instead, children }: Props): ReactElement {
+export function MovableMap({ view, tiles, aiming, instead, onLayout, children }: Props): ReactElement {
   return (
-    <View className="flex-1 overflow-hidden">
+    <View onLayout={onLayout} className="flex-1 overflow-hidden">
       <TileLayer tiles={tiles} scene={view} controls={view} inset={NO_INSET} />
       {instead ? (
         <View className="flex-1 bg-page">{instead}</View>

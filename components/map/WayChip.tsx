@@ -23,7 +23,14 @@ export function WayChip({ pin, whereabouts }: { pin: Position; whereabouts: Wher
       onPress={() => routes.navigate('CarDirection')}
       className="min-h-11 shrink flex-row items-center gap-1 rounded-full border border-line bg-card pl-3.5 pr-2.5"
     >
-      <Txt testID="distance" size="small" heavy numberOfLines={2} maxFontSizeMultiplier={1.25} className="shrink">
+      <Txt
+        testID="distance"
+        size="small"
+        heavy
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
+        className="shrink web:text-[length:min(0.875rem,17px)] web:leading-[1.35]"
+      >
         {whereabouts.signal === 'live' ? describeWay(wayToCar(whereabouts.fix, pin)) : NO_WAY[whereabouts.signal]}
       </Txt>
       <Icon name="chevron-forward" size={16} tone="muted" />

@@ -51,8 +51,9 @@ test('a past stay’s floor is corrected in the same editor', async () => {
   await tap('4F', 'radio');
   await tap('完了');
   await endParking();
+  await tap('履歴を見る');
   await tap(/4F/);
-  await tap(/4F.*編集/);
+  await tap('編集');
   type('階', '9');
   await tap('完了');
   expect(screen.getByTestId('spot')).toHaveTextContent(/9F/);
