@@ -72,7 +72,7 @@ test('a gap gives its reason, and is mended from there', async (t) => {
   await app.tap('保存');
   await app.see('2:00〜8:00の料金が未設定です');
   await app.tap('足りない時間帯を入力');
-  await app.tap('無料にする');
+  await app.fill('料金', '0');
   await app.tap('保存');
   await app.amountIs('¥200');
   await app.see('<b>"駅前"</b>🚗');
