@@ -158,6 +158,21 @@ test('the pin is moved by dragging the map, and the move is undone', async (t) =
   await app.see('誤差 約12m');
 });
 
+test('a tap on the map moves the crosshair, unless it is the second of a double tap on ピンを直す', async (t) => {
+  const app = await openApp(t);
+  await app.park();
+  await app.button('ピンを直す').scrollIntoViewIfNeeded();
+  await app.page.waitForTimeout(600);
+  const [x, y] = await middleOf(app.button('ピンを直す'));
+  await app.page.mouse.dblclick(x, y, { delay: 40 });
+  const coordinates = app.page.getByRole('textbox', { name: 'ピンの座標' });
+  await app.page.waitForTimeout(600);
+  assert.equal(await coordinates.inputValue(), AT_STATION);
+  await app.page.mouse.click(40, 200);
+  await app.page.waitForTimeout(300);
+  assert.notEqual(await coordinates.inputValue(), AT_STATION);
+});
+
 test('a pinch zooms about the place between the fingers', async (t) => {
   const app = await openApp(t, { hasTouch: true });
   await app.park();

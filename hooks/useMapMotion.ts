@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { type Motion, moved, type Point, zoomRange } from '@/domain/viewport';
 
 import type { MapView } from './useMapView';
+import { followsPress } from './useSingleTap';
 
 const STILL: Motion = { x: 0, y: 0, scale: 1 };
 /** A finger that slides further than this is dragging. */
@@ -69,9 +70,9 @@ export function useMapMotion({ viewport, change, startGliding }: MapView): MapMo
   const tap = Gesture.Tap()
     .withTestId('map-tap')
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => {
-      'worklet';
-      scheduleOnRN(settle, { x: middle.get().x - x, y: middle.get().y - y });
+    .runOnJS(true)
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      if (!followsPress({ x: absoluteX, y: absoluteY })) settle({ x: middle.get().x - x, y: middle.get().y - y });
     });
 
   return {

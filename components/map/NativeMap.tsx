@@ -4,6 +4,7 @@ import GoogleMap, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { BRAND, LIGHT } from '@/constants/palette';
 import { fromRegion, toRegion, viewAround, type Viewport } from '@/domain/viewport';
+import { followsPress } from '@/hooks/useSingleTap';
 import { pictureOfMap } from '@/services/glances/mapPicture';
 import type { LatLng } from '@/utils/geo';
 
@@ -64,6 +65,7 @@ export function NativeMap({ scene, controls, inset, ready, onLoaded, onSnapshot 
       onMapReady={() => setLaidOut(true)}
       onMapLoaded={onLoaded}
       onPress={({ nativeEvent: { coordinate: at } }) =>
+        followsPress() ||
         controls?.change((last) => ({ ...last, centre: { lat: at.latitude, lng: at.longitude, accuracyM: null } }))
       }
       onRegionChangeStart={(_region, { isGesture }) => isGesture && controls?.startGliding()}
