@@ -117,7 +117,7 @@ for (const [condition, { rootFontSize, ...options }] of Object.entries(CONDITION
     await page.waitForTimeout(1500);
     await check('direction-arrow', '矢印の方向に車があります');
     await app.tap('戻る');
-    await app.tap('地図を全画面で表示');
+    await app.button('地図を全画面で表示').press('Enter');
     await check('full-map', '車の位置');
     await app.tap('ピンを直す');
     await check('move-pin', 'ここに決定');
