@@ -1,128 +1,79 @@
-import { is } from 'valibot';
-
+/** From the lines of a sign to a draft plan, and the questions that it leaves. docs/sign-reading.md has the method. */
 import { suggestPlanName } from '@/domain/fees/describe';
-import { fromShorthand } from '@/domain/fees/openings';
+import { PLAN_LIMITS, type PlanContent } from '@/domain/fees/rules';
 import { NO_DISCOUNT } from '@/domain/fees/stay';
-import { type FeeRules, PLAN_LIMITS } from '@/domain/fees/rules';
-import { feeRulesSchema } from '@/domain/fees/schema';
 import { exceedsLimits, layOut, TEXT_LIMITS } from '@/domain/text/layout';
 import type { TextLine } from '@/domain/text/lines';
 import { linesOf } from '@/domain/text/passage';
 import { formatCount } from '@/utils/format';
-import { DAY_MINUTES } from '@/utils/jst';
 
-import { askDoubtful, askLeftovers } from './accounting';
-import { attach } from './attach';
-import { Calendar } from './calendar';
-import { draftCaps } from './caps';
-import type { LineRefs, SignAnswers, SignDraft } from './draft';
-import { Inquiry } from './inquiry';
-import { draftOpening } from './opening';
-import { checkFigures } from './plausibility';
-import { draftPeriods } from './rates';
-import { chooseGroup, settleSections } from './sections';
-import { findName, toRows, toSentences } from './sentences';
-import { liftSideLabels } from './sideLabels';
-import { findTables } from './tables';
-import { toTerms, wordsOf } from './terms';
-import { isAnchor } from './tokens';
+import type { SignAnswers, SignDraft } from './draft';
+import { about, interpret, type Interpretation, type Sign } from './interpret';
+import { toChunks } from './labels/chunks';
+import { toRows } from './layout/rows';
+import { liftSideLabels } from './layout/sideLabels';
+import { takeTablesApart } from './layout/tables';
+import { confirmDoubtful, toQuestions, wordsOn } from './questions';
+import { findName } from './sentences/name';
+import { type Statement, toStatements } from './sentences/statements';
+import { feeSignature } from './weighing/sameFees';
+import { weigh, type Weighed } from './weighing/weigh';
 
-/** More prices than any one tariff has. */
-const MOST_PRICES = 150;
+/** More than any tariff has. */
+const PHRASE_LIMIT = 600;
+/** The readings that are tried, times the phrases in each. */
+const WORK_LIMIT = 3000;
 
-const TOO_MUCH =
-  `文字が多すぎて読み取れません（上限は${TEXT_LIMITS.lines}行、1行${TEXT_LIMITS.lineLength}文字、` +
-  `全体で${formatCount(TEXT_LIMITS.characters)}文字、金額${MOST_PRICES}個です）。料金の部分だけを写してください。`;
-const NO_TARIFF = '時間貸しの料金が見つかりませんでした。撮り直すか、料金を入力してください。';
+const TOO_LONG =
+  `文字が多すぎて読み取れません（${TEXT_LIMITS.lines}行、${formatCount(TEXT_LIMITS.characters)}字まで）。` + '料金の部分だけを撮り直してください。';
+const NO_PRICE = '駐車料金を見つけられませんでした。';
 
-const withoutPlan = (id: string, text: string, unusedLines: LineRefs): SignDraft => ({
+const noPlan = (lines: readonly TextLine[], id: string, text: string): SignDraft => ({
   plan: null,
-  questions: [{ id, text, lines: [], choices: [] }],
   discount: NO_DISCOUNT,
+  questions: [{ id, text, lines: [], choices: [] }],
   remarks: [],
-  sources: { name: [], limit: [], openings: [], unsupported: [], periods: [], caps: [] },
-  unusedLines,
+  sources: { name: [], limit: [], unsupported: [], openings: [], periods: [], caps: [] },
+  unusedLines: lines.map((_, line) => line),
 });
 
-const linesExcept = (lines: readonly TextLine[], used: ReadonlySet<number>): LineRefs =>
-  lines.flatMap(({ text }, line) => (used.has(line) || text.trim() === '' ? [] : [line]));
+const feesOf = ({ reading, result }: Weighed<Interpretation>): string =>
+  reading.unsupported.length > 0 ? 'unsupported' : `${feeSignature(result.rules)} ${[...reading.doubts.keys()].filter((id) => /^(gap|purpose|daypart)/.test(id))}`;
 
-/** With no question open, the rules must be fit to save. */
-function askUnlessSavable(rules: FeeRules, inquiry: Inquiry): void {
-  if (rules.periods.length === 0 && !inquiry.questions.some(({ blank }) => blank && 'period' in blank)) {
-    inquiry.ask({
-      id: 'no-rate',
-      text: () => '「30分200円」のような時間ごとの料金が見つかりませんでした。看板を見て入力してください。',
-      about: [],
-      blank: { period: { dayType: 'all', startMin: 0, endMin: DAY_MINUTES } },
-    });
-  }
-  if (!is(feeRulesSchema, rules)) {
-    const text = (): string => '登録できる範囲を超える数字があります。看板を見て直してください。';
-    inquiry.ask({ id: 'out-of-range', text, about: [] });
-  }
+function toPlan({ reading, result }: Weighed<Interpretation>, name: Statement | undefined, lines: readonly TextLine[]): PlanContent {
+  const { rules, caseNames } = result;
+  const chosen = caseNames.length > 0 ? `（${caseNames.join('・')}）`.slice(0, PLAN_LIMITS.name.max / 2) : '';
+  const notes = new Set(reading.unsupported.map((words) => wordsOn(lines, words.lines)));
+  return {
+    ...rules,
+    name: (name?.written ?? suggestPlanName(rules)).slice(0, PLAN_LIMITS.name.max - chosen.length) + chosen,
+    autoNamed: !name && !chosen,
+    hasUnsupported: notes.size > 0,
+    unsupportedNote: [...notes].join('\n').slice(0, PLAN_LIMITS.unsupportedNote.max),
+  };
 }
 
-/** A draft plan from the text of a fee sign. docs/sign-reading.md describes the stages. */
+/** Reading the same lines again with a question's id and one of its choices settles that question. */
 export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}): SignDraft {
-  if (exceedsLimits(lines)) return withoutPlan('too-much', TOO_MUCH, []);
-  const sentences = toSentences(layOut(lines));
-  const rows = toRows(sentences);
-  const tokens = rows.flatMap((row) => row.tokens);
-  if (tokens.filter(isAnchor).length > MOST_PRICES) return withoutPlan('too-much', TOO_MUCH, []);
-  const { entries, notes } = attach(findTables(liftSideLabels(rows)));
-  if (!entries.some(({ anchor, said }) => anchor.kind === 'price' && said.length > 0)) {
-    return withoutPlan('no-tariff', NO_TARIFF, linesExcept(lines, new Set()));
-  }
+  if (exceedsLimits(lines)) return noPlan(lines, 'too-long', TOO_LONG);
+  const statements = toStatements(layOut(lines));
+  const rows = toRows(statements);
+  const phrases = [...rows, ...about({ statements }, 'note')].reduce((sum, { tokens }) => sum + tokens.length, 0);
+  if (phrases > PHRASE_LIMIT) return noPlan(lines, 'too-long', TOO_LONG);
+  const sign: Sign = { statements, ...toChunks(takeTablesApart(liftSideLabels(rows))) };
+  if (!sign.prices.some(({ anchor }) => anchor.kind === 'price')) return noPlan(lines, 'no-price', NO_PRICE);
 
-  const inquiry = new Inquiry(lines, answers);
-  const calendar = new Calendar(tokens, inquiry);
-  const terms = settleSections(chooseGroup(toTerms(entries, inquiry), inquiry), inquiry);
-  const { freeLines, firstBlockLines, used: openingWords, ...opening } = draftOpening(terms, notes, calendar, inquiry);
-  const periods = draftPeriods(terms, calendar, inquiry);
-  const { caps, used: capWords } = draftCaps(terms, notes, calendar, inquiry);
-
-  const used = [...entries.flatMap(wordsOf), ...openingWords, ...capWords, ...calendar.consulted];
-  checkFigures(terms, periods, caps, inquiry);
-  askLeftovers(sentences, used, inquiry);
-  askDoubtful(lines, sentences, new Set(linesOf(used)), inquiry);
-  const rules: FeeRules = {
-    openings: fromShorthand(opening),
-    limitMinutes: null,
-    rounding: 'up',
-    hasUnsupported: inquiry.unsupported.length > 0,
-    periods: periods.map(({ dayType, startMin, endMin, unitMinutes, unitYen }) => ({
-      dayType,
-      startMin,
-      endMin,
-      fromMinutes: 0,
-      unitMinutes,
-      unitYen,
-    })),
-    caps: caps.map(({ cap }) => ({ ...cap, fromMinutes: 0 })),
-  };
-  askUnlessSavable(rules, inquiry);
-
-  const name = findName(sentences);
-  const conditions = new Set(inquiry.unsupported.map((part) => inquiry.wordsOf(part.lines)));
+  const weighed = weigh(answers, { read: (reading) => interpret(sign, reading), feesOf, trials: Math.floor(WORK_LIMIT / phrases) });
+  const { reading, result, open } = weighed;
+  confirmDoubtful(lines, statements, reading);
+  const name = findName(statements);
+  const used = new Set(linesOf(statements.filter((one) => one === name || !['notice', 'other', 'name'].includes(one.topic))));
   return {
-    plan: {
-      ...rules,
-      name: (name?.written ?? suggestPlanName(rules)).slice(0, PLAN_LIMITS.name.max),
-      autoNamed: !name,
-      unsupportedNote: [...conditions].join('\n').slice(0, PLAN_LIMITS.unsupportedNote.max),
-    },
-    discount: NO_DISCOUNT,
-    questions: inquiry.questions,
-    remarks: inquiry.remarks,
-    sources: {
-      name: name?.lines ?? [],
-      limit: [],
-      openings: rules.openings.map(() => ({ id: 'opening', lines: [...freeLines, ...firstBlockLines] })),
-      unsupported: linesOf(inquiry.unsupported),
-      periods: periods.map(({ lines }) => ({ id: `period-${lines.join()}`, lines })),
-      caps: caps.map(({ lines }) => ({ id: `cap-${lines.join()}`, lines })),
-    },
-    unusedLines: linesExcept(lines, new Set(linesOf([...used, ...inquiry.unsupported, ...(name ? [name] : [])]))),
+    plan: toPlan(weighed, name, lines),
+    discount: result.discount,
+    questions: toQuestions([...open, ...reading.doubts.values()], lines),
+    remarks: [],
+    sources: { ...result.sources, name: name?.lines ?? [], limit: linesOf(about(sign, 'limit')), unsupported: linesOf(reading.unsupported) },
+    unusedLines: lines.flatMap((_, line) => (used.has(line) ? [] : [line])),
   };
 }

@@ -1,3 +1,4 @@
+import { KANJI_FIGURE, readKanjiFigure } from './kanjiFigures';
 import type { Piece } from './layout';
 import { joinRow, type Passage, type Replacement, rewrite } from './passage';
 
@@ -16,6 +17,7 @@ const MISREAD_WORDS: [RegExp, string][] = [
   [/(?<=\d\d)[丹冂]/g, '円'],
   [/オ[ー~一-]ル[タ夕]イム/g, 'オールタイム'],
   [/迄/g, 'まで'],
+  [/[±士](?=[・、,]?日[・、,]?祝)/g, '土'],
 ];
 
 /** Applied in order. */
@@ -30,7 +32,7 @@ const REWRITES: [RegExp, Replacement][] = [
   [/\\(?= ?\d)/g, '¥'],
   // Letters inside a figure. Those of a word, as in "No1" or "1Lot", stay.
   [
-    /(?:(?<![A-Za-z])|(?<=[AP]M))[Oo〇○lI]*(?:[\d:,.][Oo〇○lI]*)+(?![a-gi-ln-z])/g,
+    /(?:(?<![A-Za-z])|(?<=[AP]M))[Oo〇○lI]{0,4}(?:[\d:,.][Oo〇○lI]{0,4}){1,12}(?![a-gi-ln-z])/g,
     (found) => (/\d/.test(found) ? asDigits(found) : found),
   ],
   [/(?<![A-Za-z])[lI][Oo]*(?= ?[円分時])|(?<=\d ?: ?)[Oo]{2}|(?<=\d)\|(?=\d)|\|(?=\d0円)/g, asDigits],
@@ -42,8 +44,9 @@ const REWRITES: [RegExp, Replacement][] = [
   [/(?<![\d:,./-])[1-9] \d(?= ?(?:分|時|:\d))|(?<=:)\d \d(?!\d)/g, withoutSpaces],
   // A space is kept only where it parts two figures or two words.
   [/(?<![\d時間分a-z]) | (?![\d¥a-z])|(?<=[時間分]) (?=[a-z])/g, ''],
-  [/(?<=[\d時分半mh月火水木金土日曜])[ー一](?=[\d¥翌午朝ap月火水木金土日])/g, '-'],
+  [/(?<=[\d時分半mh月火水木金土日曜])(?:ー|一(?!日))(?=[\d¥翌午朝ap月火水木金土日])/g, '-'],
   ...MISREAD_WORDS,
+  [KANJI_FIGURE, readKanjiFigure],
 ];
 
 /** One row as text with a single spelling for each character, and with the recogniser's usual slips undone. */

@@ -3,6 +3,8 @@ import { leftOf, type Piece, rightOf } from './layout';
 /** Where one character came from. */
 export interface Glyph {
   piece: Piece;
+  /** Its index in the piece's text. */
+  at: number;
   row: number;
   /** Counts the wide gaps to its left in the row. */
   cell: number;
@@ -37,13 +39,13 @@ export function joinRow(pieces: readonly Piece[], row: number): Passage {
     const scale = piece.place ? piece.place.width / lengthOf(piece.text) : 0;
     let x = piece.place ? leftOf(piece.place) : 0;
     if (previous) {
-      glyphs.push({ piece: previous, row, cell, x, spaced: false });
+      glyphs.push({ piece: previous, at: previous.text.length, row, cell, x, spaced: false });
       if (isWideGap(previous, piece)) cell++;
     }
     let spaced = index > 0;
-    for (const character of piece.text.split('')) {
+    for (const [at, character] of piece.text.split('').entries()) {
       const width = widthOf(character) * scale;
-      glyphs.push({ piece, row, cell, x: x + width / 2, spaced });
+      glyphs.push({ piece, at, row, cell, x: x + width / 2, spaced });
       x += width;
       spaced = character === ' ';
     }
@@ -88,3 +90,10 @@ export const linesOf = (things: readonly { lines: readonly number[] }[]): number
 
 export const linesOfPassage = ({ glyphs }: Passage): number[] =>
   linesOf([...new Set(glyphs.map(({ piece }) => piece))]);
+
+/** The same stretch as the sign spells it. */
+export function writtenText({ glyphs }: Passage): string {
+  const stretches = new Map<Piece, [from: number, to: number]>();
+  for (const { piece, at } of glyphs) stretches.set(piece, [stretches.get(piece)?.[0] ?? at, at + 1]);
+  return [...stretches].map(([{ text }, [from, to]]) => text.slice(from, to)).join(' ');
+}

@@ -1,7 +1,7 @@
 /** The compact form of signs-*.jsonl, described in docs/sign-reading.md. */
-import { period, plan, rollingCap, windowCap } from '../support/plans';
+import { dayCap, opening, period, plan, rollingCap, windowCap } from '../support/plans';
 
-const DAYS = { wd: 'weekday', we: 'weekendHoliday', ms: 'monToSat', sh: 'sundayHoliday' };
+const DAYS = { all: 'all', wd: 'weekday', we: 'weekendHoliday', ms: 'monToSat', sh: 'sundayHoliday' };
 
 /** Rows are parted by `;` and cells by `|`. A cell `^` merges with the one above. */
 export function drawGrid(sign, tilt = 0) {
@@ -22,26 +22,31 @@ export function drawGrid(sign, tilt = 0) {
 }
 
 function toPlan(tariff) {
-  const rules = plan({ periods: [], caps: [] });
+  const [periods, caps, openings] = [[], [], new Map()];
   for (const part of tariff.split(',')) {
-    const [, word, days, from, to, size, yen, once] =
-      /^(free|grace|first|cap)? ?(wd|we|ms|sh)? ?(?:([\d.]+)-([\d.]+) )?(\d+|day)?(?:\/(\d+))?( once)?$/.exec(
+    const [, word, days = 'all', from, to, after, size, yen, once] =
+      /^(free|grace|tier|cap)? ?(wd|we|ms|sh|\[.*\])? ?(?:([\d.]+)-([\d.]+) )?(?:(\d+)\+ )?(\d+|day|stay|window)?(?:\/(\d+))?( once)?$/.exec(
         part.trim(),
       );
+    const dayType = DAYS[days] ?? days.slice(1, -1).split(' ');
     const hours = from ? [from * 60, to * 60] : [0, 1440];
-    const terms = { dayType: DAYS[days] ?? 'all', repeats: !once };
-    if (word === 'first') rules.firstBlock = { minutes: +size, yen: +yen };
-    else if (word === 'cap' && from) rules.caps.push(windowCap(+yen, ...hours, terms));
-    else if (word === 'cap')
-      rules.caps.push(rollingCap(+yen, { ...terms, ...(size === 'day' ? { kind: 'calendarDay' } : { hours: +size }) }));
-    else if (word) Object.assign(rules, { freeMinutes: +size, freeKind: word === 'free' ? 'deduct' : 'grace' });
-    else rules.periods.push(period(+size, +yen, ...hours, terms.dayType));
+    const terms = { dayType, fromMinutes: Number(after ?? 0) };
+    if (word === 'cap') {
+      const more = { ...terms, repeats: !once };
+      if (from) caps.push(windowCap(+yen, ...hours, more));
+      else caps.push(size === 'day' ? dayCap(+yen, more) : rollingCap(+yen, { ...more, hours: +size }));
+    } else if (word) {
+      const start = openings.get(days) ?? opening(0, [], { dayType });
+      openings.set(days, start);
+      if (yen) start.tiers.push({ untilMinutes: +size, yen: +yen });
+      else Object.assign(start, { freeMinutes: +size, freeKind: word === 'free' ? 'deduct' : 'grace' });
+    } else periods.push({ ...period(Number(size) || size, +yen, ...hours), ...terms });
   }
-  return rules;
+  return plan({ periods, caps, openings: [...openings.values()] });
 }
 
-export const expandCase = ({ id, sign, tariff }, tilt = 0) => ({
+export const expandCase = ({ id, sign, tariff, mayAsk }, tilt = 0) => ({
   id,
   lines: drawGrid(sign, tilt).reverse(),
-  expect: tariff === 'stop' ? { stop: 'cannot be drafted unasked' } : { plan: toPlan(tariff) },
+  expect: tariff === 'stop' ? { stop: 'cannot be drafted unasked' } : { plan: toPlan(tariff), mayAsk },
 });

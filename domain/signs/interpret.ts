@@ -1,0 +1,66 @@
+/** One reading of a sign, from its prices and labels to its rules. */
+import { PLAN_LIMITS } from '@/domain/fees/rules';
+import type { Discount } from '@/domain/fees/stay';
+
+import { attachLabels } from './labels/attach';
+import type { LabelChunk, PriceChunk } from './labels/chunks';
+import { spreadMeasures, spreadRoles } from './labels/ellipsis';
+import { isCalledCap, labelOf } from './labels/items';
+import { spreadScopes } from './labels/scopes';
+import type { Statement } from './sentences/statements';
+import type { Topic } from './sentences/topics';
+import { assemble, type Assembled } from './tariff/assemble';
+import { readCalendar } from './terms/calendar';
+import { chooseCases } from './terms/cases';
+import { chooseDiscount } from './terms/discounts';
+import { askLeftovers } from './terms/leftovers';
+import { applyNotes } from './terms/notes';
+import { readTerms } from './terms/readTerms';
+import type { Reading } from './weighing/reading';
+import { all } from './words/tokens';
+
+/** What every reading of a sign starts from. */
+export interface Sign {
+  statements: readonly Statement[];
+  prices: readonly PriceChunk[];
+  labels: readonly LabelChunk[];
+}
+
+export interface Interpretation extends Assembled {
+  discount: Discount;
+  /** The vehicle, visitor, lot or season that the prices are for. */
+  caseNames: string[];
+}
+
+export const about = ({ statements }: Pick<Sign, 'statements'>, topic: Topic): Statement[] => statements.filter((one) => one.topic === topic);
+
+function readLimit(sign: Sign): number | null {
+  const limits = about(sign, 'limit').flatMap(({ tokens }) => all(tokens, 'length', 'until', 'over').map(({ minutes }) => minutes));
+  const held = limits.filter((minutes) => minutes >= PLAN_LIMITS.limitMinutes.min && minutes <= PLAN_LIMITS.limitMinutes.max);
+  return held.length > 0 ? Math.min(...held) : null;
+}
+
+export function interpret(sign: Sign, reading: Reading): Interpretation {
+  const { items: labelled, stranded } = attachLabels(sign.prices, sign.labels, reading);
+  spreadRoles(labelled, reading);
+  spreadMeasures(labelled, reading);
+  spreadScopes(labelled, reading);
+
+  const { items: undiscounted, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
+  const items = askLeftovers(undiscounted, reading);
+  // A word on repeating that lands on a rate is about the caps.
+  const astray = items.flatMap((item) => (isCalledCap(item) || (labelOf(item, 'length', 'until')?.minutes ?? Infinity) > 120 ? [] : (labelOf(item, 'repeats') ?? [])));
+  const notes = [...about(sign, 'note').map(({ tokens }) => tokens), ...stranded, ...[...astray, ...items.flatMap((item) => labelOf(item, 'backdated') ?? [])].map((token) => [token])];
+  const { backdated, definitions } = applyNotes(notes, items, reading);
+  const { ranks, names } = chooseCases(items, about(sign, 'exception'), reading);
+  const calendar = readCalendar([...ranks.keys()], reading);
+  const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));
+  const terms = readTerms({ ranks, calendar, definitions, openingHours }, reading);
+  const assembled = assemble({ terms, holidaysApart: calendar.holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) }, reading);
+
+  for (const statement of about(sign, 'unclear')) reading.unclear(statement.order, [statement], 0);
+  for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);
+  const alreadyFree = Math.max(0, ...assembled.rules.openings.map(({ freeKind, freeMinutes }) => (freeKind === 'deduct' ? freeMinutes : 0)));
+  const minutes = Math.max(0, benefit.minutes - (benefit.inAll ? alreadyFree : 0));
+  return { ...assembled, discount: { minutes, yen: benefit.yen }, caseNames: names };
+}

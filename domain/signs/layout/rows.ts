@@ -1,0 +1,35 @@
+import { leftOf, rightOf } from '@/domain/text/layout';
+import type { Place } from '@/domain/text/tilt';
+
+import type { Statement } from '../sentences/statements';
+import { is, type Token } from '../words/tokens';
+
+export interface Row {
+  tokens: Token[];
+  /** What the boxes alone give the row: its column's header and the cells to its left, outermost first. */
+  labels: Token[];
+  /** Names the table column that holds the row. Rows of the sign itself have ''. */
+  column: string;
+  /** A merged cell to the right of its neighbours, which no label of theirs reaches. */
+  apart: boolean;
+}
+
+/** The tariff's phrases, row by row. */
+export function toRows(statements: readonly Statement[]): Row[] {
+  const rows: Row[] = [];
+  for (const token of statements.flatMap(({ topic, tokens }) => (topic === 'tariff' ? tokens : []))) {
+    if (token.kind === 'openingHours') continue;
+    const last = rows.at(-1);
+    if (last?.tokens[0]?.row === token.row) last.tokens.push(token);
+    else rows.push({ tokens: [token], labels: [], column: '', apart: false });
+  }
+  return rows;
+}
+
+export const placesOf = (tokens: readonly Token[]): Place[] => tokens.flatMap(({ piece }) => piece.place ?? []);
+export const leftEdge = (tokens: readonly Token[]): number => Math.min(...placesOf(tokens).map(leftOf));
+export const rightEdge = (tokens: readonly Token[]): number => Math.max(...placesOf(tokens).map(rightOf));
+
+/** Whether the phrases narrow a price that stands elsewhere, as 「1回限り」 and 「土日祝を除く」 do. */
+export const isProviso = (tokens: readonly Token[]): boolean =>
+  tokens.some((token) => token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain'));

@@ -1,0 +1,103 @@
+/** Everything that a sign says, sorted by topic. */
+import type { Piece } from '@/domain/text/layout';
+import { linesOf, linesOfPassage, writtenText } from '@/domain/text/passage';
+
+import { decide } from '../rules';
+import { fold } from '../words/fold';
+import { scan } from '../words/scan';
+import { all, find, hasAnchor, meaningOf, saysCap, type Token } from '../words/tokens';
+import { type Clause, toClauses } from './clauses';
+import { type Sentence, toSentences } from './split';
+import { CONTRACTS, PENALTIES } from './subjects';
+import { type Topic, TOPICS } from './topics';
+
+export interface Statement extends Clause {
+  topic: Topic;
+  row: number;
+}
+
+const topicOf = (clause: Clause, besidePrice: boolean): Topic => decide(TOPICS, { ...clause, besidePrice }) ?? 'other';
+
+const joinClauses = (clauses: readonly Clause[]): Clause => ({
+  text: clauses.map(({ text }) => text).join('、'),
+  written: clauses.map(({ written }) => written).join(' '),
+  lines: linesOf(clauses),
+  order: clauses[0]?.order ?? 0,
+  tokens: clauses.flatMap(({ tokens }) => tokens),
+});
+
+/** 「昼は…、夜は…」 is two notes. */
+function splitNotes(clauses: readonly Clause[]): Clause[] {
+  const groups: Clause[][] = [];
+  for (const clause of clauses) {
+    const group = groups.at(-1);
+    if (group && !(clause.text.includes('は') && group.some(({ text }) => text.includes('は')))) group.push(clause);
+    else groups.push([clause]);
+  }
+  return groups.map(joinClauses);
+}
+
+const isOtherCharge = ({ text }: Clause): boolean => PENALTIES.test(text) || CONTRACTS.test(text);
+const isSumAlone = ({ tokens }: Clause): boolean => !saysCap(tokens) && !find(tokens, 'length', 'until', 'span', 'over');
+
+/** A sentence of prices may hold other subjects too. The sums that follow a penalty or a contract belong to it. */
+function sortClauses(clauses: readonly Clause[], besidePrice: boolean): [Clause, Topic][] {
+  let inCharge = false;
+  return clauses.map((clause) => {
+    const topic: Topic = inCharge && isSumAlone(clause) ? 'notice' : topicOf(clause, besidePrice);
+    inCharge = topic === 'notice' && (inCharge || isOtherCharge(clause));
+    return [clause, topic];
+  });
+}
+
+function sortSentence({ passage, order }: Sentence): Statement[] {
+  const row = passage.glyphs[0]?.row ?? 0;
+  const found = fold(scan(passage, order));
+  // A sentence that wraps is still one row.
+  const clauses = toClauses(all(found, 'price').length > 1 ? found : found.map((token) => ({ ...token, row })));
+  const whole = { ...joinClauses(clauses), text: passage.text.trim(), written: writtenText(passage), lines: linesOfPassage(passage), order };
+  const topic = topicOf(whole, false);
+  let sorted: [Clause, Topic][] = [[whole, topic]];
+  if (topic === 'note') sorted = splitNotes(clauses).map((note) => [note, topic]);
+  else if (topic === 'tariff' && hasAnchor(whole.tokens)) sorted = sortClauses(clauses, true);
+  else if (topic === 'unclear' && clauses.length > 1) {
+    const parts = sortClauses(clauses, false);
+    if (parts.every(([, part]) => part !== 'unclear' && part !== 'other')) sorted = parts;
+  }
+  return sorted.map(([clause, about]) => ({ ...clause, topic: about, row }));
+}
+
+const isEnglish = ({ text }: Clause): boolean =>
+  !/[ぁ-龠]/.test(text) && /[a-z]{3}/.test(text.replace(/min(?:ute)?s?|hours?|hrs|yen|max/g, ''));
+
+/** English that only repeats the Japanese is set aside, so that it neither doubles a price nor heads the next row. */
+function setGlossesAside(statements: readonly Statement[]): Statement[] {
+  const japanese = statements.filter((one) => one.topic !== 'notice' && !isEnglish(one)).flatMap(({ tokens }) => tokens);
+  const said = new Set(japanese.map(meaningOf));
+  const translates = (token: Token): boolean =>
+    said.has(meaningOf(token)) || (token.kind === 'days' && token.sense === 'plain' && Boolean(find(japanese, 'days')));
+  const isGloss = ({ tokens, topic }: Statement): boolean =>
+    topic === 'tariff' && all(tokens, 'price', 'days', 'hours', 'length', 'repeats', 'case').every(translates);
+  if (!hasAnchor(japanese)) return [...statements];
+  return statements.map((one) => (isEnglish(one) && isGloss(one) ? { ...one, topic: 'notice' } : one));
+}
+
+const LONGEST_LABEL = 8;
+
+/** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
+function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
+  const priced = statements.filter(({ topic, tokens }) => topic === 'tariff' && hasAnchor(tokens));
+  const pricedRows = new Set(priced.map(({ row }) => row));
+  const tariffRows = new Set(statements.filter(({ topic }) => topic === 'tariff').map(({ row }) => row));
+  const firstRow = priced[0]?.row ?? Infinity;
+  const isLabel = ({ text, row, tokens }: Statement): boolean => {
+    if (pricedRows.has(row) || (tariffRows.has(row) && row > firstRow)) return true;
+    if (text.length > LONGEST_LABEL) return false;
+    const isAside = tokens.every(({ bracket }) => bracket === 'round');
+    return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || /^[\d,:]+$/.test(text));
+  };
+  return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
+}
+
+export const toStatements = (rows: readonly Piece[][]): Statement[] =>
+  keepPossibleLabels(setGlossesAside(toSentences(rows).flatMap(sortSentence)));

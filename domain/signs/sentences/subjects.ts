@@ -1,0 +1,62 @@
+/** What signs speak of besides their prices. */
+import type { Kind } from '../words/tokens';
+
+/** Sums that an ordinary stay never owes. */
+export const PENALTIES =
+  /紛失|[な無]く[さし]|失く|不正|未払|無断|違反|違法|迷惑駐車|罰金|違約|損害|賠償|再発行|放置|レッカー|撤去|破損|枠外|lost|penalty/;
+
+/** Other ways to pay than by the stay. */
+export const CONTRACTS = /月極|月ぎめ|月決め|月額|定期(?!点検|清掃)|[ヶかカケヵ箇]月|回数券|プリペイド|monthly/;
+
+export const DISCOUNTS =
+  /割引|値引|円引|半額|減免|免除|優待|優遇|無料(?:券|処理|チェック|になり|とな)|サービス(?:券|あり|いたし|します)|[%割](?:引|off|オフ)|discount|validat/;
+
+/** Changes to the price that a plan cannot hold. */
+export const SURCHARGES = /税別|税抜|\+税|別途消費税|割増|変動制|plus tax|surcharge|改定予定|より(?:料金)?改定/;
+
+/** The standard small print. Each is harmless whatever phrases it holds. */
+export const SMALL_PRINT = [
+  /^\W?\(?(?:計算|ご?利用|料金)?例[)):\d]|^\W?例えば/,
+  /(?:設定|最大料金)(?:の|が)(?:設定(?:の|が|されてい))?(?:ない|無い)(?:曜日|時間)|最大料金が設定されていない/,
+  /予告(?:な|無)[くし]|(?:変更|改定|変わ)(?:する|になる|となる|される|る|させていただく|している)(?:場合|こと|可能性)|subject to change/,
+  /(?:入庫|入場)(?:時|日|した日|された日|時点|した時点)の?(?:の曜日|曜日|料金|最大料金)|(?:入庫|入場)(?:した|された|する)曜日/,
+  /(?:割引|提携|優待|サービス券)[^、円]{0,12}(?:ありません|ございません|ません|なし|不可)/,
+  /も(?:料金は)?(?:同(?:一|じ|額|料金|様)|変わりません)|も(?:最大料金[がをは]?)?適用(?:され|し)?(?:ます)?。?$/,
+  /サービス券[^円割無]{0,16}(?:入れ|投入|挿入|使え|(?:使|利)用(?:でき|いただけ|可))/,
+  /^[^\d]{0,12}(?:最大料金|料金)の?(?:適用条件|詳細|内容|条件)?[^\d、]{0,14}(?:ご?確認|お確かめ|ご覧)/,
+  /最大料金(?:の)?適用(?:後|中)も|(?:安い|低い|お得な)(?:方|ほう|料金)[をがの]|自動(?:的に|で)?(?:計算|適用)され/,
+  /(?:一度|1度|途中|いったん|一旦)出庫|再入[庫場]|出し入れ/,
+  /(?:下記|以下|次)の(?:とおり|通り)/,
+];
+
+/** Subjects that may name a time, a day or a vehicle without changing the fee, with the phrases that each accounts for. */
+export const NOTICES: [subject: RegExp, accountsFor: Kind[]][] = [
+  [
+    /営業|開場|閉場|閉鎖|閉門|開門|休業|休館|休場|休園|休み|定休|受付|利用(?:可能)?時間|供用時間|入出[庫場]|[入出][庫場](?:可能|時間|は?でき|不可|のみ)|利用(?:は?でき|いただけ)ません|利用不可|問い?合|コールセンター|管理人|係員|open|closed/,
+    ['hours', 'days', 'daypart', 'length', 'stage', 'case', 'span'],
+  ],
+  [/(?:ロック|フラップ)板?|精算後|出庫して|ゲート/, ['length', 'until', 'over']],
+  [
+    /札|紙幣|硬貨|両替|釣|つり|現金|カード|クレジット|電子マネー|決済|キャッシュレス|pay|領収|インボイス|精算|清算|支払|[前後]払|チケット|駐車券|cash|coins?\b/,
+    ['stage', 'case', 'added'],
+  ],
+  [
+    /優先|車両|車高|サイズ|制限|責任|事故|盗難|約款|規[約定程]|看板|確認|注意|案内|管理|運営|会社|充電|満車|空車|空き|募集|禁止|遠慮|お断り|不可|できません|スペース|\d台|静か|アイドリング|徐行|協力/,
+    ['case', 'daypart'],
+  ],
+];
+
+/** What no notice may say, since it would change the fee. */
+export const FEE_CHANGE =
+  /最大(?!積載|\d+台)|上限|無料|有料(?!駐車|パーキング)|加算|追加|適用(?!条件|時間)|対象外|異な|別料金|別途|特別|[倍%]|台分の|除[くき].*料|料.*除[くき]|割引/;
+
+export const MONEY_WORDS =
+  /料|円|¥|額|最大|上限|適用|加算|課金|除[くき外]|対象外|[倍%]|異な|違い|お得|高く|安く|サービス(?!センター|券)|free|fees?\b|rates?\b|charge|price|yen|only|special/;
+
+export const POLITE = /ください|下さい|ます|ません|です|禁止|厳禁|お静かに|願い|しましょう/;
+
+export const CAR_PARK = /駐車場|パーキング|パーク|タイムズ|ガレージ|モータープール|パーキン|駐車料金|parking|park|times|npc/;
+
+/** The longest stay allowed. */
+export const LIMIT =
+  /制限時間|時間制限|最長|連続|長期|長時間|連絡|届け?出|申し?出|禁止|遠慮|お断り|限度|(?:駐車|利用)(?:可能)?(?:時間|期間)?(?:は|でき|:)|(?:以内|まで)(?:と|に|で|の?ご?(?:駐車|利用))|time limit/;

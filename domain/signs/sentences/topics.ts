@@ -1,0 +1,179 @@
+/** What a sentence or a clause is about. */
+import { type Rule, when } from '../rules';
+import { all, find, hasAnchor, is, type Kind, saysCap, type Token } from '../words/tokens';
+import type { Clause } from './clauses';
+import {
+  CAR_PARK,
+  CONTRACTS,
+  DISCOUNTS,
+  FEE_CHANGE,
+  LIMIT,
+  MONEY_WORDS,
+  NOTICES,
+  PENALTIES,
+  POLITE,
+  SMALL_PRINT,
+  SURCHARGES,
+} from './subjects';
+
+export type Topic =
+  /** Prices and their labels. */
+  | 'tariff'
+  /** Says something of prices that stand elsewhere. */
+  | 'note'
+  /** The longest stay allowed. */
+  | 'limit'
+  /** A discount with no size. */
+  | 'offer'
+  /** A case whose price is not given. */
+  | 'exception'
+  /** A change to the price that a plan cannot hold. */
+  | 'unsupported'
+  | 'name'
+  /** Known to have no bearing on the fee. */
+  | 'notice'
+  /** Nothing like a fee: an address, a slogan. */
+  | 'other'
+  /** May bear on the fee, and is not understood. */
+  | 'unclear';
+
+export interface Subject extends Clause {
+  /** Whether it is part of a sentence that holds a price. */
+  besidePrice: boolean;
+}
+
+const SHORTEST_CAP = 180;
+/** Phrases that any notice may hold. */
+const INERT: Kind[] = ['unknown', 'only', 'except', 'none', 'every', 'openingHours'];
+
+const isPriced = (tokens: readonly Token[]): boolean =>
+  tokens.some((token) => token.kind === 'noCap' || (is(token, 'price') && token.form !== 'bare'));
+const holdsRate = ({ tokens }: Clause): boolean =>
+  isPriced(tokens) && all(tokens, 'length', 'until').some(({ minutes }) => minutes < SHORTEST_CAP);
+const isUnderstood = ({ tokens }: Clause): boolean => !find(tokens, 'unknown');
+const isRestriction = (token: Token): boolean => token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain');
+
+/** Whether the first price comes before the words that `subject` finds, and so is no part of them. */
+const opensWithPrice = (text: string, subject: RegExp): boolean => /\d円|¥\d|無料/.test(text.slice(0, text.search(subject)));
+
+function isNotice({ text, tokens, besidePrice }: Subject): boolean {
+  if (FEE_CHANGE.test(text.replace(/通話料?無料/, '')) || (besidePrice && /場合|限[りる定]|なら|時のみ|の方|要/.test(text))) return false;
+  const phrases = tokens.filter((token) => !INERT.includes(token.kind) && !is(token, 'price'));
+  return NOTICES.some(([subject, kinds]) => subject.test(text) && phrases.every(({ kind }) => kinds.includes(kind)));
+}
+
+function isLimit({ text, tokens }: Clause): boolean {
+  const isOnlyLength = tokens.every((token) => is(token, 'length', 'until', 'over', 'role', 'span', ...INERT));
+  return (
+    isOnlyLength &&
+    all(tokens, 'length', 'until', 'over').length > 0 &&
+    LIMIT.test(text) &&
+    !/料金|無料|ロック|フラップ|精算|(?:ごと|毎)/.test(text) &&
+    (tokens.some((token) => token.kind === 'unknown') || /は|ます|ください/.test(text))
+  );
+}
+
+function isNote({ text, tokens, besidePrice }: Subject): boolean {
+  if (find(tokens, 'backdated')) return true;
+  const isSentence = /は|ます|です/.test(text);
+  if (besidePrice) return tokens.some(isRestriction) && Boolean(find(tokens, 'every') ?? (saysCap(tokens) && isSentence));
+  if (isSentence || (tokens.some(isRestriction) && /^[※*]|^\(?注/.test(text))) return true;
+  return Boolean(find(tokens, 'repeats')) && !saysCap(tokens) && tokens.every(({ bracket }) => !bracket);
+}
+
+export const TOPICS: Rule<Subject, Topic>[] = [
+  {
+    name: 'a worked example, or other standard small print',
+    example: '30分 200円;料金は予告なく変更する場合があります',
+    apply: ({ text, tokens }) => {
+      const at = SMALL_PRINT.findIndex((pattern) => pattern.test(text));
+      return when(at === 0 || (at > 0 && !find(tokens, 'price')), 'notice');
+    },
+  },
+  {
+    name: 'a penalty or a contract',
+    example: '30分 200円;駐車券紛失時は3,000円',
+    apply: (subject) => {
+      const { text, tokens } = subject;
+      const charge = [PENALTIES, CONTRACTS].find((pattern) => pattern.test(text));
+      if (!charge || opensWithPrice(text, charge) || holdsRate(subject) || /除[くき]|以外/.test(text)) return undefined;
+      return charge === CONTRACTS && saysCap(tokens) ? undefined : 'notice';
+    },
+  },
+  {
+    name: 'a surcharge',
+    example: '30分 200円(税別)',
+    apply: ({ text, tokens }) => when(SURCHARGES.test(text) && !isPriced(tokens), 'unsupported'),
+  },
+  { name: 'a price', example: '30分 200円', apply: ({ tokens }) => when(isPriced(tokens), 'tariff') },
+  { name: 'a limit', example: '60分 300円;制限時間 60分', apply: (subject) => when(isLimit(subject), 'limit') },
+  {
+    name: 'a discount with no size',
+    example: '30分 200円;お見舞いの方は受付で割引します',
+    apply: (subject) => when(DISCOUNTS.test(subject.text) && !isUnderstood(subject), 'offer'),
+  },
+  {
+    name: 'a case with no price',
+    example: '30分 200円;特定日は料金が異なります',
+    apply: (subject) => {
+      const { text, tokens } = subject;
+      const says = find(tokens, 'unknown', 'except', 'none', 'only') ?? /は|ます|別料金|特別/.test(text);
+      const isAboutFee = FEE_CHANGE.test(text) || /除[くき]|料金[がはをと]|変わ/.test(text);
+      return when(find(tokens, 'case') && says && isAboutFee, 'exception');
+    },
+  },
+  {
+    name: 'what the car park has',
+    example: '30分 200円;身障者用スペース1台',
+    apply: ({ text, tokens }) => when(/スペース|充電器|\d台(?!分|目|あたり|につ|1回)/.test(text) && !/(?<!\d)1台$/.test(text.replace(/スペース.*/, '')) && tokens.every((token) => is(token, 'case', 'unknown')), 'notice'),
+  },
+  {
+    name: 'nothing but harmless words',
+    example: 'ご利用料金;30分 200円',
+    apply: ({ tokens }) => when(tokens.length === 0, 'notice'),
+  },
+  {
+    name: 'a note on other prices',
+    example: '30分 200円;24時間最大 900円;※最大料金は1回限り',
+    apply: (subject) => when(isUnderstood(subject) && isNote(subject), 'note'),
+  },
+  { name: 'labels', example: '平日;30分 200円', apply: (subject) => when(isUnderstood(subject), 'tariff') },
+  {
+    name: "the car park's name",
+    example: 'さくら町第2パーキング;30分 200円',
+    apply: ({ text, tokens, besidePrice }) => {
+      const isPlain = tokens.every((token) => is(token, 'unknown') || (is(token, 'case') && token.facet === 'place') || token.text.length === 1);
+      const isSentence = POLITE.test(text) || FEE_CHANGE.test(text) || /[はを]/.test(text.replace(/^[ぁ-ん]+/, ''));
+      return when(!besidePrice && CAR_PARK.test(text) && isPlain && !isSentence, 'name');
+    },
+  },
+  {
+    name: 'a known notice',
+    example: '30分 200円;精算後3分以内に出庫してください',
+    apply: (subject) => when(isNotice(subject), 'notice'),
+  },
+  {
+    name: 'unknown words beside a price',
+    example: '30分 200円(謎)',
+    apply: ({ besidePrice, tokens }) => when(besidePrice || hasAnchor(tokens) && find(tokens, 'length', 'role'), 'tariff'),
+  },
+  {
+    name: 'unknown words about money, time or days',
+    example: '30分 200円;深夜は料金が変わります',
+    apply: ({ text, tokens }) => {
+      const isTimely = find(tokens, 'days', 'hours', 'length', 'until', 'over', 'role', 'repeats', 'only', 'except');
+      const isAboutMoney = MONEY_WORDS.test(text.replace(/(?:駐車|ご?利用)料金$|料金(?:表|の?ご?案内)|有料駐車場/, ''));
+      return when(isTimely || isAboutMoney || /\d,\d{3}|\d:\d\d|限定|^\W?要|プラン|コース/.test(text), 'unclear');
+    },
+  },
+  {
+    name: 'a request',
+    example: '30分 200円;前向きにおとめください',
+    apply: ({ text }) => when(POLITE.test(text), 'notice'),
+  },
+  {
+    name: 'a heading with words of its own',
+    example: '30分 200円;謎の 夜間;60分 100円',
+    apply: ({ tokens }) => when(find(tokens, 'case', 'daypart'), 'tariff'),
+  },
+];

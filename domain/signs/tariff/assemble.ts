@@ -1,0 +1,81 @@
+/** The terms of a tariff as the rows of a plan. */
+import { dayRowsOf, dayTypeOfMask, everyDayMask, maskOf, setsHolidaysApart } from '@/domain/fees/days';
+import { BLANK_RULES, type DayType, type FeeRules, PLAN_LIMITS } from '@/domain/fees/rules';
+import { linesOf } from '@/domain/text/passage';
+
+import type { RowSource, SignDraft } from '../draft';
+import { wordsOf } from '../labels/items';
+import type { Term } from '../terms/terms';
+import type { Reading } from '../weighing/reading';
+import type { Hours } from '../words/tokens';
+import { readCaps } from './caps';
+import { fillGaps } from './gaps';
+import { readLadder } from './ladder';
+import { type PeriodRow, readPeriods } from './periods';
+import { checkFigures, isWithinLimits } from './plausibility';
+import { daySets, type Drafted, joinDays } from './rivals';
+
+export interface Assembled {
+  rules: FeeRules;
+  sources: Pick<SignDraft['sources'], 'openings' | 'periods' | 'caps'>;
+}
+
+interface Sign {
+  terms: readonly Term[];
+  holidaysApart: boolean;
+  backdated: boolean;
+  openingHours: readonly Hours[];
+  limitMinutes: number | null;
+}
+
+const firstOrder = ({ prices }: Drafted<unknown>): number => prices[0]?.item.anchor.order ?? Infinity;
+const inSignOrder = <Row>(rows: readonly Drafted<Row>[]): Drafted<Row>[] =>
+  joinDays(rows).sort((a, b) => (firstOrder(a) === firstOrder(b) ? 0 : firstOrder(a) - firstOrder(b)));
+
+/** A price that makes several rows numbers them. */
+function sourcesOf(kind: string, rows: readonly Drafted<unknown>[]): RowSource[] {
+  const names = rows.map(({ prices: [price] }) => `${kind}-${price?.item.anchor.order ?? 'answer'}`);
+  return rows.map(({ prices }, at) => ({
+    id: `${names[at]}-${names.slice(0, at).filter((name) => name === names[at]).length}`,
+    lines: linesOf(prices.flatMap(({ item }) => wordsOf(item))),
+  }));
+}
+
+/** A meter's one unit is a flat fee, since paying again buys no time. */
+function asMeter(periods: Drafted<PeriodRow>[], limitMinutes: number | null): Drafted<PeriodRow>[] {
+  const isMeter = periods.length === 1 && periods[0]?.row.unitMinutes === limitMinutes && periods[0].row.startMin === 0 && periods[0].row.endMin === 1440;
+  return isMeter ? periods.map((period) => ({ ...period, row: { ...period.row, unitMinutes: 'stay' } })) : periods;
+}
+
+export function assemble(sign: Sign, reading: Reading): Assembled {
+  const { holidaysApart, backdated, openingHours, limitMinutes } = sign;
+  const everyDay = everyDayMask(holidaysApart);
+  for (const { item, days } of sign.terms.filter((term) => !isWithinLimits(term) || term.days === 0)) {
+    reading.unclear(item.anchor.order + days, wordsOf(item));
+  }
+  const terms = sign.terms.filter((term) => isWithinLimits(term) && term.days !== 0);
+  checkFigures(terms, reading);
+
+  const ladders = daySets(terms.filter(({ isCap }) => !isCap), everyDay).map((days) => ({
+    days,
+    ...readLadder(terms.filter((term) => term.days & days), backdated, reading),
+  }));
+  const everyRate = ladders.flatMap(({ rates }) => rates);
+  const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading)));
+  const openings = inSignOrder(ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])));
+  const lastTier = openings.at(-1)?.row.tiers.at(-1);
+  let periods = [...asMeter(read, limitMinutes), ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart }, reading)];
+  const caps = inSignOrder(readCaps(terms, everyDay, reading));
+
+  const withDays = <Row>(rows: readonly Drafted<Row>[]): (Row & { dayType: DayType })[] =>
+    rows.map(({ row, days }) => ({ ...row, dayType: dayTypeOfMask(days, holidaysApart) }));
+  const toRules = (): FeeRules => ({ ...BLANK_RULES, openings: withDays(openings), periods: withDays(periods), caps: withDays(caps), limitMinutes });
+  const dayRows = dayRowsOf(toRules());
+  // A plan sets holidays apart only by naming them in some row.
+  if (holidaysApart && !setsHolidaysApart(dayRows) && dayRows.some(({ dayType }) => dayType !== 'all')) {
+    periods = periods.flatMap((period) => (['weekday', 'weekendHoliday'] as const).map((named) => ({ ...period, days: period.days & maskOf(named) }))).filter(({ days }) => days);
+  }
+  const isTooLong = periods.length > PLAN_LIMITS.periods.max || caps.length > PLAN_LIMITS.caps.max || openings.some(({ row }) => row.tiers.length > PLAN_LIMITS.tiers.max);
+  if (isTooLong) reading.refuse(terms.map(({ item }) => item.anchor));
+  return { rules: toRules(), sources: { openings: sourcesOf('opening', openings), periods: sourcesOf('period', periods), caps: sourcesOf('cap', caps) } };
+}

@@ -1,0 +1,153 @@
+/** How the price goes with the length of the stay: free time, then tiers, then rates that take over from one another. */
+import { type Opening, PLAN_LIMITS, type Tier } from '@/domain/fees/rules';
+import { formatMinutes } from '@/utils/format';
+
+import { quoteItem, wordsOf } from '../labels/items';
+import { hoursKey } from '../terms/dayparts';
+import { costAt, type Price, type Term, termsOf } from '../terms/terms';
+import { COST, type Reading } from '../weighing/reading';
+import { readFreeTime } from './freeTime';
+import { beats, unbeaten } from './rivals';
+
+export type Rate = Term<'rate'> & { fromMinutes: number };
+
+export interface Ladder {
+  opening: Omit<Opening, 'dayType'>;
+  /** The prices that the opening came from. */
+  prices: Price[];
+  rates: Rate[];
+}
+
+/** Walks the prices of one kind of day, and of one band of hours, in reading order. */
+class Climb {
+  readonly tiers: Tier[] = [];
+  readonly prices: Price[] = [];
+  rates: Rate[] = [];
+  /** Where the free time or the last tier ends, and where the last rate with an end does. */
+  private reached: number;
+  private rateEnd = 0;
+  private readonly reading: Reading;
+
+  constructor(terms: readonly Term[], free: number, reading: Reading) {
+    this.reading = reading;
+    this.reached = free;
+    const isRung = (term: Term): boolean => term.type === 'tier' || (term.type === 'rate' && Boolean(term.until ?? term.over));
+    const lastRung = terms.map(isRung).lastIndexOf(true);
+    const tiers = termsOf(terms, 'tier');
+    // A plain rate that is printed before a first block still comes after it.
+    const leading = terms.filter((term, at) => term.type === 'tier' || (at <= lastRung && (isRung(term) || tiers.some(({ over }) => over))));
+    for (const term of [...leading, ...terms.filter((term) => !leading.includes(term))]) {
+      if (term.type === 'tier') this.addTier(term);
+      else if (term.type === 'rate') this.addRate(term);
+    }
+  }
+
+  private get total(): number {
+    return this.tiers.at(-1)?.yen ?? 0;
+  }
+
+  private object(price: Price): void {
+    const text = (): string => `「${quoteItem(price.item)}」が、その前の料金とつながりません。看板と合っていますか？`;
+    this.reading.doubt({ id: `ladder-${price.item.anchor.order}`, about: wordsOf(price.item), text }, [{ id: 'yes', label: '合っている', value: true }]);
+  }
+
+  /** A rate that a tier follows is written out as tiers itself. */
+  private spellOutRates(end: number): void {
+    for (const [at, rate] of this.rates.entries()) {
+      const until = this.rates[at + 1]?.fromMinutes ?? end;
+      if (typeof rate.unit !== 'number' || (until - this.reached) / rate.unit > PLAN_LIMITS.tiers.max) return this.reading.refuse(wordsOf(rate.item));
+      while (this.reached < until) {
+        this.reached = Math.min(until, this.reached + rate.unit);
+        this.tiers.push({ untilMinutes: this.reached, yen: this.total + rate.yen });
+      }
+      this.prices.push(rate);
+    }
+    this.rates = [];
+  }
+
+  private addTier(tier: Term<'tier'>): void {
+    if (this.rates.length > 0) this.spellOutRates(tier.over?.minutes ?? this.rateEnd);
+    const untilMinutes = tier.relative ? this.reached + tier.minutes : tier.minutes;
+    const yen = tier.relative || tier.added ? this.total + tier.yen : tier.yen;
+    if (this.tiers.some((other) => other.untilMinutes === untilMinutes && other.yen === yen)) return;
+    const isInOrder = untilMinutes > this.reached && yen >= this.total;
+    if (!isInOrder || (tier.over && tier.over.minutes !== this.reached)) this.object(tier);
+    if (!isInOrder) return;
+    this.tiers.push({ untilMinutes, yen });
+    this.prices.push(tier);
+    this.reached = untilMinutes;
+  }
+
+  private addRate(rate: Term<'rate'>): void {
+    const from = rate.over?.minutes ?? (rate.stage === 'after' ? this.rateEnd : 0);
+    const before = this.rates.at(-1);
+    const expected = before ? this.rateEnd || from : this.reached;
+    const owed = this.total + (before?.length ? costAt(before, from - Math.max(this.reached, before.fromMinutes)) : 0);
+    const leadsOn = before !== undefined || this.reached > 0;
+    if ((rate.over && from !== expected) || (rate.unit === 'stay' && rate.yen < owed) || (rate.stage === 'after' && !leadsOn)) this.object(rate);
+    this.rates.push({ ...rate, fromMinutes: from > this.reached && before ? from : 0 });
+    this.rateEnd = rate.until && rate.length ? rate.until.minutes : 0;
+  }
+
+  /** A rate with an end needs something after it. */
+  checkEnd(caps: readonly Term<'cap'>[]): void {
+    const last = this.rates.at(-1);
+    if (!last || this.rateEnd === 0 || caps.some(({ over }) => over?.minutes === this.rateEnd)) return;
+    const text = (): string => `${formatMinutes(this.rateEnd)}を超えたあとの料金を読み取れませんでした。`;
+    const prompt = { id: `end-${last.item.anchor.order}`, about: wordsOf(last.item), text, blank: { period: { fromMinutes: this.rateEnd } } };
+    this.reading.doubt(prompt, [{ id: 'same', label: 'そのあとも同じ料金', value: true }]);
+  }
+}
+
+const isOpening = ({ type }: Term): boolean => type === 'tier' || type === 'free';
+
+/** A price for the whole of some days replaces the ladder that holds on the rest. */
+function inForce(terms: readonly Term[], reading: Reading): Term[] {
+  const rates = termsOf(terms, 'rate');
+  const whole = unbeaten(rates).find(({ hours, over, stage }) => !hours && !over && !stage);
+  const tiers = unbeaten(termsOf(terms, 'tier'));
+  const isReplaced = (term: Term): boolean => {
+    if (term.type === 'tier' && !tiers.includes(term)) return true;
+    if (!whole || !beats(whole, term) || term.hours || term.type === 'cap') return false;
+    if (term.type === 'rate' || whole.yen === 0) return true;
+    if (term.type !== 'tier' || !rates.some((rate) => beats(whole, rate))) return false;
+    const text = (): string => `「${quoteItem(whole.item)}」の日も、「${quoteItem(term.item)}」はかかりますか？`;
+    return reading.ask({ id: `opening-${whole.item.anchor.order}`, about: wordsOf(term.item), text }, [
+      { id: 'no', label: 'かからない', value: true },
+      { id: 'yes', label: 'かかる', value: false },
+    ]);
+  };
+  return terms.filter((term) => !isReplaced(term));
+}
+
+function climbBand(terms: readonly Term[], backdated: boolean, reading: Reading): Ladder {
+  const { free, freeKind } = readFreeTime(terms, backdated, reading);
+  const freeMinutes = free?.minutes ?? 0;
+  const climb = new Climb(terms, freeMinutes, reading);
+  climb.checkEnd(termsOf(terms, 'cap'));
+  const { tiers, rates } = climb;
+  return {
+    opening: { freeMinutes, freeKind: tiers.length > 0 && free ? 'grace' : freeKind, tiers },
+    prices: [...(free ? [free] : []), ...climb.prices],
+    rates,
+  };
+}
+
+/** The ladder of one kind of day. A plan has one opening a day, so bands of hours must agree on theirs. */
+export function readLadder(all: readonly Term[], backdated: boolean, reading: Reading): Ladder {
+  const terms = inForce(all, reading);
+  const keyOf = ({ hours }: Term): string => (hours ? hoursKey(hours) : '');
+  const isTimed = terms.some((term) => term.hours && (isOpening(term) || (term.type === 'rate' && (term.until ?? term.over))));
+  if (!isTimed) return climbBand(terms, backdated, reading);
+  const keys = [...new Set(terms.filter((term) => isOpening(term) || term.type === 'rate').map(keyOf))];
+  const bands = keys
+    .map((key) => terms.filter((term) => keyOf(term) === key || (!term.hours && isOpening(term))))
+    .filter((band) => band.some((term) => term.type === 'rate' || term.hours))
+    .map((band) => climbBand(band, backdated, reading));
+  const charged = bands.filter(({ rates, prices }) => prices.length > 0 || rates.some(({ yen }) => yen > 0));
+  const lead = charged.find(({ prices }) => prices.length > 0) ?? (bands[0] as Ladder);
+  if (charged.some(({ opening }) => JSON.stringify(opening) !== JSON.stringify(lead.opening))) {
+    reading.refuse(lead.prices.flatMap(({ item }) => wordsOf(item)), COST.odd);
+  }
+  return { ...lead, rates: bands.flatMap(({ rates }) => rates) };
+}

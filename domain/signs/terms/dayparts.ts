@@ -1,0 +1,76 @@
+/** The hours in which each price holds, where the sign only says 昼間 or 夜間. */
+import { lastsAllDay } from '@/domain/fees/periods';
+import { formatTimeRange } from '@/utils/format';
+import { DAY_MINUTES } from '@/utils/jst';
+
+import { isCalledCap, type Item, labelOf, quoteItem, tokensOf, wordsOf } from '../labels/items';
+import type { Option, Reading } from '../weighing/reading';
+import { all, type Daypart, find, holdsMinute, type Hours, type Token } from '../words/tokens';
+
+export const NOON = DAY_MINUTES / 2;
+
+const OPPOSITES: Partial<Record<Daypart, Daypart>> = { day: 'night', night: 'day', open: 'closed', closed: 'open' };
+
+export const hoursKey = ({ startMin, endMin }: Hours): string => `${startMin}-${endMin}`;
+const restOfDay = ({ startMin, endMin }: Hours): Hours => ({ startMin: endMin % DAY_MINUTES, endMin: startMin || DAY_MINUTES });
+const fits = (part: Daypart, hours: Hours): boolean => !['day', 'night', 'lateNight'].includes(part) || holdsMinute(hours, NOON) === (part === 'day');
+
+/** The hours that a price is printed with, unless they only say that it holds all day. */
+export const printedHours = (item: Item): Hours | undefined =>
+  all(tokensOf(item), 'hours').filter((hours) => !lastsAllDay(hours)).at(-1);
+
+export const hoursOptions = (bands: readonly Hours[]): Option<Hours>[] =>
+  [...new Map(bands.map((hours) => [hoursKey(hours), hours]))].map(([id, { startMin, endMin }]) => ({
+    id,
+    label: formatTimeRange(startMin, endMin),
+    value: { startMin, endMin },
+  }));
+
+export class Dayparts {
+  /** The hours of the timed rates. */
+  readonly bands: Hours[];
+  private readonly defined: { part: Daypart; hours: Hours; item?: Item }[] = [];
+  private readonly reading: Reading;
+
+  constructor(items: readonly Item[], definitions: readonly Token[][], opening: readonly Hours[], reading: Reading) {
+    this.reading = reading;
+    this.bands = items.flatMap((item) => (isCalledCap(item) ? [] : (printedHours(item) ?? [])));
+    for (const item of items) {
+      const [part, hours] = [labelOf(item, 'daypart')?.part, printedHours(item)];
+      if (part && hours) this.defined.push({ part, hours, item });
+    }
+    for (const tokens of definitions) {
+      const [part, hours] = [find(tokens, 'daypart')?.part, find(tokens, 'hours')];
+      if (part && hours) this.defined.push({ part, hours });
+    }
+    this.defined.push(...opening.map((hours) => ({ part: 'open' as const, hours })));
+  }
+
+  /** Undefined for a price that holds whenever no other does, and null where the sign does not say. */
+  hoursOf(item: Item): Hours | undefined | null {
+    const [part, printed] = [labelOf(item, 'daypart')?.part, printedHours(item)];
+    if (part && printed && !fits(part, printed)) {
+      const text = (quoted: string): string => `${quoted}の時間帯は、看板と合っていますか？`;
+      this.reading.doubt({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, [{ id: 'yes', label: '合っている', value: true }]);
+    }
+    if (printed || !part || part === 'rest') return printed;
+    const prompt = { id: `daypart-${part}-${isCalledCap(item)}`, about: wordsOf(item), text: (): string => `「${quoteItem(item)}」は、何時から何時までですか？` };
+    const known = this.meaningsOf(part, item);
+    if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
+    const candidates = hoursOptions([...this.bands, ...this.bands.map(restOfDay)].filter((hours) => fits(part, hours)));
+    // A rate for 夜間 beside one for 8:00~20:00 takes the hours that are left.
+    const left = this.bands.map(restOfDay).filter((hours) => fits(part, hours));
+    if (!isCalledCap(item) && left.length > 0 && OPPOSITES[part]) return this.reading.ask(prompt, hoursOptions(left));
+    const yen = item.anchor.kind === 'price' ? item.anchor.yen : 0;
+    const blank = isCalledCap(item) ? { cap: { kind: 'window' as const, amountYen: yen } } : { period: { unitMinutes: labelOf(item, 'length')?.minutes, unitYen: yen } };
+    return this.reading.doubt({ ...prompt, id: `${prompt.id}-${item.anchor.order}`, blank }, candidates) ?? null;
+  }
+
+  /** What the sign says the part is. A rate goes by the rates' hours, and a cap by the caps', before the other's. */
+  private meaningsOf(part: Daypart, item: Item): Hours[] {
+    const same = this.defined.filter((one) => one.part === part);
+    const alike = same.filter((one) => one.item && isCalledCap(one.item) === isCalledCap(item));
+    if (same.length > 0) return (alike.length > 0 ? alike : same).map(({ hours }) => hours);
+    return this.defined.filter((one) => one.part === OPPOSITES[part]).map(({ hours }) => restOfDay(hours));
+  }
+}

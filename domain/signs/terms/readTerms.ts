@@ -1,0 +1,62 @@
+/** From prices with labels to the terms of one tariff. */
+import { DAY_MINUTES } from '@/utils/jst';
+
+import { isCalledCap, type Item, labelOf, tokensOf } from '../labels/items';
+import { decide } from '../rules';
+import type { Reading } from '../weighing/reading';
+import { all, find, type Hours, type Token } from '../words/tokens';
+import type { Calendar } from './calendar';
+import { Dayparts } from './dayparts';
+import { PURPOSES } from './purposes';
+import type { Price, Setting, Term } from './terms';
+
+const SPANS_BY_PRECISION = ['date', 'day', 'overnight', 'visit'] as const;
+
+function toPrice(item: Item, rank: number, days: number, hours: Hours | undefined): Price {
+  const spans = all(tokensOf(item), 'span').map(({ span }) => span);
+  const [length, until] = [labelOf(item, 'length'), labelOf(item, 'until')];
+  const isCap = isCalledCap(item);
+  return {
+    ...{ item, rank, days, hours, isCap, until },
+    yen: item.anchor.kind === 'price' ? item.anchor.yen : 0,
+    added: labelOf(item, 'added') !== undefined,
+    length,
+    over: labelOf(item, 'over'),
+    span: SPANS_BY_PRECISION.find((span) => spans.includes(span)),
+    stage: labelOf(item, 'stage')?.stage,
+  };
+}
+
+/** What 1日 is, from a note, or from a price that gives both wordings. */
+function meaningOfDay(wordings: readonly (readonly Token[])[], isNote: (tokens: readonly Token[]) => boolean): Setting['day'] {
+  const meanings = wordings.flatMap((tokens): Setting['day'][] => {
+    const spans = all(tokens, 'span').map(({ span }) => span);
+    if (spans.includes('date') && (isNote(tokens) || spans.includes('day') || find(tokens, 'added'))) return ['date'];
+    if (!spans.includes('day')) return [];
+    if (find(tokens, 'length', 'until')?.minutes === DAY_MINUTES) return ['24h'];
+    return all(tokens, 'hours').some(({ startMin, endMin, spelt }) => !spelt && startMin === 0 && endMin === DAY_MINUTES) ? ['date'] : [];
+  });
+  return new Set(meanings).size === 1 ? meanings[0] : undefined;
+}
+
+interface Sign {
+  ranks: ReadonlyMap<Item, number>;
+  calendar: Calendar;
+  definitions: readonly Token[][];
+  openingHours: readonly Hours[];
+}
+
+export function readTerms({ ranks, calendar, definitions, openingHours }: Sign, reading: Reading): Term[] {
+  const items = [...ranks.keys()];
+  const dayparts = new Dayparts(items, definitions, openingHours, reading);
+  const prices = [...ranks].flatMap(([item, rank]) => {
+    const hours = item.anchor.kind === 'noCap' ? undefined : dayparts.hoursOf(item);
+    return hours === null ? [] : [toPrice(item, rank, calendar.daysOf(item), hours)];
+  });
+  const day = meaningOfDay([...definitions, ...items.map(tokensOf)], (tokens) => definitions.some((note) => note === tokens));
+  return prices.map((price) => {
+    const peers = prices.filter((other) => other === price || other.days & price.days);
+    const purpose = decide(PURPOSES, { price, peers, day, bands: dayparts.bands, reading });
+    return { ...price, ...(purpose ?? { type: 'unsettled' }) };
+  });
+}

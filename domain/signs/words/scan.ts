@@ -1,0 +1,67 @@
+/** A sentence as phrases. Every character ends up in one, if only in an unknown one. */
+import { type Glyph, linesOfPassage, type Passage, slice, writtenText } from '@/domain/text/passage';
+
+import { CASE_PHRASES } from './cases';
+import { CLOCK_PHRASES } from './clock';
+import { ASIDES, FILLERS } from './harmless';
+import { LENGTH_PHRASES } from './lengths';
+import { MONEY_PHRASES, REPEAT_PHRASES } from './money';
+import { type Phrase, phrase } from './phrase';
+import { type Meaning, PAUSE, type Token } from './tokens';
+import { WEEK_PHRASES } from './week';
+
+const UNKNOWN: Meaning = { kind: 'unknown' };
+
+const PUNCTUATION: Phrase[] = [
+  phrase('an opening bracket', '(', { kind: 'open' }, '\\('),
+  phrase('a closing bracket', ')', { kind: 'close' }, '\\)'),
+  phrase('a comma', '、', { kind: 'comma' }, '[、,・&]'),
+  phrase('a slash', '/', { kind: 'slash' }, '/'),
+];
+
+const LEFTOVERS: Phrase[] = [
+  phrase(
+    'a round figure that has lost its 円',
+    '1,200',
+    (text) => ({ kind: 'price', yen: Number(text.replace(',', '')), form: 'bare' }),
+    '(?:[1-9]\\d?,\\d\\d0|[1-9]\\d{1,2}0)(?![\\d,.:%a-z年名人枚-])',
+  ),
+  phrase('anything else', '謎', UNKNOWN, '¥?\\d[\\d,.:]*|[a-z]+|[^]'),
+];
+
+/** Where several phrases match at one place, the earliest in this list wins. */
+export const PHRASES: Phrase[] = [
+  // Whatever follows the comma of 「,500円」 has lost its first digit.
+  phrase('the tail of a figure', ',500円', UNKNOWN, '(?<![円料).])[,.]\\d{3}円|¥[,.]\\d{3}', 'ませ[んぬ]|ない'),
+  ...ASIDES,
+  ...REPEAT_PHRASES,
+  ...CLOCK_PHRASES,
+  ...CASE_PHRASES,
+  ...LENGTH_PHRASES,
+  ...MONEY_PHRASES,
+  ...WEEK_PHRASES,
+  ...FILLERS,
+  ...PUNCTUATION,
+  ...LEFTOVERS,
+];
+
+const SCANNER = new RegExp(PHRASES.map(({ pattern }) => `(${pattern})`).join('|'), 'g');
+const PROSE = /^[※*]|^\(?注|は(?!じめ).|ます|ません|です/;
+
+/** The phrases of a sentence whose first character has the place `sentence` in reading order. */
+export function scan(passage: Passage, sentence: number): Token[] {
+  const prose = PROSE.test(passage.text);
+  return [...passage.text.matchAll(SCANNER)].map((match): Token => {
+    const { 0: text, index } = match;
+    const words = slice(passage, index, index + text.length);
+    const { piece, row, cell, x, spaced } = words.glyphs[0] as Glyph;
+    return {
+      ...(PHRASES[match.indexOf(text, 1) - 1]?.read(text) ?? UNKNOWN),
+      ...{ text, piece, row, cell, sentence, spaced, prose, pause: PAUSE.space, clause: 0, bracket: null },
+      written: writtenText(words),
+      lines: linesOfPassage(words),
+      x: (x + (words.glyphs.at(-1) as Glyph).x) / 2,
+      order: sentence + index,
+    };
+  });
+}

@@ -1,0 +1,121 @@
+import type { Piece } from '@/domain/text/layout';
+import { linesOf } from '@/domain/text/passage';
+
+export interface Hours {
+  startMin: number;
+  /** From 1 to 1440. At or before `startMin`, the hours wrap past midnight. */
+  endMin: number;
+}
+
+/** `open` and `closed` are in and out of the opening hours, and `rest` is 上記以外の時間. */
+export type Daypart = 'day' | 'night' | 'lateNight' | 'morning' | 'evening' | 'open' | 'closed' | 'rest';
+
+/** What a price may turn on that only the driver knows. */
+export type Facet = 'vehicle' | 'visitor' | 'place' | 'bay' | 'occasion' | 'purchase';
+
+export type Meaning =
+  /** `bare` has lost its 円, and `off` is the size of a discount. */
+  | { kind: 'price'; yen: number; form: 'plain' | 'bare' | 'off' }
+  /** 最大料金なし, which stands where a cap's price would. */
+  | { kind: 'noCap' }
+  /** 30分, 30分ごと. */
+  | { kind: 'length'; minutes: number; each: boolean }
+  /** 3時間まで, 最初の1時間, 30分以内, 30分以内の出庫. */
+  | { kind: 'until'; minutes: number; wording: 'upTo' | 'first' | 'within' | 'leaving' }
+  /** 3時間を超えると, 4日目以降. `excess` is the wording that speaks only of the time beyond. */
+  | { kind: 'over'; minutes: number; excess: boolean }
+  /** `spelt` is 終日, where the sign prints no figures. */
+  | ({ kind: 'hours'; spelt: boolean } & Hours)
+  | ({ kind: 'openingHours' } & Hours)
+  | { kind: 'daypart'; part: Daypart }
+  /** `days` has a bit for each of `DAY_NAMES`. `loose` is 休日, which may or may not take in Saturday. */
+  | { kind: 'days'; days: number; sense: 'plain' | 'only' | 'except'; loose: boolean }
+  | { kind: 'role'; role: 'cap' | 'rate' }
+  /** 当日, 1日, 1回, 1泊. */
+  | { kind: 'span'; span: 'date' | 'day' | 'visit' | 'overnight' }
+  | { kind: 'stage'; stage: 'first' | 'next' | 'after' }
+  | { kind: 'repeats'; repeats: boolean }
+  /** `usual` is what holds when nothing is special: 普通車, 一般, 通常期. */
+  | { kind: 'case'; facet: Facet; usual: boolean }
+  | { kind: 'added' | 'backdated' | 'every' | 'except' | 'only' | 'none' }
+  | { kind: 'open' | 'close' | 'comma' | 'slash' }
+  | { kind: 'harmless' | 'unknown' };
+
+export type Kind = Meaning['kind'];
+
+/** Where on the sign a phrase stands. */
+export interface Origin {
+  /** Normalised. */
+  text: string;
+  /** As the sign spells it. */
+  written: string;
+  lines: number[];
+  piece: Piece;
+  row: number;
+  /** Counts the wide gaps to its left in the row. */
+  cell: number;
+  x: number;
+  /** Rises in reading order. */
+  order: number;
+  /** The `order` at which its sentence starts. */
+  sentence: number;
+  spaced: boolean;
+  /** Whether its sentence is small print, with a ※ or a verb, and not a label. */
+  prose: boolean;
+  /** How far it stands from the phrase before it. */
+  pause: Pause;
+  /** Counts the commas and brackets before it in its sentence. */
+  clause: number;
+  bracket: 'round' | 'square' | null;
+}
+
+export const PAUSE = { slash: 0, space: 1, comma: 2, stop: 3 } as const;
+export type Pause = (typeof PAUSE)[keyof typeof PAUSE];
+
+export type Token<K extends Kind = Kind> = Meaning & { kind: K } & Origin;
+
+export const is = <K extends Kind>(token: Token | undefined, ...kinds: K[]): token is Token<K> =>
+  token !== undefined && kinds.includes(token.kind as K);
+
+export const find = <K extends Kind>(tokens: readonly Token[], ...kinds: K[]): Token<K> | undefined =>
+  tokens.find((token): token is Token<K> => kinds.includes(token.kind as K));
+
+export const all = <K extends Kind>(tokens: readonly Token[], ...kinds: K[]): Token<K>[] =>
+  tokens.filter((token): token is Token<K> => kinds.includes(token.kind as K));
+
+/** What the other phrases describe. */
+export type Anchor = Token<'price' | 'noCap'>;
+export const isAnchor = (token: Token): token is Anchor => token.kind === 'price' || token.kind === 'noCap';
+export const hasAnchor = (tokens: readonly Token[]): boolean => tokens.some(isAnchor);
+
+export const isPunctuation = (token: Token): boolean => is(token, 'open', 'close', 'comma', 'slash');
+export const isSilent = (token: Token): boolean => token.kind === 'harmless' || isPunctuation(token);
+
+export const saysCap = (tokens: readonly Token[]): boolean => all(tokens, 'role').some(({ role }) => role === 'cap');
+
+export const holdsMinute = ({ startMin, endMin }: Hours, minute: number): boolean =>
+  startMin < endMin ? minute >= startMin && minute < endMin : minute >= startMin || minute < endMin;
+
+/** A price has one label at most in each slot. */
+export const slotOf = (token: Token): string => (token.kind === 'case' ? token.facet : token.kind);
+
+const VALUE_FIELDS = ['yen', 'minutes', 'startMin', 'endMin', 'part', 'days', 'role', 'span', 'stage', 'repeats'];
+
+/** Equal for phrases that say the same thing, however they are worded. */
+export function meaningOf(token: Token): string {
+  if (token.kind === 'case') return token.text;
+  return token.kind + VALUE_FIELDS.map((field) => Reflect.get(token, field)).join();
+}
+
+/** Two phrases as one, with the meaning of the first unless another is given. */
+export function merge(first: Token, second: Token, meaning?: Meaning): Token {
+  const { piece, row, cell, order, sentence, spaced, prose, pause, clause, bracket } = first;
+  return {
+    ...(meaning ?? first),
+    ...{ piece, row, cell, order, sentence, spaced, prose, pause, clause, bracket },
+    text: first.text + second.text,
+    written: first.written + second.written,
+    lines: linesOf([first, second]),
+    x: (first.x + second.x) / 2,
+  };
+}
