@@ -32,11 +32,16 @@ export interface Interpretation extends Assembled {
   caseNames: string[];
 }
 
-export const about = ({ statements }: Pick<Sign, 'statements'>, topic: Topic): Statement[] => statements.filter((one) => one.topic === topic);
+export const about = ({ statements }: Pick<Sign, 'statements'>, topic: Topic): Statement[] =>
+  statements.filter((one) => one.topic === topic);
 
 function readLimit(sign: Sign): number | null {
-  const limits = about(sign, 'limit').flatMap(({ tokens }) => all(tokens, 'length', 'until', 'over').map(({ minutes }) => minutes));
-  const held = limits.filter((minutes) => minutes >= PLAN_LIMITS.limitMinutes.min && minutes <= PLAN_LIMITS.limitMinutes.max);
+  const limits = about(sign, 'limit').flatMap(({ tokens }) =>
+    all(tokens, 'length', 'until', 'over').map(({ minutes }) => minutes),
+  );
+  const held = limits.filter(
+    (minutes) => minutes >= PLAN_LIMITS.limitMinutes.min && minutes <= PLAN_LIMITS.limitMinutes.max,
+  );
   return held.length > 0 ? Math.min(...held) : null;
 }
 
@@ -49,18 +54,32 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
   const { items: undiscounted, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
   const items = askLeftovers(undiscounted, reading);
   // A word on repeating that lands on a rate is about the caps.
-  const astray = items.flatMap((item) => (isCalledCap(item) || (labelOf(item, 'length', 'until')?.minutes ?? Infinity) > 120 ? [] : (labelOf(item, 'repeats') ?? [])));
-  const notes = [...about(sign, 'note').map(({ tokens }) => tokens), ...stranded, ...[...astray, ...items.flatMap((item) => labelOf(item, 'backdated') ?? [])].map((token) => [token])];
+  const astray = items.flatMap((item) =>
+    isCalledCap(item) || (labelOf(item, 'length', 'until')?.minutes ?? Infinity) > 120
+      ? []
+      : (labelOf(item, 'repeats') ?? []),
+  );
+  const notes = [
+    ...about(sign, 'note').map(({ tokens }) => tokens),
+    ...stranded,
+    ...[...astray, ...items.flatMap((item) => labelOf(item, 'backdated') ?? [])].map((token) => [token]),
+  ];
   const { backdated, definitions } = applyNotes(notes, items, reading);
   const { ranks, names } = chooseCases(items, about(sign, 'exception'), reading);
   const calendar = readCalendar([...ranks.keys()], reading);
   const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));
   const terms = readTerms({ ranks, calendar, definitions, openingHours }, reading);
-  const assembled = assemble({ terms, holidaysApart: calendar.holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) }, reading);
+  const assembled = assemble(
+    { terms, holidaysApart: calendar.holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) },
+    reading,
+  );
 
   for (const statement of about(sign, 'unclear')) reading.unclear(statement.order, [statement], 0);
   for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);
-  const alreadyFree = Math.max(0, ...assembled.rules.openings.map(({ freeKind, freeMinutes }) => (freeKind === 'deduct' ? freeMinutes : 0)));
+  const alreadyFree = Math.max(
+    0,
+    ...assembled.rules.openings.map(({ freeKind, freeMinutes }) => (freeKind === 'deduct' ? freeMinutes : 0)),
+  );
   const minutes = Math.max(0, benefit.minutes - (benefit.inAll ? alreadyFree : 0));
   return { ...assembled, discount: { minutes, yen: benefit.yen }, caseNames: names };
 }

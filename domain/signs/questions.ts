@@ -12,7 +12,8 @@ const LONGEST_QUOTE = 60;
 const FIRST = ['doubtful', 'case', 'side', 'reach', 'unread', 'unclear'];
 const LAST = ['gap', 'discount'];
 
-export const wordsOn = (lines: readonly TextLine[], refs: readonly number[]): string => refs.map((line) => lines[line]?.text.trim()).join(' ');
+export const wordsOn = (lines: readonly TextLine[], refs: readonly number[]): string =>
+  refs.map((line) => lines[line]?.text.trim()).join(' ');
 
 function toQuestion({ id, about, text, options, blank }: Doubt, lines: readonly TextLine[]): SignQuestion {
   const refs = linesOf(about);
@@ -40,7 +41,13 @@ export function confirmDoubtful(lines: readonly TextLine[], statements: readonly
   const isAside = ({ topic }: Statement): boolean => topic === 'notice' || topic === 'name';
   const asides = new Set(linesOf(statements.filter(isAside)));
   const bearing = new Set(linesOf(statements.filter((one) => !isAside(one))));
-  const doubtful = lines.flatMap(({ doubtful }, line) => (doubtful && (bearing.has(line) || !asides.has(line)) ? [line] : []));
+  const doubtful = lines.flatMap(({ doubtful }, line) =>
+    doubtful && (bearing.has(line) || !asides.has(line)) ? [line] : [],
+  );
   if (doubtful.length === 0) return;
-  reading.confirm({ id: 'doubtful', about: [{ lines: doubtful }], text: (quoted) => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？` });
+  reading.confirm({
+    id: 'doubtful',
+    about: [{ lines: doubtful }],
+    text: (quoted) => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？`,
+  });
 }

@@ -25,7 +25,8 @@ const PHRASE_LIMIT = 600;
 const WORK_LIMIT = 3000;
 
 const TOO_LONG =
-  `文字が多すぎて読み取れません（${TEXT_LIMITS.lines}行、${formatCount(TEXT_LIMITS.characters)}字まで）。` + '料金の部分だけを撮り直してください。';
+  `文字が多すぎて読み取れません（${TEXT_LIMITS.lines}行、${formatCount(TEXT_LIMITS.characters)}字まで）。` +
+  '料金の部分だけを撮り直してください。';
 const NO_PRICE = '駐車料金を見つけられませんでした。';
 
 const noPlan = (lines: readonly TextLine[], id: string, text: string): SignDraft => ({
@@ -38,9 +39,15 @@ const noPlan = (lines: readonly TextLine[], id: string, text: string): SignDraft
 });
 
 const feesOf = ({ reading, result }: Weighed<Interpretation>): string =>
-  reading.unsupported.length > 0 ? 'unsupported' : `${feeSignature(result.rules)} ${[...reading.doubts.keys()].filter((id) => /^(gap|purpose|daypart)/.test(id))}`;
+  reading.unsupported.length > 0
+    ? 'unsupported'
+    : `${feeSignature(result.rules)} ${[...reading.doubts.keys()].filter((id) => /^(gap|purpose|daypart)/.test(id))}`;
 
-function toPlan({ reading, result }: Weighed<Interpretation>, name: Statement | undefined, lines: readonly TextLine[]): PlanContent {
+function toPlan(
+  { reading, result }: Weighed<Interpretation>,
+  name: Statement | undefined,
+  lines: readonly TextLine[],
+): PlanContent {
   const { rules, caseNames } = result;
   const chosen = caseNames.length > 0 ? `（${caseNames.join('・')}）`.slice(0, PLAN_LIMITS.name.max / 2) : '';
   const notes = new Set(reading.unsupported.map((words) => wordsOn(lines, words.lines)));
@@ -63,17 +70,28 @@ export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}):
   const sign: Sign = { statements, ...toChunks(takeTablesApart(liftSideLabels(rows))) };
   if (!sign.prices.some(({ anchor }) => anchor.kind === 'price')) return noPlan(lines, 'no-price', NO_PRICE);
 
-  const weighed = weigh(answers, { read: (reading) => interpret(sign, reading), feesOf, trials: Math.floor(WORK_LIMIT / phrases) });
+  const weighed = weigh(answers, {
+    read: (reading) => interpret(sign, reading),
+    feesOf,
+    trials: Math.floor(WORK_LIMIT / phrases),
+  });
   const { reading, result, open } = weighed;
   confirmDoubtful(lines, statements, reading);
   const name = findName(statements);
-  const used = new Set(linesOf(statements.filter((one) => one === name || !['notice', 'other', 'name'].includes(one.topic))));
+  const used = new Set(
+    linesOf(statements.filter((one) => one === name || !['notice', 'other', 'name'].includes(one.topic))),
+  );
   return {
     plan: toPlan(weighed, name, lines),
     discount: result.discount,
     questions: toQuestions([...open, ...reading.doubts.values()], lines),
     remarks: [],
-    sources: { ...result.sources, name: name?.lines ?? [], limit: linesOf(about(sign, 'limit')), unsupported: linesOf(reading.unsupported) },
+    sources: {
+      ...result.sources,
+      name: name?.lines ?? [],
+      limit: linesOf(about(sign, 'limit')),
+      unsupported: linesOf(reading.unsupported),
+    },
     unusedLines: lines.flatMap((_, line) => (used.has(line) ? [] : [line])),
   };
 }

@@ -13,7 +13,8 @@ export function readKanjiFigure(text: string): string {
     const power = POWERS[character];
     if (character === '万') [total, group] = [(group + digits || 1) * 10_000, 0];
     else if (power) group += (digits || 1) * power;
-    digits = power || character === '万' ? 0 : digits * 10 + Math.max(DIGITS.indexOf(character), Number(character) || 0);
+    digits =
+      power || character === '万' ? 0 : digits * 10 + Math.max(DIGITS.indexOf(character), Number(character) || 0);
   }
   return String(total + group + digits);
 }

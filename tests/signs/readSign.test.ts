@@ -8,12 +8,12 @@ import { scoreDraft } from './score';
 
 const toLines = (sign) => sign.split(';').map((text) => ({ text }));
 
-test.each([...['signs', 'signs-hard', 'blind-signs'].flatMap((set) => readCases(`${set}.jsonl`)), ...['signs-tuning', 'signs-held-out'].flatMap((set) => readCases(`${set}.jsonl`)).map((one) => expandCase(one))])(
-  '$id',
-  (sign) => {
-    expect(scoreDraft(sign.expect, readSign(sign.lines))).toBe('right');
-  },
-);
+test.each([
+  ...['signs', 'signs-hard', 'blind-signs'].flatMap((set) => readCases(`${set}.jsonl`)),
+  ...['signs-tuning', 'signs-held-out'].flatMap((set) => readCases(`${set}.jsonl`)).map((one) => expandCase(one)),
+])('$id', (sign) => {
+  expect(scoreDraft(sign.expect, readSign(sign.lines))).toBe('right');
+});
 
 test.each([0.05, -0.05])('at a slope of %p no sign is silently wrong', (tilt) => {
   const signs = readCases('signs-tuning.jsonl').map((one) => expandCase(one, tilt));
@@ -80,7 +80,7 @@ describe('the score', () => {
   test.each([
     { openings: [] },
     { openings: [opening(30, [], { freeKind: 'grace' })] },
-    { openings: [opening(30, [{ untilMinutes: 90, yen: 200 }])] },
+    { openings: [opening(30, [[90, 200]])] },
     { caps: [rollingCap(1000, { repeats: false })] },
     { caps: [rollingCap(1000, { dayType: 'monToSat' })] },
     { caps: [rollingCap(1000, { kind: 'calendarDay' })] },

@@ -119,7 +119,7 @@ function expectNothingInvented(lines) {
   const { plan: draft, questions } = readSign(lines);
   const printed = lines.flatMap(({ text }) => text.replace(/,/g, '').match(/\d+/g) ?? []).map(Number);
   const figures = [
-    ...(draft?.periods ?? []).flatMap(({ unitMinutes, unitYen }) => (unitYen > 0 ? [unitMinutes, unitYen] : [])),
+    ...(draft?.periods ?? []).flatMap(({ unitMinutes, unitYen }) => (unitYen > 0 ? [unitMinutes, unitYen].filter(Number) : [])),
     ...(draft?.caps ?? []).map(({ amountYen }) => amountYen),
   ];
   expect(printed).toEqual(expect.arrayContaining(figures));

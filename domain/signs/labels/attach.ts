@@ -20,7 +20,9 @@ interface Style {
 /** Any price may have any number of these. */
 const isUnslotted = (token: Token): boolean => is(token, 'unknown', 'added', 'every');
 const isEverywhere = (token: Token): boolean =>
-  (is(token, 'days') && token.days === EVERY_DAY) || (is(token, 'hours') && lastsAllDay(token)) || (is(token, 'case') && token.facet === 'place');
+  (is(token, 'days') && token.days === EVERY_DAY) ||
+  (is(token, 'hours') && lastsAllDay(token)) ||
+  (is(token, 'case') && token.facet === 'place');
 
 function clashes(token: Token, item: Item): boolean {
   const held = isUnslotted(token) ? undefined : inSlot(item, token)?.token;
@@ -30,10 +32,12 @@ function clashes(token: Token, item: Item): boolean {
 
 function fitsBefore(chunk: LabelChunk, item: Item): boolean {
   const { tokens, alone, tie } = chunk;
-  if (tokens.some((token) => clashes(token, item) || (tie !== 'before' && !isUnslotted(token) && inSlot(item, token)))) return false;
+  if (tokens.some((token) => clashes(token, item) || (tie !== 'before' && !isUnslotted(token) && inSlot(item, token))))
+    return false;
   if (saysCap(tokens) && isPlainlyRate(item)) return false;
   if (tie === 'before') return true;
-  if (find(tokens, 'stage', 'over') || (find(tokens, 'length', 'until') && labelOf(item, 'length', 'until'))) return false;
+  if (find(tokens, 'stage', 'over') || (find(tokens, 'length', 'until') && labelOf(item, 'length', 'until')))
+    return false;
   // A proviso at the foot of the sign may be about every cap, so it is read as a note.
   const isFootnote = alone && chunk.after < 0 && !tokens[0]?.bracket;
   return !isProviso(tokens) || (!isFootnote && (!isPlainlyRate(item) || isFree(item)));
@@ -44,14 +48,19 @@ function fitsAfter({ tokens, tie }: LabelChunk, item: Item): boolean {
   const isShadowed = (token: Token): boolean => token.kind === 'role' || isEverywhere(token);
   if (tokens.some((token) => !isShadowed(token) && clashes(token, item))) return false;
   const isAboutCaps = saysCap(tokens) || find(tokens, 'repeats');
-  return !(isAboutCaps && isPlainlyRate(item) && (isProviso(tokens) || (labelOf(item, 'length')?.minutes ?? Infinity) < 60));
+  return !(
+    isAboutCaps &&
+    isPlainlyRate(item) &&
+    (isProviso(tokens) || (labelOf(item, 'length')?.minutes ?? Infinity) < 60)
+  );
 }
 
 const kindOf = (item: Item | undefined): string => (item ? `${isCalledCap(item)} ${isMeasured(item)}` : '');
 
 /** Whether the prices on one side of the labels are all of a kind, as the cells of a table are. */
 const areAlike = ({ chunks, items }: Style, side: Side): boolean =>
-  chunks.length > 1 && chunks.every((chunk) => items[chunk[side]] && kindOf(items[chunk[side]]) === kindOf(items[chunks[0]?.[side] ?? -1]));
+  chunks.length > 1 &&
+  chunks.every((chunk) => items[chunk[side]] && kindOf(items[chunk[side]]) === kindOf(items[chunks[0]?.[side] ?? -1]));
 
 /** The blank between a label and the price on one side, where the boxes show it. */
 function gapTo({ items }: Style, chunk: LabelChunk, side: Side): number {
@@ -63,7 +72,9 @@ function isNearer(style: Style, side: Side): boolean {
   const inner = style.chunks.filter(({ before, after }) => before >= 0 && after >= 0);
   const height = placesOf(inner[0]?.tokens ?? [])[0]?.height ?? 0;
   const other = side === 'before' ? 'after' : 'before';
-  return inner.length > 0 && inner.every((chunk) => gapTo(style, chunk, other) - gapTo(style, chunk, side) > height * 0.4);
+  return (
+    inner.length > 0 && inner.every((chunk) => gapTo(style, chunk, other) - gapTo(style, chunk, side) > height * 0.4)
+  );
 }
 
 const first = ({ chunks }: Style): Token | undefined => chunks[0]?.tokens[0];
@@ -83,14 +94,22 @@ export const LEANINGS: Rule<Style, number>[] = [
   {
     name: 'a word on repeating, or on adding, follows its price',
     example: '30分 200円;24時間最大 900円 1回限り 夜間最大 20:00~8:00 300円',
-    apply: ({ chunks }) => when(chunks[0]?.tokens.every((token) => is(token, 'repeats', 'added', 'only', 'none', 'except')), 4),
+    apply: ({ chunks }) =>
+      when(
+        chunks[0]?.tokens.every((token) => is(token, 'repeats', 'added', 'only', 'none', 'except')),
+        4,
+      ),
   },
   {
     name: 'a proviso may stand on either side',
     example: '30分 200円;24時間最大 900円;平日限定;12時間最大 600円',
     apply: ({ chunks }) => when(isProviso(chunks[0]?.tokens ?? []) && !saysCap(chunks[0]?.tokens ?? []), 0),
   },
-  { name: 'any other label leads its price', example: '30分 200円;土日祝;30分 300円', apply: ({ chunks }) => (chunks[0]?.alone ? -3 : -4) },
+  {
+    name: 'any other label leads its price',
+    example: '30分 200円;土日祝;30分 300円',
+    apply: ({ chunks }) => (chunks[0]?.alone ? -3 : -4),
+  },
 ];
 
 const EVIDENCE = 3;
@@ -102,17 +121,28 @@ function chooseSide(key: string, style: Style, reading: Reading): Side {
   const evidence = (side: Side): number => EVIDENCE * (Number(areAlike(style, side)) + Number(isNearer(style, side)));
   const leaning = (decide(LEANINGS, style) ?? 0) + evidence('before') - evidence('after');
   const words = torn.tokens.map(({ written }) => written).join(' ');
-  return reading.weigh<Side>({ id: `side-${key}`, about: torn.tokens, text: () => `「${words}」は、どちらの料金のことですか？` }, [
-    { id: 'after', label: quoteItem(after), value: 'after', cost: Math.max(0, leaning) },
-    { id: 'before', label: quoteItem(before), value: 'before', cost: Math.max(0, -leaning) },
-  ]);
+  return reading.weigh<Side>(
+    { id: `side-${key}`, about: torn.tokens, text: () => `「${words}」は、どちらの料金のことですか？` },
+    [
+      { id: 'after', label: quoteItem(after), value: 'after', cost: Math.max(0, leaning) },
+      { id: 'before', label: quoteItem(before), value: 'before', cost: Math.max(0, -leaning) },
+    ],
+  );
 }
 
-const styleKey = ({ tokens, alone }: LabelChunk): string => [alone, tokens[0]?.bracket, ...new Set(tokens.map(slotOf))].join('.');
+const styleKey = ({ tokens, alone }: LabelChunk): string =>
+  [alone, tokens[0]?.bracket, ...new Set(tokens.map(slotOf))].join('.');
 
 /** The labels that fit no price are given back. */
-export function attachLabels(prices: readonly PriceChunk[], chunks: readonly LabelChunk[], reading: Reading): { items: Item[]; stranded: Token[][] } {
-  const items = prices.map((price): Item => ({ ...price, labels: price.row.labels.map((token) => ({ token, source: 'boxed', column: price.row.column })) }));
+export function attachLabels(
+  prices: readonly PriceChunk[],
+  chunks: readonly LabelChunk[],
+  reading: Reading,
+): { items: Item[]; stranded: Token[][] } {
+  const items = prices.map((price): Item => ({
+    ...price,
+    labels: price.row.labels.map((token) => ({ token, source: 'boxed', column: price.row.column })),
+  }));
   const give = (chunk: LabelChunk, side: Side): boolean => {
     const item = items[chunk[side]];
     if (!item || !(side === 'before' ? fitsBefore : fitsAfter)(chunk, item)) return false;
@@ -124,7 +154,9 @@ export function attachLabels(prices: readonly PriceChunk[], chunks: readonly Lab
   const loose = chunks.filter((chunk) => !(chunk.tie && give(chunk, chunk.tie)));
   const styles = new Map<string, LabelChunk[]>();
   for (const chunk of loose) styles.set(styleKey(chunk), [...(styles.get(styleKey(chunk)) ?? []), chunk]);
-  const sides = new Map([...styles].map(([key, members]) => [key, chooseSide(key, { chunks: members, items }, reading)]));
+  const sides = new Map(
+    [...styles].map(([key, members]) => [key, chooseSide(key, { chunks: members, items }, reading)]),
+  );
 
   const stranded: Token[][] = [];
   /** Once a label has gone to the price after it, those that follow it cannot go back. */
@@ -136,6 +168,7 @@ export function attachLabels(prices: readonly PriceChunk[], chunks: readonly Lab
     if (side === 'after') passed = chunk.after;
     if (!side) stranded.push(chunk.tokens);
   }
-  for (const { labels } of items) labels.sort((a, b) => Number(b.source === 'boxed') - Number(a.source === 'boxed') || a.token.order - b.token.order);
+  for (const { labels } of items)
+    labels.sort((a, b) => Number(b.source === 'boxed') - Number(a.source === 'boxed') || a.token.order - b.token.order);
   return { items, stranded };
 }

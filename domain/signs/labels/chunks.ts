@@ -68,7 +68,14 @@ export function toChunks(rows: readonly Row[]): { prices: PriceChunk[]; labels: 
       const ahead = next && reaches(row, next.row) ? longest([...run.slice(at + 1), next]) : Infinity;
       const alone = !hasAnchor(row.tokens);
       const tie = alone || back === ahead ? null : back < ahead ? 'before' : 'after';
-      labels.push({ tokens, row, alone, tie, before: back < Infinity ? prices.length - 1 : -1, after: ahead < Infinity ? prices.length : -1 });
+      labels.push({
+        tokens,
+        row,
+        alone,
+        tie,
+        before: back < Infinity ? prices.length - 1 : -1,
+        after: ahead < Infinity ? prices.length : -1,
+      });
     });
   };
   for (const part of rows.flatMap(toParts)) {

@@ -19,8 +19,10 @@ const TIMES: Kind[] = ['hours', 'daypart'];
 const isOwn = ({ source }: Label): boolean => source !== 'inherited';
 const isTime = (token: Token): boolean => token.kind === 'daypart' || (is(token, 'hours') && !token.spelt);
 const hasTime = (item: Item): boolean => item.labels.some(({ token }) => isTime(token));
-const hasOwn = (item: Item, ...kinds: Kind[]): boolean => item.labels.some((label) => isOwn(label) && kinds.includes(label.token.kind));
-const isBeside = ({ item, model }: Ellipsis): boolean => item.row === model.row && (item.pause < PAUSE.stop || item.anchor.cell > 0);
+const hasOwn = (item: Item, ...kinds: Kind[]): boolean =>
+  item.labels.some((label) => isOwn(label) && kinds.includes(label.token.kind));
+const isBeside = ({ item, model }: Ellipsis): boolean =>
+  item.row === model.row && (item.pause < PAUSE.stop || item.anchor.cell > 0);
 
 /** Where the model's measure was first written. */
 function measureSource({ model, earlier }: Ellipsis): Label | undefined {
@@ -34,7 +36,9 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
     name: 'a price that is set against nothing borrows nothing',
     example: '30分 200円;300円',
     apply: ({ item, model }) => {
-      const isVariant = hasOwn(item, 'days', 'case') || (hasOwn(item, ...TIMES) && !isCalledCap(model) && (hasTime(model) || item.anchor.prose));
+      const isVariant =
+        hasOwn(item, 'days', 'case') ||
+        (hasOwn(item, ...TIMES) && !isCalledCap(model) && (hasTime(model) || item.anchor.prose));
       return when(!isVariant, 'none');
     },
   },
@@ -43,8 +47,13 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
     example: '30分ごと 平日100円・土日祝200円',
     apply: (ellipsis) => {
       const source = measureSource(ellipsis);
-      const contrast = ellipsis.model.labels.filter(({ token, source }) => source !== 'trailing' && is(token, 'days', 'case', 'hours', 'daypart')).at(-1);
-      return when(source && contrast && (source.source === 'heading' || source.token.order < contrast.token.order), true);
+      const contrast = ellipsis.model.labels
+        .filter(({ token, source }) => source !== 'trailing' && is(token, 'days', 'case', 'hours', 'daypart'))
+        .at(-1);
+      return when(
+        source && contrast && (source.source === 'heading' || source.token.order < contrast.token.order),
+        true,
+      );
     },
   },
   {
@@ -55,7 +64,9 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
       if (!isCalledCap(model)) return undefined;
       const isOnlyCap = earlier.filter(isCalledCap).length === 1;
       const isSibling = hasOwn(model, 'days', 'case');
-      return model === earlier.at(-1) && (isOnlyCap || isSibling || (isBeside(ellipsis) && item.anchor.bracket !== null));
+      return (
+        model === earlier.at(-1) && (isOnlyCap || isSibling || (isBeside(ellipsis) && item.anchor.bracket !== null))
+      );
     },
   },
   {
@@ -64,7 +75,10 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
     apply: (ellipsis) => {
       const { item, earlier } = ellipsis;
       const isOnlyRate = earlier.filter((other) => !isCalledCap(other) && other.row === item.row).length === 1;
-      return when(isBeside(ellipsis) && isOnlyRate && !hasOwn(item, ...TIMES) && (item.anchor.bracket || item.anchor.prose), true);
+      return when(
+        isBeside(ellipsis) && isOnlyRate && !hasOwn(item, ...TIMES) && (item.anchor.bracket || item.anchor.prose),
+        true,
+      );
     },
   },
   {
@@ -80,45 +94,82 @@ const inherit = (item: Item, labels: readonly Label[]): number =>
 
 function borrowMeasure(item: Item, earlier: readonly Item[], reading: Reading): void {
   const isCap = isCalledCap(item);
-  if (isMeasured(item) || isFree(item) || item.anchor.kind === 'noCap' || labelOf(item, 'over') || (isCap && hasTime(item))) return;
-  const model = earlier.filter((other) => other.anchor.kind === 'price' && !isFree(other) && (!isCap || isCalledCap(other))).at(-1);
+  if (
+    isMeasured(item) ||
+    isFree(item) ||
+    item.anchor.kind === 'noCap' ||
+    labelOf(item, 'over') ||
+    (isCap && hasTime(item))
+  )
+    return;
+  const model = earlier
+    .filter((other) => other.anchor.kind === 'price' && !isFree(other) && (!isCap || isCalledCap(other)))
+    .at(-1);
   if (!model) return;
   const kinds = isCalledCap(model) ? [...MEASURES, ...TIMES] : MEASURES;
-  const lent = model.labels.filter(({ token }) => kinds.includes(token.kind) && !(is(token, 'hours') && token.spelt && lastsAllDay(token)));
+  const lent = model.labels.filter(
+    ({ token }) => kinds.includes(token.kind) && !(is(token, 'hours') && token.spelt && lastsAllDay(token)),
+  );
   const verdict = lent.length > 0 ? decide(ELLIPSES, { item, model, earlier }) : 'none';
   if (verdict === 'none') return;
   inherit(item, lent);
   if (verdict) return;
   const words = lent.map(({ token }) => token.written).join(' ');
   const text = (): string => `「${quoteItem(item)}」を「${words}」の料金と読みました。合っていますか？`;
-  reading.confirm({ id: `borrow-${item.anchor.order}`, about: [item.anchor, ...lent.map(({ token }) => token)], text }, COST.unlikely);
+  reading.confirm(
+    { id: `borrow-${item.anchor.order}`, about: [item.anchor, ...lent.map(({ token }) => token)], text },
+    COST.unlikely,
+  );
 }
 
 /** A price that could be a cap is one if the price before it is, as under a 最大料金 heading. */
 function borrowRole(item: Item, last: Item, reading: Reading): void {
-  if (labelOf(item, 'role') || labelOf(last, 'role')?.role !== 'cap' || isFree(item) || item.anchor.kind === 'noCap') return;
+  if (labelOf(item, 'role') || labelOf(last, 'role')?.role !== 'cap' || isFree(item) || item.anchor.kind === 'noCap')
+    return;
   const span = labelOf(item, 'span')?.span;
-  const isHeaded = last.labels.some(({ token, source }) => token.kind === 'role' && (source === 'heading' || source === 'inherited') && token.row !== last.anchor.row);
+  const isHeaded = last.labels.some(
+    ({ token, source }) =>
+      token.kind === 'role' && (source === 'heading' || source === 'inherited') && token.row !== last.anchor.row,
+  );
   const minutes = labelOf(item, 'length', 'until')?.minutes ?? Infinity;
   if (span === 'visit' || span === 'overnight' || (isPlainlyRate(item) && !(isHeaded && minutes > 60))) return;
   const isSure = isHeaded || !hasOwn(item, ...TIMES);
-  const prompt = { id: `role-${item.anchor.order}`, about: [item.anchor], text: (): string => `「${quoteItem(item)}」は最大料金ですか？` };
+  const prompt = {
+    id: `role-${item.anchor.order}`,
+    about: [item.anchor],
+    text: (): string => `「${quoteItem(item)}」は最大料金ですか？`,
+  };
   const options = [
     { id: 'cap', label: '最大料金', value: true },
     { id: 'flat', label: '一律の料金', value: false, cost: COST.unlikely },
   ];
   if (!isSure && !reading.weigh(prompt, options)) return;
-  inherit(item, last.labels.filter(({ token }) => token.kind === 'role'));
+  inherit(
+    item,
+    last.labels.filter(({ token }) => token.kind === 'role'),
+  );
 }
 
 /** Which prices are caps. This comes before the scopes, which reach caps and rates differently. */
 export function spreadRoles(items: readonly Item[], reading: Reading): void {
   items.forEach((item, at) => {
     const last = items[at - 1];
-    if (!last || (last.row.column !== item.row.column && last.labels.some(({ token, source }) => token.kind === 'role' && source === 'boxed'))) return;
+    if (
+      !last ||
+      (last.row.column !== item.row.column &&
+        last.labels.some(({ token, source }) => token.kind === 'role' && source === 'boxed'))
+    )
+      return;
     borrowRole(item, last, reading);
-    const heading = last.labels.filter(({ token, source }) => token.kind === 'repeats' && token.row !== last.anchor.row && source !== 'trailing');
-    if (isCalledCap(item) && !labelOf(item, 'repeats') && !item.labels.some(({ token, source }) => token.kind === 'role' && source === 'heading')) inherit(item, heading);
+    const heading = last.labels.filter(
+      ({ token, source }) => token.kind === 'repeats' && token.row !== last.anchor.row && source !== 'trailing',
+    );
+    if (
+      isCalledCap(item) &&
+      !labelOf(item, 'repeats') &&
+      !item.labels.some(({ token, source }) => token.kind === 'role' && source === 'heading')
+    )
+      inherit(item, heading);
   });
 }
 

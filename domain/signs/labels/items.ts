@@ -38,7 +38,8 @@ export function labelOf<K extends Kind>({ labels }: Item, ...kinds: K[]): Token<
 export const inSlot = ({ labels }: Item, token: Token): Label | undefined =>
   labels.find((label) => slotOf(label.token) === slotOf(token));
 
-export const isCalledCap = (item: Item): boolean => item.anchor.kind === 'noCap' || labelOf(item, 'role')?.role === 'cap';
+export const isCalledCap = (item: Item): boolean =>
+  item.anchor.kind === 'noCap' || labelOf(item, 'role')?.role === 'cap';
 
 export const isFree = ({ anchor }: Item): boolean => anchor.kind === 'price' && anchor.yen === 0;
 

@@ -50,7 +50,8 @@ function openScopes(item: Item, scopes: Scope[]): Scope[] {
   }
   for (const scope of opened) {
     const last = scopes.filter(({ family }) => family === scope.family).at(-1);
-    const isNewRound = last?.labels[0]?.column !== scope.labels[0]?.column || last?.round.some((other) => overlap(other, scope));
+    const isNewRound =
+      last?.labels[0]?.column !== scope.labels[0]?.column || last?.round.some((other) => overlap(other, scope));
     scope.round = last && !isNewRound ? last.round : [];
     scope.round.push(scope);
   }
@@ -79,9 +80,13 @@ const isHeading = ({ labels }: Scope): boolean => labels.some(({ source }) => so
 const isLast = (scope: Scope): boolean => scope.round.at(-1) === scope;
 const sharesRow = ({ scope, item }: Reach): boolean => scope.head.row === item.row;
 const sharesSentence = (reach: Reach): boolean =>
-  sharesRow(reach) && reach.scope.followers.slice(0, reach.scope.followers.indexOf(reach.item) + 1).every(({ pause }) => pause < PAUSE.stop || isCell(reach.item));
+  sharesRow(reach) &&
+  reach.scope.followers
+    .slice(0, reach.scope.followers.indexOf(reach.item) + 1)
+    .every(({ pause }) => pause < PAUSE.stop || isCell(reach.item));
 const isCell = ({ anchor }: Item): boolean => anchor.cell > 0;
-const sortOf = (item: Item): boolean => isPlainlyRate(item) || !(isCalledCap(item) || !labelOf(item, 'length', 'until', 'over', 'stage'));
+const sortOf = (item: Item): boolean =>
+  isPlainlyRate(item) || !(isCalledCap(item) || !labelOf(item, 'length', 'until', 'over', 'stage'));
 
 /** Whether an earlier scope of the round has as many followers of this sort, so that the two run parallel. */
 function hasParallel({ scope, item }: Reach): boolean {
@@ -92,7 +97,9 @@ function hasParallel({ scope, item }: Reach): boolean {
 
 /** Whether the label came after 最大, as in 「24時間最大 平日900円」, and so is that cap's alone. */
 const isInsideCap = ({ head, labels }: Scope): boolean =>
-  head.labels.some(({ token }) => is(token, 'role') && token.role === 'cap' && token.order < (labels[0]?.token.order ?? 0));
+  head.labels.some(
+    ({ token }) => is(token, 'role') && token.role === 'cap' && token.order < (labels[0]?.token.order ?? 0),
+  );
 
 export const REACHES: Rule<Reach, Verdict>[] = [
   {
@@ -109,7 +116,8 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     example: '8:00~20:00 30分 200円;20:00~8:00 60分 100円;24時間最大 900円',
     apply: (reach) => {
       const { scope, item } = reach;
-      if (scope.family !== 'time' || isPlainlyRate(item) || !isMeasured(item) || labelOf(item, 'stage', 'over')) return undefined;
+      if (scope.family !== 'time' || isPlainlyRate(item) || !isMeasured(item) || labelOf(item, 'stage', 'over'))
+        return undefined;
       const isShort = (labelOf(item, 'length', 'until')?.minutes ?? Infinity) < 1440;
       return isShort && sharesSentence(reach) && !isLast(scope) ? 'open' : 'no';
     },
@@ -139,7 +147,10 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     example: '平日 30分 200円;土日祝 最初の1時間 300円;以降 30分 100円',
     apply: ({ scope, item }) => {
       const isVisitorsFreeTime = scope.family === 'visitor' && isFree(scope.head) && !sharesRow({ scope, item });
-      return when(labelOf(item, 'stage', 'over', 'until') && !isCalledCap(item) && !isFree(item), isVisitorsFreeTime ? 'open' : 'likely');
+      return when(
+        labelOf(item, 'stage', 'over', 'until') && !isCalledCap(item) && !isFree(item),
+        isVisitorsFreeTime ? 'open' : 'likely',
+      );
     },
   },
   {
@@ -158,7 +169,10 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     example: '30分 200円;24時間最大 平日900円 土日祝1,200円;夜間最大 20:00~8:00 300円',
     apply: ({ scope }) => {
       const isOnly = all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain');
-      return when(!isHeading(scope) && (isInsideCap(scope) || isOnly || scope.labels[0]?.token.bracket === 'round'), 'unlikely');
+      return when(
+        !isHeading(scope) && (isInsideCap(scope) || isOnly || scope.labels[0]?.token.bracket === 'round'),
+        'unlikely',
+      );
     },
   },
   {
@@ -167,9 +181,12 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     apply: ({ scope, item }) => {
       if (!isHeading(scope)) return undefined;
       if (isPlainlyRate(item)) return scope.round.length > 1 && !isPlainlyRate(scope.head) ? 'unlikely' : 'likely';
-      const isNewSection = item.labels.some(({ source }) => source === 'heading') && scope.round.length > 1 && isUnderRole(scope.round[0]);
+      const isNewSection =
+        item.labels.some(({ source }) => source === 'heading') && scope.round.length > 1 && isUnderRole(scope.round[0]);
       if (isNewSection) return 'unlikely';
-      return scope.round.length > 1 || all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain') ? 'open' : 'likely';
+      return scope.round.length > 1 || all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain')
+        ? 'open'
+        : 'likely';
     },
   },
   {
@@ -184,28 +201,45 @@ export const REACHES: Rule<Reach, Verdict>[] = [
       return item.anchor.bracket || item.pause < PAUSE.comma ? 'open' : 'unlikely';
     },
   },
-  { name: 'a new row starts afresh', example: '平日 30分 200円;土日祝 30分 300円;24時間最大 900円', apply: () => 'unlikely' },
+  {
+    name: 'a new row starts afresh',
+    example: '平日 30分 200円;土日祝 30分 300円;24時間最大 900円',
+    apply: () => 'unlikely',
+  },
 ];
 
 /** Whether a 通常料金 or a 最大料金 stands over the scope. */
 const isUnderRole = (scope: Scope | undefined): boolean =>
-  scope?.head.labels.some(({ token }) => token.kind === 'role' && token.order < (scope.labels[0]?.token.order ?? 0)) ?? false;
+  scope?.head.labels.some(({ token }) => token.kind === 'role' && token.order < (scope.labels[0]?.token.order ?? 0)) ??
+  false;
 
 function holds(reach: Reach, verdict: Verdict, reading: Reading): boolean {
   if (verdict === 'no') return false;
   const { scope, item } = reach;
-  const words = tokensIn(scope).map(({ written }) => written).join(' ');
+  const words = tokensIn(scope)
+    .map(({ written }) => written)
+    .join(' ');
   const id = `reach-${scope.labels[0]?.token.order}-${item.anchor.order}${item.row.column}`;
-  return reading.weigh({ id, about: [...tokensIn(scope), item.anchor], text: () => `「${quoteItem(item)}」は、「${words}」だけの料金ですか？` }, [
-    { id: 'no', label: `「${words}」に限らない`, value: false, cost: verdict === 'likely' ? COST.unlikely : 0 },
-    { id: 'yes', label: `「${words}」だけ`, value: true, cost: verdict === 'unlikely' ? COST.unlikely : 0 },
-  ]);
+  return reading.weigh(
+    {
+      id,
+      about: [...tokensIn(scope), item.anchor],
+      text: () => `「${quoteItem(item)}」は、「${words}」だけの料金ですか？`,
+    },
+    [
+      { id: 'no', label: `「${words}」に限らない`, value: false, cost: verdict === 'likely' ? COST.unlikely : 0 },
+      { id: 'yes', label: `「${words}」だけ`, value: true, cost: verdict === 'unlikely' ? COST.unlikely : 0 },
+    ],
+  );
 }
 
 /** Gives each price the labels of the scopes that reach it. */
 export function spreadScopes(items: readonly Item[], reading: Reading): void {
   const reached = findScopes(items).flatMap((scope) =>
-    scope.followers.map((item) => ({ scope, item })).filter((reach) => holds(reach, decide(REACHES, reach) ?? 'no', reading)),
+    scope.followers
+      .map((item) => ({ scope, item }))
+      .filter((reach) => holds(reach, decide(REACHES, reach) ?? 'no', reading)),
   );
-  for (const { scope, item } of reached) item.labels.unshift(...scope.labels.map((label) => ({ ...label, source: 'inherited' as const })));
+  for (const { scope, item } of reached)
+    item.labels.unshift(...scope.labels.map((label) => ({ ...label, source: 'inherited' as const })));
 }

@@ -25,7 +25,8 @@ const LONGEST_UNIT = 120;
 
 const isOnePiece = (tokens: readonly Token[]): boolean => tokens.every(({ piece }) => piece === tokens[0]?.piece);
 const countPrices = (tokens: readonly Token[]): number => tokens.filter(isAnchor).length;
-const sharesSlot = (tokens: readonly Token[], token: Token): boolean => tokens.some((other) => slotOf(other) === slotOf(token));
+const sharesSlot = (tokens: readonly Token[], token: Token): boolean =>
+  tokens.some((other) => slotOf(other) === slotOf(token));
 
 function centreOf(cell: readonly Token[], row: readonly Token[]): number {
   const sharesPiece = row.some((token) => !cell.includes(token) && cell.some(({ piece }) => piece === token.piece));
@@ -37,7 +38,12 @@ function headerCells(tokens: readonly Token[]): Token[][] {
   const cells: Token[][] = [];
   for (const token of tokens) {
     const cell = cells.at(-1) ?? [];
-    const isRepeated = token.kind !== 'unknown' && sharesSlot(cell.filter(({ bracket }) => bracket === token.bracket), token);
+    const isRepeated =
+      token.kind !== 'unknown' &&
+      sharesSlot(
+        cell.filter(({ bracket }) => bracket === token.bracket),
+        token,
+      );
     const isOtherSpan = token.kind === 'length' && all(cell, 'hours').some(({ piece }) => piece !== token.piece);
     if (isRepeated || isOtherSpan || cell[0]?.cell !== token.cell) cells.push([token]);
     else cell.push(token);
@@ -92,7 +98,8 @@ function cutByPlace(tokens: readonly Token[], header: Header): Cut {
 function cutByShape(tokens: readonly Token[], header: Header): Cut | null {
   const cells: Token[][] = [[]];
   const shapeOf = (token: Token): string => (isAnchor(token) ? 'price' : slotOf(token));
-  const isIn = (cell: readonly Token[], token: Token): boolean => cell.some((other) => shapeOf(other) === shapeOf(token));
+  const isIn = (cell: readonly Token[], token: Token): boolean =>
+    cell.some((other) => shapeOf(other) === shapeOf(token));
   for (const token of [...tokens].reverse()) {
     if (isIn(cells[0] ?? [], token)) cells.unshift([]);
     cells[0]?.unshift(token);
@@ -109,7 +116,12 @@ function standsAlone(cut: Cut, header: Header, below: readonly Row[]): boolean {
   const hasPriceBelow = (column: number): boolean =>
     below.some((row) => hasAnchor(cutByPlace(row.tokens, header).cells[column] ?? []));
   return cut.cells.every(
-    (cell, column) => hasAnchor(cell) || isProviso(cell) || cell.every(({ bracket }) => bracket) || find(cell, 'none') || hasPriceBelow(column),
+    (cell, column) =>
+      hasAnchor(cell) ||
+      isProviso(cell) ||
+      cell.every(({ bracket }) => bracket) ||
+      find(cell, 'none') ||
+      hasPriceBelow(column),
   );
 }
 

@@ -26,7 +26,8 @@ function startsAnew({ cells: [left = [], right = []] }: Cut, seen: readonly Toke
 }
 
 /** A dash or a なし in place of a price. */
-const asCell = (cell: Token[]): Token[] => (cell.length === 1 && is(cell[0], 'none') ? [{ ...cell[0], kind: 'noCap' }] : cell);
+const asCell = (cell: Token[]): Token[] =>
+  cell.length === 1 && is(cell[0], 'none') ? [{ ...cell[0], kind: 'noCap' }] : cell;
 
 class Table {
   readonly columns: Row[][];
@@ -72,7 +73,12 @@ class Table {
   }
 }
 
-function readTable(header: Header, head: Row, below: readonly Row[], depth: number): [rows: Row[], taken: number] | null {
+function readTable(
+  header: Header,
+  head: Row,
+  below: readonly Row[],
+  depth: number,
+): [rows: Row[], taken: number] | null {
   const { columns, across, length } = new Table(header, below);
   if (columns.filter((rows) => rows.some(({ tokens }) => hasAnchor(tokens))).length < 2) return null;
   const rows = columns.flatMap((column, at) =>

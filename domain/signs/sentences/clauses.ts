@@ -16,7 +16,17 @@ function isPer(tokens: readonly Token[], at: number, said: readonly Token[]): bo
   const [before, after, further] = [said.at(-1), tokens[at + 1], tokens[at + 2]];
   if (is(before, 'length')) return is(after, 'price') || after?.text === ' ';
   if (!is(before, 'price') || !is(after, 'length', 'span')) return false;
-  return !further || isPunctuation(further) || !said.some((token) => is(token, 'length', 'until', 'span', 'hours') && token.pause !== PAUSE.slash && said.length < 3 && token.kind !== 'hours');
+  return (
+    !further ||
+    isPunctuation(further) ||
+    !said.some(
+      (token) =>
+        is(token, 'length', 'until', 'span', 'hours') &&
+        token.pause !== PAUSE.slash &&
+        said.length < 3 &&
+        token.kind !== 'hours',
+    )
+  );
 }
 
 /** A comma after these does not end the clause. */

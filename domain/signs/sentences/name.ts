@@ -6,4 +6,6 @@ const GENERIC =
 const NOT_A_NAME = /会社|管理|運営|連絡|tel|[a-z]+ [a-z]+ [a-z]+ [a-z]/;
 
 export const findName = (statements: readonly Statement[]): Statement | undefined =>
-  statements.find(({ text, topic }) => topic === 'name' && !NOT_A_NAME.test(text) && text.replace(GENERIC, '').length > 1);
+  statements.find(
+    ({ text, topic }) => topic === 'name' && !NOT_A_NAME.test(text) && text.replace(GENERIC, '').length > 1,
+  );

@@ -38,7 +38,8 @@ function splitNotes(clauses: readonly Clause[]): Clause[] {
 }
 
 const isOtherCharge = ({ text }: Clause): boolean => PENALTIES.test(text) || CONTRACTS.test(text);
-const isSumAlone = ({ tokens }: Clause): boolean => !saysCap(tokens) && !find(tokens, 'length', 'until', 'span', 'over');
+const isSumAlone = ({ tokens }: Clause): boolean =>
+  !saysCap(tokens) && !find(tokens, 'length', 'until', 'span', 'over');
 
 /** A sentence of prices may hold other subjects too. The sums that follow a penalty or a contract belong to it. */
 function sortClauses(clauses: readonly Clause[], besidePrice: boolean): [Clause, Topic][] {
@@ -55,7 +56,13 @@ function sortSentence({ passage, order }: Sentence): Statement[] {
   const found = fold(scan(passage, order));
   // A sentence that wraps is still one row.
   const clauses = toClauses(all(found, 'price').length > 1 ? found : found.map((token) => ({ ...token, row })));
-  const whole = { ...joinClauses(clauses), text: passage.text.trim(), written: writtenText(passage), lines: linesOfPassage(passage), order };
+  const whole = {
+    ...joinClauses(clauses),
+    text: passage.text.trim(),
+    written: writtenText(passage),
+    lines: linesOfPassage(passage),
+    order,
+  };
   const topic = topicOf(whole, false);
   let sorted: [Clause, Topic][] = [[whole, topic]];
   if (topic === 'note') sorted = splitNotes(clauses).map((note) => [note, topic]);
@@ -72,7 +79,9 @@ const isEnglish = ({ text }: Clause): boolean =>
 
 /** English that only repeats the Japanese is set aside, so that it neither doubles a price nor heads the next row. */
 function setGlossesAside(statements: readonly Statement[]): Statement[] {
-  const japanese = statements.filter((one) => one.topic !== 'notice' && !isEnglish(one)).flatMap(({ tokens }) => tokens);
+  const japanese = statements
+    .filter((one) => one.topic !== 'notice' && !isEnglish(one))
+    .flatMap(({ tokens }) => tokens);
   const said = new Set(japanese.map(meaningOf));
   const translates = (token: Token): boolean =>
     said.has(meaningOf(token)) || (token.kind === 'days' && token.sense === 'plain' && Boolean(find(japanese, 'days')));

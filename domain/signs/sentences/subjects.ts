@@ -55,7 +55,8 @@ export const MONEY_WORDS =
 
 export const POLITE = /ください|下さい|ます|ません|です|禁止|厳禁|お静かに|願い|しましょう/;
 
-export const CAR_PARK = /駐車場|パーキング|パーク|タイムズ|ガレージ|モータープール|パーキン|駐車料金|parking|park|times|npc/;
+export const CAR_PARK =
+  /駐車場|パーキング|パーク|タイムズ|ガレージ|モータープール|パーキン|駐車料金|parking|park|times|npc/;
 
 /** The longest stay allowed. */
 export const LIMIT =

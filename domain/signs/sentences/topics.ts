@@ -51,13 +51,19 @@ const isPriced = (tokens: readonly Token[]): boolean =>
 const holdsRate = ({ tokens }: Clause): boolean =>
   isPriced(tokens) && all(tokens, 'length', 'until').some(({ minutes }) => minutes < SHORTEST_CAP);
 const isUnderstood = ({ tokens }: Clause): boolean => !find(tokens, 'unknown');
-const isRestriction = (token: Token): boolean => token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain');
+const isRestriction = (token: Token): boolean =>
+  token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain');
 
 /** Whether the first price comes before the words that `subject` finds, and so is no part of them. */
-const opensWithPrice = (text: string, subject: RegExp): boolean => /\d円|¥\d|無料/.test(text.slice(0, text.search(subject)));
+const opensWithPrice = (text: string, subject: RegExp): boolean =>
+  /\d円|¥\d|無料/.test(text.slice(0, text.search(subject)));
 
 function isNotice({ text, tokens, besidePrice }: Subject): boolean {
-  if (FEE_CHANGE.test(text.replace(/通話料?無料/, '')) || (besidePrice && /場合|限[りる定]|なら|時のみ|の方|要/.test(text))) return false;
+  if (
+    FEE_CHANGE.test(text.replace(/通話料?無料/, '')) ||
+    (besidePrice && /場合|限[りる定]|なら|時のみ|の方|要/.test(text))
+  )
+    return false;
   const phrases = tokens.filter((token) => !INERT.includes(token.kind) && !is(token, 'price'));
   return NOTICES.some(([subject, kinds]) => subject.test(text) && phrases.every(({ kind }) => kinds.includes(kind)));
 }
@@ -76,7 +82,8 @@ function isLimit({ text, tokens }: Clause): boolean {
 function isNote({ text, tokens, besidePrice }: Subject): boolean {
   if (find(tokens, 'backdated')) return true;
   const isSentence = /は|ます|です/.test(text);
-  if (besidePrice) return tokens.some(isRestriction) && Boolean(find(tokens, 'every') ?? (saysCap(tokens) && isSentence));
+  if (besidePrice)
+    return tokens.some(isRestriction) && Boolean(find(tokens, 'every') ?? (saysCap(tokens) && isSentence));
   if (isSentence || (tokens.some(isRestriction) && /^[※*]|^\(?注/.test(text))) return true;
   return Boolean(find(tokens, 'repeats')) && !saysCap(tokens) && tokens.every(({ bracket }) => !bracket);
 }
@@ -125,7 +132,13 @@ export const TOPICS: Rule<Subject, Topic>[] = [
   {
     name: 'what the car park has',
     example: '30分 200円;身障者用スペース1台',
-    apply: ({ text, tokens }) => when(/スペース|充電器|\d台(?!分|目|あたり|につ|1回)/.test(text) && !/(?<!\d)1台$/.test(text.replace(/スペース.*/, '')) && tokens.every((token) => is(token, 'case', 'unknown')), 'notice'),
+    apply: ({ text, tokens }) =>
+      when(
+        /スペース|充電器|\d台(?!分|目|あたり|につ|1回)/.test(text) &&
+          !/(?<!\d)1台$/.test(text.replace(/スペース.*/, '')) &&
+          tokens.every((token) => is(token, 'case', 'unknown')),
+        'notice',
+      ),
   },
   {
     name: 'nothing but harmless words',
@@ -142,7 +155,9 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     name: "the car park's name",
     example: 'さくら町第2パーキング;30分 200円',
     apply: ({ text, tokens, besidePrice }) => {
-      const isPlain = tokens.every((token) => is(token, 'unknown') || (is(token, 'case') && token.facet === 'place') || token.text.length === 1);
+      const isPlain = tokens.every(
+        (token) => is(token, 'unknown') || (is(token, 'case') && token.facet === 'place') || token.text.length === 1,
+      );
       const isSentence = POLITE.test(text) || FEE_CHANGE.test(text) || /[はを]/.test(text.replace(/^[ぁ-ん]+/, ''));
       return when(!besidePrice && CAR_PARK.test(text) && isPlain && !isSentence, 'name');
     },
@@ -155,7 +170,8 @@ export const TOPICS: Rule<Subject, Topic>[] = [
   {
     name: 'unknown words beside a price',
     example: '30分 200円(謎)',
-    apply: ({ besidePrice, tokens }) => when(besidePrice || hasAnchor(tokens) && find(tokens, 'length', 'role'), 'tariff'),
+    apply: ({ besidePrice, tokens }) =>
+      when(besidePrice || (hasAnchor(tokens) && find(tokens, 'length', 'role')), 'tariff'),
   },
   {
     name: 'unknown words about money, time or days',

@@ -43,7 +43,11 @@ function sourcesOf(kind: string, rows: readonly Drafted<unknown>[]): RowSource[]
 
 /** A meter's one unit is a flat fee, since paying again buys no time. */
 function asMeter(periods: Drafted<PeriodRow>[], limitMinutes: number | null): Drafted<PeriodRow>[] {
-  const isMeter = periods.length === 1 && periods[0]?.row.unitMinutes === limitMinutes && periods[0].row.startMin === 0 && periods[0].row.endMin === 1440;
+  const isMeter =
+    periods.length === 1 &&
+    periods[0]?.row.unitMinutes === limitMinutes &&
+    periods[0].row.startMin === 0 &&
+    periods[0].row.endMin === 1440;
   return isMeter ? periods.map((period) => ({ ...period, row: { ...period.row, unitMinutes: 'stay' } })) : periods;
 }
 
@@ -56,26 +60,58 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
   const terms = sign.terms.filter((term) => isWithinLimits(term) && term.days !== 0);
   checkFigures(terms, reading);
 
-  const ladders = daySets(terms.filter(({ isCap }) => !isCap), everyDay).map((days) => ({
+  const ladders = daySets(
+    terms.filter(({ isCap }) => !isCap),
+    everyDay,
+  ).map((days) => ({
     days,
-    ...readLadder(terms.filter((term) => term.days & days), backdated, reading),
+    ...readLadder(
+      terms.filter((term) => term.days & days),
+      backdated,
+      reading,
+    ),
   }));
   const everyRate = ladders.flatMap(({ rates }) => rates);
   const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading)));
-  const openings = inSignOrder(ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])));
+  const openings = inSignOrder(
+    ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])),
+  );
   const lastTier = openings.at(-1)?.row.tiers.at(-1);
-  let periods = [...asMeter(read, limitMinutes), ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart }, reading)];
+  let periods = [
+    ...asMeter(read, limitMinutes),
+    ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart }, reading),
+  ];
   const caps = inSignOrder(readCaps(terms, everyDay, reading));
 
   const withDays = <Row>(rows: readonly Drafted<Row>[]): (Row & { dayType: DayType })[] =>
     rows.map(({ row, days }) => ({ ...row, dayType: dayTypeOfMask(days, holidaysApart) }));
-  const toRules = (): FeeRules => ({ ...BLANK_RULES, openings: withDays(openings), periods: withDays(periods), caps: withDays(caps), limitMinutes });
+  const toRules = (): FeeRules => ({
+    ...BLANK_RULES,
+    openings: withDays(openings),
+    periods: withDays(periods),
+    caps: withDays(caps),
+    limitMinutes,
+  });
   const dayRows = dayRowsOf(toRules());
   // A plan sets holidays apart only by naming them in some row.
   if (holidaysApart && !setsHolidaysApart(dayRows) && dayRows.some(({ dayType }) => dayType !== 'all')) {
-    periods = periods.flatMap((period) => (['weekday', 'weekendHoliday'] as const).map((named) => ({ ...period, days: period.days & maskOf(named) }))).filter(({ days }) => days);
+    periods = periods
+      .flatMap((period) =>
+        (['weekday', 'weekendHoliday'] as const).map((named) => ({ ...period, days: period.days & maskOf(named) })),
+      )
+      .filter(({ days }) => days);
   }
-  const isTooLong = periods.length > PLAN_LIMITS.periods.max || caps.length > PLAN_LIMITS.caps.max || openings.some(({ row }) => row.tiers.length > PLAN_LIMITS.tiers.max);
+  const isTooLong =
+    periods.length > PLAN_LIMITS.periods.max ||
+    caps.length > PLAN_LIMITS.caps.max ||
+    openings.some(({ row }) => row.tiers.length > PLAN_LIMITS.tiers.max);
   if (isTooLong) reading.refuse(terms.map(({ item }) => item.anchor));
-  return { rules: toRules(), sources: { openings: sourcesOf('opening', openings), periods: sourcesOf('period', periods), caps: sourcesOf('cap', caps) } };
+  return {
+    rules: toRules(),
+    sources: {
+      openings: sourcesOf('opening', openings),
+      periods: sourcesOf('period', periods),
+      caps: sourcesOf('cap', caps),
+    },
+  };
 }

@@ -21,15 +21,21 @@ const lengthOf = ({ capSpan }: CapTerm): number => (capSpan.kind === 'rolling' ?
 
 /** A length short of the cap's own, as in 「4時間以上は24時間まで最大…」, only says when the cap is reached. */
 function startOf(cap: CapTerm, terms: readonly Term[]): number {
-  const before = terms.slice(0, terms.indexOf(cap)).filter(({ days }) => days & cap.days).at(-1);
-  const follows = cap.stage === 'after' && before ? (before.type === 'cap' ? lengthOf(before) : (before.until?.minutes ?? 0)) : 0;
+  const before = terms
+    .slice(0, terms.indexOf(cap))
+    .filter(({ days }) => days & cap.days)
+    .at(-1);
+  const follows =
+    cap.stage === 'after' && before ? (before.type === 'cap' ? lengthOf(before) : (before.until?.minutes ?? 0)) : 0;
   const from = cap.over?.minutes ?? follows;
   if (from < lengthOf(cap) || (cap.until && cap.until.minutes > from && !cap.length)) return 0;
   return cap.capSpan.kind === 'calendarDay' ? laterCapFrom('calendarDay', Math.floor(from / DAY_MINUTES) + 1) : from;
 }
 
 function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
-  const isFollowed = termsOf(terms, 'cap').some((other) => other.days & cap.days && spanKey(other.capSpan) === spanKey(cap.capSpan) && startOf(other, terms) > 0);
+  const isFollowed = termsOf(terms, 'cap').some(
+    (other) => other.days & cap.days && spanKey(other.capSpan) === spanKey(cap.capSpan) && startOf(other, terms) > 0,
+  );
   if (isFollowed) return true;
   const said = labelOf(cap.item, 'repeats')?.repeats;
   if (said !== undefined) return said;
@@ -41,22 +47,37 @@ function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
 
 /** Whether 最大料金なし is about this cap. */
 function cancels(none: Term<'noCap'>, cap: CapTerm, caps: readonly CapTerm[], reading: Reading): boolean {
-  const measure = labelOf(none.item, 'length', 'until', 'span', 'daypart') ?? (printedHours(none.item) && labelOf(none.item, 'hours'));
+  const measure =
+    labelOf(none.item, 'length', 'until', 'span', 'daypart') ??
+    (printedHours(none.item) && labelOf(none.item, 'hours'));
   if (!beats(none, cap) || labelOf(cap.item, 'days')?.days === EVERY_DAY) return false;
   if (measure) return cap.item.labels.some(({ token }) => meaningOf(token) === meaningOf(measure));
   if (!caps.some((other) => !(other.days & none.days))) return true;
   // The other days have a cap of their own, and that may be the one that these days lack.
   const text = (): string => `「${quoteItem(none.item)}」の日も、「${quoteItem(cap.item)}」はありますか？`;
-  return reading.weigh({ id: `none-${none.item.anchor.order}-${cap.item.anchor.order}`, about: [...wordsOf(none.item), ...wordsOf(cap.item)], text }, [
-    { id: 'yes', label: 'ある', value: false },
-    { id: 'no', label: 'ない', value: true, cost: none.item.anchor.prose ? 0 : COST.unlikely },
-  ]);
+  return reading.weigh(
+    {
+      id: `none-${none.item.anchor.order}-${cap.item.anchor.order}`,
+      about: [...wordsOf(none.item), ...wordsOf(cap.item)],
+      text,
+    },
+    [
+      { id: 'yes', label: 'ある', value: false },
+      { id: 'no', label: 'ない', value: true, cost: none.item.anchor.prose ? 0 : COST.unlikely },
+    ],
+  );
 }
 
 /** A word against a cap needs a cap to be about, and must say which. */
-function checkNones(nones: readonly Term<'noCap'>[], caps: readonly CapTerm[], everyDay: number, reading: Reading): void {
+function checkNones(
+  nones: readonly Term<'noCap'>[],
+  caps: readonly CapTerm[],
+  everyDay: number,
+  reading: Reading,
+): void {
   for (const { item, days, rank } of nones) {
-    const isScoped = days !== everyDay || rank > 0 || labelOf(item, 'daypart', 'length', 'until', 'span') || printedHours(item);
+    const isScoped =
+      days !== everyDay || rank > 0 || labelOf(item, 'daypart', 'length', 'until', 'span') || printedHours(item);
     const isAboutLostCap = caps.length === 0 && days !== everyDay && item.anchor.prose && nones.length === 1;
     if (isAboutLostCap || (!isScoped && caps.length > 0)) reading.unclear(item.anchor.order, wordsOf(item));
   }
@@ -66,9 +87,14 @@ function checkNones(nones: readonly Term<'noCap'>[], caps: readonly CapTerm[], e
 function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: number, reading: Reading): void {
   const hole = [...caps, ...nones].reduce((left, { days }) => left & ~days, everyDay);
   if (hole === 0 || new Set(caps.map(({ days }) => days)).size < 2) return;
-  const text = (): string => `${describeDays(dayTypeOfMask(hole, everyDay === EVERY_DAY))}の最大料金を読み取れませんでした。`;
+  const text = (): string =>
+    `${describeDays(dayTypeOfMask(hole, everyDay === EVERY_DAY))}の最大料金を読み取れませんでした。`;
   const blank = { cap: { ...caps[0]?.capSpan, dayType: dayTypeOfMask(hole, everyDay === EVERY_DAY) } };
-  reading.doubt({ id: `hole-${caps[0]?.item.anchor.order}`, about: caps.flatMap(({ item }) => wordsOf(item)), text, blank }, [{ id: 'none', label: '最大料金はない', value: true }], COST.unlikely);
+  reading.doubt(
+    { id: `hole-${caps[0]?.item.anchor.order}`, about: caps.flatMap(({ item }) => wordsOf(item)), text, blank },
+    [{ id: 'none', label: '最大料金はない', value: true }],
+    COST.unlikely,
+  );
 }
 
 export function readCaps(terms: readonly Term[], everyDay: number, reading: Reading): Drafted<CapRow>[] {
@@ -84,7 +110,13 @@ export function readCaps(terms: readonly Term[], everyDay: number, reading: Read
     return daySets([...alike, ...nones], everyDay).flatMap((days) => {
       const cap = settle(unbeaten(alike.filter((one) => one.days & days)), ({ yen }) => `${yen}`, reading);
       if (!cap || nones.some((none) => none.days & days && cancels(none, cap, caps, reading))) return [];
-      return [{ row: { ...cap.capSpan, amountYen: cap.yen, fromMinutes: startOf(cap, terms), repeats: repeatsOf(cap, terms) }, days, prices: [cap] }];
+      return [
+        {
+          row: { ...cap.capSpan, amountYen: cap.yen, fromMinutes: startOf(cap, terms), repeats: repeatsOf(cap, terms) },
+          days,
+          prices: [cap],
+        },
+      ];
     });
   });
 }

@@ -27,14 +27,22 @@ export const FREE_KINDS: Rule<FreeTime, FreeKind>[] = [
   {
     name: 'a flat fee has no units to put off',
     example: '30分以内無料;1回 500円',
-    apply: (time) => when(paid(time).every(({ unit, hours }) => typeof unit !== 'number' && !hours), 'grace'),
+    apply: (time) =>
+      when(
+        paid(time).every(({ unit, hours }) => typeof unit !== 'number' && !hours),
+        'grace',
+      ),
   },
   {
     name: 'only the time beyond it is charged',
     example: '30分以内無料;以降 60分 200円',
     apply: (time) => {
       const isLeaving = time.free.until?.wording === 'leaving';
-      return when(paid(time).some(({ stage, over }) => over?.excess || (stage === 'after' && !isLeaving)) && termsOf(time.terms, 'tier').length === 0, 'deduct');
+      return when(
+        paid(time).some(({ stage, over }) => over?.excess || (stage === 'after' && !isLeaving)) &&
+          termsOf(time.terms, 'tier').length === 0,
+        'deduct',
+      );
     },
   },
   {
@@ -54,14 +62,21 @@ export const FREE_KINDS: Rule<FreeTime, FreeKind>[] = [
   },
 ];
 
-export function readFreeTime(terms: readonly Term[], backdated: boolean, reading: Reading): { free?: Term<'free'>; freeKind: FreeKind } {
+export function readFreeTime(
+  terms: readonly Term[],
+  backdated: boolean,
+  reading: Reading,
+): { free?: Term<'free'>; freeKind: FreeKind } {
   const free = settle(unbeaten(termsOf(terms, 'free')), ({ minutes }) => `${minutes}`, reading);
   if (!free) return { freeKind: 'deduct' };
   const freeKind =
     decide(FREE_KINDS, { free, terms, backdated }) ??
-    reading.ask<FreeKind>({ id: 'free', about: wordsOf(free.item), text: (quoted) => `${quoted}を過ぎたら、料金はいつからかかりますか？` }, [
-      { id: 'grace', label: '入庫した時から', value: 'grace' },
-      { id: 'deduct', label: '無料の時間のあとから', value: 'deduct' },
-    ]);
+    reading.ask<FreeKind>(
+      { id: 'free', about: wordsOf(free.item), text: (quoted) => `${quoted}を過ぎたら、料金はいつからかかりますか？` },
+      [
+        { id: 'grace', label: '入庫した時から', value: 'grace' },
+        { id: 'deduct', label: '無料の時間のあとから', value: 'deduct' },
+      ],
+    );
   return { free, freeKind };
 }

@@ -24,9 +24,21 @@ type Unit = Pick<PeriodRow, 'unitMinutes' | 'unitYen'>;
 const MOST_RATES_OFFERED = 2;
 
 function optionsFor({ periods, lastTier }: Sign, gap: Hours): Option<Unit>[] {
-  const rates = periods.filter(({ row }) => row.unitYen > 0 && row.unitMinutes !== 'stay').map(({ row }) => [describeRate(row), row] as const);
-  const same = [...new Map(rates)].slice(0, MOST_RATES_OFFERED).map(([label, { unitMinutes, unitYen }]) => ({ id: label, label: `同じく ${label}`, value: { unitMinutes, unitYen } }));
-  const free = { id: 'free', label: lastTier && lastsAllDay(gap) ? 'それ以上はかからない' : '無料', value: { unitMinutes: 1, unitYen: 0 } };
+  const rates = periods
+    .filter(({ row }) => row.unitYen > 0 && row.unitMinutes !== 'stay')
+    .map(({ row }) => [describeRate(row), row] as const);
+  const same = [...new Map(rates)]
+    .slice(0, MOST_RATES_OFFERED)
+    .map(([label, { unitMinutes, unitYen }]) => ({
+      id: label,
+      label: `同じく ${label}`,
+      value: { unitMinutes, unitYen },
+    }));
+  const free = {
+    id: 'free',
+    label: lastTier && lastsAllDay(gap) ? 'それ以上はかからない' : '無料',
+    value: { unitMinutes: 1, unitYen: 0 },
+  };
   return periods.length > 0 || lastTier ? [...same, free] : [];
 }
 
@@ -39,10 +51,14 @@ export function fillGaps(sign: Sign, reading: Reading): Drafted<PeriodRow>[] {
     const { startMin, endMin } = gap;
     const sameDays = periods.filter((period) => period.days & days);
     // Opening hours do not limit a rate: a car that is shut in goes on paying.
-    const isClosed = openingHours.some((open) => open.startMin === endMin % DAY_MINUTES && open.endMin % DAY_MINUTES === startMin);
+    const isClosed = openingHours.some(
+      (open) => open.startMin === endMin % DAY_MINUTES && open.endMin % DAY_MINUTES === startMin,
+    );
     const [only] = sameDays;
-    if (isClosed && only && sameDays.length === 1 && typeof only.row.unitMinutes === 'number') return [{ ...only, days, row: { ...only.row, startMin, endMin } }];
-    const when = lastTier && lastsAllDay(gap) ? `${formatMinutes(lastTier.untilMinutes)}を超えたあと` : describeHours(gap);
+    if (isClosed && only && sameDays.length === 1 && typeof only.row.unitMinutes === 'number')
+      return [{ ...only, days, row: { ...only.row, startMin, endMin } }];
+    const when =
+      lastTier && lastsAllDay(gap) ? `${formatMinutes(lastTier.untilMinutes)}を超えたあと` : describeHours(gap);
     const prompt = {
       id: `gap-${days}-${startMin}-${endMin}`,
       about: periods.flatMap(({ prices }) => prices.flatMap(({ item }) => wordsOf(item))),

@@ -31,11 +31,14 @@ class Climb {
   constructor(terms: readonly Term[], free: number, reading: Reading) {
     this.reading = reading;
     this.reached = free;
-    const isRung = (term: Term): boolean => term.type === 'tier' || (term.type === 'rate' && Boolean(term.until ?? term.over));
+    const isRung = (term: Term): boolean =>
+      term.type === 'tier' || (term.type === 'rate' && Boolean(term.until ?? term.over));
     const lastRung = terms.map(isRung).lastIndexOf(true);
     const tiers = termsOf(terms, 'tier');
     // A plain rate that is printed before a first block still comes after it.
-    const leading = terms.filter((term, at) => term.type === 'tier' || (at <= lastRung && (isRung(term) || tiers.some(({ over }) => over))));
+    const leading = terms.filter(
+      (term, at) => term.type === 'tier' || (at <= lastRung && (isRung(term) || tiers.some(({ over }) => over))),
+    );
     for (const term of [...leading, ...terms.filter((term) => !leading.includes(term))]) {
       if (term.type === 'tier') this.addTier(term);
       else if (term.type === 'rate') this.addRate(term);
@@ -48,14 +51,17 @@ class Climb {
 
   private object(price: Price): void {
     const text = (): string => `「${quoteItem(price.item)}」が、その前の料金とつながりません。看板と合っていますか？`;
-    this.reading.doubt({ id: `ladder-${price.item.anchor.order}`, about: wordsOf(price.item), text }, [{ id: 'yes', label: '合っている', value: true }]);
+    this.reading.doubt({ id: `ladder-${price.item.anchor.order}`, about: wordsOf(price.item), text }, [
+      { id: 'yes', label: '合っている', value: true },
+    ]);
   }
 
   /** A rate that a tier follows is written out as tiers itself. */
   private spellOutRates(end: number): void {
     for (const [at, rate] of this.rates.entries()) {
       const until = this.rates[at + 1]?.fromMinutes ?? end;
-      if (typeof rate.unit !== 'number' || (until - this.reached) / rate.unit > PLAN_LIMITS.tiers.max) return this.reading.refuse(wordsOf(rate.item));
+      if (typeof rate.unit !== 'number' || (until - this.reached) / rate.unit > PLAN_LIMITS.tiers.max)
+        return this.reading.refuse(wordsOf(rate.item));
       while (this.reached < until) {
         this.reached = Math.min(until, this.reached + rate.unit);
         this.tiers.push({ untilMinutes: this.reached, yen: this.total + rate.yen });
@@ -84,7 +90,12 @@ class Climb {
     const expected = before ? this.rateEnd || from : this.reached;
     const owed = this.total + (before?.length ? costAt(before, from - Math.max(this.reached, before.fromMinutes)) : 0);
     const leadsOn = before !== undefined || this.reached > 0;
-    if ((rate.over && from !== expected) || (rate.unit === 'stay' && rate.yen < owed) || (rate.stage === 'after' && !leadsOn)) this.object(rate);
+    if (
+      (rate.over && from !== expected) ||
+      (rate.unit === 'stay' && rate.yen < owed) ||
+      (rate.stage === 'after' && !leadsOn)
+    )
+      this.object(rate);
     this.rates.push({ ...rate, fromMinutes: from > this.reached && before ? from : 0 });
     this.rateEnd = rate.until && rate.length ? rate.until.minutes : 0;
   }
@@ -94,7 +105,12 @@ class Climb {
     const last = this.rates.at(-1);
     if (!last || this.rateEnd === 0 || caps.some(({ over }) => over?.minutes === this.rateEnd)) return;
     const text = (): string => `${formatMinutes(this.rateEnd)}を超えたあとの料金を読み取れませんでした。`;
-    const prompt = { id: `end-${last.item.anchor.order}`, about: wordsOf(last.item), text, blank: { period: { fromMinutes: this.rateEnd } } };
+    const prompt = {
+      id: `end-${last.item.anchor.order}`,
+      about: wordsOf(last.item),
+      text,
+      blank: { period: { fromMinutes: this.rateEnd } },
+    };
     this.reading.doubt(prompt, [{ id: 'same', label: 'そのあとも同じ料金', value: true }]);
   }
 }
@@ -137,7 +153,9 @@ function climbBand(terms: readonly Term[], backdated: boolean, reading: Reading)
 export function readLadder(all: readonly Term[], backdated: boolean, reading: Reading): Ladder {
   const terms = inForce(all, reading);
   const keyOf = ({ hours }: Term): string => (hours ? hoursKey(hours) : '');
-  const isTimed = terms.some((term) => term.hours && (isOpening(term) || (term.type === 'rate' && (term.until ?? term.over))));
+  const isTimed = terms.some(
+    (term) => term.hours && (isOpening(term) || (term.type === 'rate' && (term.until ?? term.over))),
+  );
   if (!isTimed) return climbBand(terms, backdated, reading);
   const keys = [...new Set(terms.filter((term) => isOpening(term) || term.type === 'rate').map(keyOf))];
   const bands = keys
@@ -147,7 +165,10 @@ export function readLadder(all: readonly Term[], backdated: boolean, reading: Re
   const charged = bands.filter(({ rates, prices }) => prices.length > 0 || rates.some(({ yen }) => yen > 0));
   const lead = charged.find(({ prices }) => prices.length > 0) ?? (bands[0] as Ladder);
   if (charged.some(({ opening }) => JSON.stringify(opening) !== JSON.stringify(lead.opening))) {
-    reading.refuse(lead.prices.flatMap(({ item }) => wordsOf(item)), COST.odd);
+    reading.refuse(
+      lead.prices.flatMap(({ item }) => wordsOf(item)),
+      COST.odd,
+    );
   }
   return { ...lead, rates: bands.flatMap(({ rates }) => rates) };
 }

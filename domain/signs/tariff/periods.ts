@@ -19,7 +19,13 @@ function edgesOf(rates: readonly Rate[]): number[] {
 }
 
 /** Whether a rate for some days, with no hours, beats one for certain hours of every day. */
-function holdsAllDay(untimed: Rate, timed: Rate, rates: readonly Rate[], sign: readonly Rate[], reading: Reading): boolean {
+function holdsAllDay(
+  untimed: Rate,
+  timed: Rate,
+  rates: readonly Rate[],
+  sign: readonly Rate[],
+  reading: Reading,
+): boolean {
   const isSpelt = labelOf(untimed.item, 'hours') !== undefined;
   const rivals = rates.filter((rate) => beats(untimed, rate));
   const tileTheDay = edgesOf(rivals).every((minute) => rivals.some(({ hours }) => hours && holdsMinute(hours, minute)));
@@ -28,10 +34,13 @@ function holdsAllDay(untimed: Rate, timed: Rate, rates: readonly Rate[], sign: r
   if (isSpelt) reading.charge(`override-${timed.item.anchor.order}`, isOneOfSeveral ? 2 * COST.unlikely : 0);
   if (isSpelt || isOneOfSeveral) return isSpelt;
   const text = (): string => `「${quoteItem(untimed.item)}」の日も、「${quoteItem(timed.item)}」になりますか？`;
-  return reading.ask({ id: `override-${timed.item.anchor.order}`, about: [...wordsOf(untimed.item), ...wordsOf(timed.item)], text }, [
-    { id: 'yes', label: 'なる', value: false },
-    { id: 'no', label: 'ならない', value: true },
-  ]);
+  return reading.ask(
+    { id: `override-${timed.item.anchor.order}`, about: [...wordsOf(untimed.item), ...wordsOf(timed.item)], text },
+    [
+      { id: 'yes', label: 'なる', value: false },
+      { id: 'no', label: 'ならない', value: true },
+    ],
+  );
 }
 
 function rateAt(minute: number, rates: readonly Rate[], sign: readonly Rate[], reading: Reading): Rate | undefined {
@@ -60,14 +69,31 @@ function paint(rates: readonly Rate[], sign: readonly Rate[], reading: Reading):
 }
 
 /** `sign` holds the rates of every kind of day. */
-export function readPeriods(rates: readonly Rate[], sign: readonly Rate[], days: number, reading: Reading): Drafted<PeriodRow>[] {
+export function readPeriods(
+  rates: readonly Rate[],
+  sign: readonly Rate[],
+  days: number,
+  reading: Reading,
+): Drafted<PeriodRow>[] {
   const levels = [...new Set(rates.map(({ fromMinutes }) => fromMinutes))];
-  const painted = levels.flatMap((level) => paint(rates.filter(({ fromMinutes }) => fromMinutes === level), sign, reading));
+  const painted = levels.flatMap((level) =>
+    paint(
+      rates.filter(({ fromMinutes }) => fromMinutes === level),
+      sign,
+      reading,
+    ),
+  );
   return painted.flatMap(([hours, rate]) => {
     if (rate.unit === 'stay' && !lastsAllDay(hours)) {
       reading.refuse(wordsOf(rate.item), COST.impossible);
       return [];
     }
-    return [{ row: { ...hours, fromMinutes: rate.fromMinutes, unitMinutes: rate.unit, unitYen: rate.yen }, days, prices: [rate] }];
+    return [
+      {
+        row: { ...hours, fromMinutes: rate.fromMinutes, unitMinutes: rate.unit, unitYen: rate.yen },
+        days,
+        prices: [rate],
+      },
+    ];
   });
 }

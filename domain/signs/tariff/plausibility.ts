@@ -24,9 +24,11 @@ const CAP_HOURS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36
 
 /** Prices are round, before or after 10% tax. */
 const isRound = (yen: number): boolean => yen % 10 === 0 || yen % 55 === 0 || yen % 25 === 0;
-const isUsualLength = (minutes: number): boolean => minutes > 0 && (ODD_UNITS.includes(minutes) || minutes % (minutes > 120 ? 30 : 5) === 0);
+const isUsualLength = (minutes: number): boolean =>
+  minutes > 0 && (ODD_UNITS.includes(minutes) || minutes % (minutes > 120 ? 30 : 5) === 0);
 
-const overlap = (a: Hours | undefined, b: Hours | undefined): boolean => !a || !b || holdsMinute(a, b.startMin) || holdsMinute(b, a.startMin);
+const overlap = (a: Hours | undefined, b: Hours | undefined): boolean =>
+  !a || !b || holdsMinute(a, b.startMin) || holdsMinute(b, a.startMin);
 
 function minutesOf({ capSpan, hours }: Term<'cap'>): number {
   if (capSpan.kind === 'rolling') return capSpan.hours * 60;
@@ -35,7 +37,9 @@ function minutesOf({ capSpan, hours }: Term<'cap'>): number {
 
 /** The paid rates by the unit that hold at some time under the term. */
 const ratesUnder = ({ term, peers }: Figure): Term<'rate'>[] =>
-  termsOf(peers, 'rate').filter((rate) => rate !== term && rate.length && rate.yen > 0 && overlap(rate.hours, term.hours));
+  termsOf(peers, 'rate').filter(
+    (rate) => rate !== term && rate.length && rate.yen > 0 && overlap(rate.hours, term.hours),
+  );
 
 const ofCap =
   (isOdd: (cap: Term<'cap'>, figure: Figure) => unknown) =>
@@ -46,7 +50,8 @@ export const ODDITIES: Rule<Figure, true>[] = [
   {
     name: 'a price that has lost its 円, or is not round',
     example: '30分 208円',
-    apply: ({ term: { item, yen } }) => when((item.anchor.kind === 'price' && item.anchor.form === 'bare') || !isRound(yen), true),
+    apply: ({ term: { item, yen } }) =>
+      when((item.anchor.kind === 'price' && item.anchor.form === 'bare') || !isRound(yen), true),
   },
   {
     name: 'an odd length or time of day',
@@ -73,7 +78,9 @@ export const ODDITIES: Rule<Figure, true>[] = [
     example: '8:00~20:00 30分 200円;20:00~8:00 100円',
     apply: ({ term, peers }) => {
       if (term.type !== 'rate' || typeof term.unit === 'number') return undefined;
-      const isLikeUnit = !term.span && termsOf(peers, 'rate').some(({ length, yen }) => length && term.yen <= Math.max(yen, 2 * SUM_YEN.min));
+      const isLikeUnit =
+        !term.span &&
+        termsOf(peers, 'rate').some(({ length, yen }) => length && term.yen <= Math.max(yen, 2 * SUM_YEN.min));
       return when(isLikeUnit || term.yen < SUM_YEN.min / 2 || term.yen > SUM_YEN.maxPerDay, true);
     },
   },
@@ -109,8 +116,16 @@ export const ODDITIES: Rule<Figure, true>[] = [
     example: '30分 100円;24時間最大 300円;12時間最大 900円',
     apply: ofCap(
       (cap, { peers }) =>
-        !cap.hours && !cap.over && !cap.stage &&
-        termsOf(peers, 'cap').some((other) => minutesOf(other) < minutesOf(cap) && other.yen > cap.yen && (other.days & ~cap.days) === 0 && other.days === cap.days),
+        !cap.hours &&
+        !cap.over &&
+        !cap.stage &&
+        termsOf(peers, 'cap').some(
+          (other) =>
+            minutesOf(other) < minutesOf(cap) &&
+            other.yen > cap.yen &&
+            (other.days & ~cap.days) === 0 &&
+            other.days === cap.days,
+        ),
     ),
   },
   {
@@ -119,7 +134,9 @@ export const ODDITIES: Rule<Figure, true>[] = [
     apply: ofCap(
       (cap, { peers }) =>
         labelOf(cap.item, 'daypart')?.part === 'day' &&
-        termsOf(peers, 'cap').some((other) => labelOf(other.item, 'daypart')?.part === 'night' && overlap(cap.hours, other.hours)),
+        termsOf(peers, 'cap').some(
+          (other) => labelOf(other.item, 'daypart')?.part === 'night' && overlap(cap.hours, other.hours),
+        ),
     ),
   },
 ];
@@ -128,13 +145,19 @@ export const ODDITIES: Rule<Figure, true>[] = [
 export function isWithinLimits(term: Term): boolean {
   const longest = Math.max(0, ...all(tokensOf(term.item), 'length', 'until', 'over').map(({ minutes }) => minutes));
   if (term.type === 'free') return term.minutes <= PLAN_LIMITS.freeMinutes.max;
-  if (term.type === 'rate' && typeof term.unit === 'number' && (term.unit < 1 || term.unit > PLAN_LIMITS.unitMinutes.max)) return false;
+  if (
+    term.type === 'rate' &&
+    typeof term.unit === 'number' &&
+    (term.unit < 1 || term.unit > PLAN_LIMITS.unitMinutes.max)
+  )
+    return false;
   return term.yen <= PLAN_LIMITS.unitYen.max && longest <= PLAN_LIMITS.tierMinutes.max;
 }
 
 export function checkFigures(terms: readonly Term[], reading: Reading): void {
   for (const term of terms) {
-    if (term.type === 'unsettled' || !decide(ODDITIES, { term, peers: terms.filter(({ days }) => days & term.days) })) continue;
+    if (term.type === 'unsettled' || !decide(ODDITIES, { term, peers: terms.filter(({ days }) => days & term.days) }))
+      continue;
     const text = (quoted: string): string => `${quoted}の数字は、看板と合っていますか？`;
     reading.confirm({ id: `figure-${term.item.anchor.order}`, about: wordsOf(term.item), text }, COST.odd);
   }

@@ -8,10 +8,15 @@ const isNarrower = (a: Price, b: Price): boolean => a.days !== b.days && (a.days
 /** A chosen case beats the rest, and fewer days beat more. */
 export const beats = (a: Price, b: Price): boolean => a.rank > b.rank || (a.rank === b.rank && isNarrower(a, b));
 
-export const unbeaten = <P extends Price>(prices: readonly P[]): P[] => prices.filter((price) => !prices.some((other) => beats(other, price)));
+export const unbeaten = <P extends Price>(prices: readonly P[]): P[] =>
+  prices.filter((price) => !prices.some((other) => beats(other, price)));
 
 /** The one that holds, of prices that none beats. If they say different things, the driver picks. */
-export function settle<P extends Price>(rivals: readonly P[], says: (price: P) => string, reading: Reading): P | undefined {
+export function settle<P extends Price>(
+  rivals: readonly P[],
+  says: (price: P) => string,
+  reading: Reading,
+): P | undefined {
   const distinct = rivals.filter((price, at) => rivals.findIndex((other) => says(other) === says(price)) === at);
   if (distinct.length < 2) return distinct[0];
   const orders = distinct.map(({ item }) => item.anchor.order);
@@ -20,12 +25,20 @@ export function settle<P extends Price>(rivals: readonly P[], says: (price: P) =
     about: distinct.flatMap(({ item }) => wordsOf(item)),
     text: (): string => '同じ時間にかかる料金がいくつかあります。どれにあてはまりますか？',
   };
-  return reading.doubt(prompt, distinct.map((price, at) => ({ id: `${orders[at]}`, label: quoteItem(price.item), value: price }))) ?? distinct[0];
+  return (
+    reading.doubt(
+      prompt,
+      distinct.map((price, at) => ({ id: `${orders[at]}`, label: quoteItem(price.item), value: price })),
+    ) ?? distinct[0]
+  );
 }
 
 /** The fewest sets of days that the prices treat differently. */
 export const daySets = (prices: readonly Price[], everyDay: number): number[] =>
-  prices.reduce((sets, { days }) => sets.flatMap((set) => [set & days, set & ~days]).filter((set) => set !== 0), [everyDay]);
+  prices.reduce(
+    (sets, { days }) => sets.flatMap((set) => [set & days, set & ~days]).filter((set) => set !== 0),
+    [everyDay],
+  );
 
 /** A row of the plan for some days, with the prices that it came from. */
 export interface Drafted<Row> {

@@ -24,11 +24,14 @@ function placeSaturday(labels: readonly Days[], masks: Map<Days, number>, readin
   const weekdays = labels.filter((token) => masks.get(token) === MON_TO_FRI && token.sense === 'plain');
   const daysOff = labels.filter((token) => masks.get(token) === DAYS_OFF && token.sense === 'plain');
   if (weekdays.length === 0 || daysOff.length === 0 || [...masks.values()].some((mask) => mask & SATURDAY)) return;
-  const joined = reading.ask({ id: 'saturday', about: [...weekdays, ...daysOff], text: () => '土曜日は、どちらの料金ですか？' }, [
-    { id: 'weekdays', label: weekdays[0]?.written ?? '', value: weekdays },
-    { id: 'daysOff', label: daysOff[0]?.written ?? '', value: daysOff },
-    { id: 'neither', label: 'どちらでもない', value: [] },
-  ]);
+  const joined = reading.ask(
+    { id: 'saturday', about: [...weekdays, ...daysOff], text: () => '土曜日は、どちらの料金ですか？' },
+    [
+      { id: 'weekdays', label: weekdays[0]?.written ?? '', value: weekdays },
+      { id: 'daysOff', label: daysOff[0]?.written ?? '', value: daysOff },
+      { id: 'neither', label: 'どちらでもない', value: [] },
+    ],
+  );
   for (const token of joined) masks.set(token, (masks.get(token) ?? 0) | SATURDAY);
 }
 
@@ -40,21 +43,30 @@ function placeHolidays(labels: readonly Days[], masks: Map<Days, number>, readin
   if (named === WEEK && !saysWeekdays) return false;
   const sundays = labels.filter(({ days }) => days & SUNDAY);
   if (sundays.length === 0) return saysWeekdays || named === MON_TO_FRI || named === MON_TO_SAT;
-  const withSundays = reading.ask({ id: 'holidays', about: sundays, text: (quoted) => `祝日は、${quoted}に入りますか？` }, [
-    { id: 'yes', label: '入る', value: true },
-    { id: 'no', label: '入らない', value: false },
-  ]);
+  const withSundays = reading.ask(
+    { id: 'holidays', about: sundays, text: (quoted) => `祝日は、${quoted}に入りますか？` },
+    [
+      { id: 'yes', label: '入る', value: true },
+      { id: 'no', label: '入らない', value: false },
+    ],
+  );
   if (withSundays) for (const token of sundays) masks.set(token, (masks.get(token) ?? 0) | HOLIDAY);
   return withSundays;
 }
 
 export function readCalendar(items: readonly Item[], reading: Reading): Calendar {
-  const labels = [...new Set(items.flatMap((item) => all(tokensOf(item), 'days')))].filter(({ days }) => days !== EVERY_DAY);
+  const labels = [...new Set(items.flatMap((item) => all(tokensOf(item), 'days')))].filter(
+    ({ days }) => days !== EVERY_DAY,
+  );
   const listsSaturday = labels.some(({ days, loose }) => !loose && days & SATURDAY && !(days & SUNDAY));
   const masks = new Map(labels.map((token) => [token, token.loose && listsSaturday ? DAYS_OFF : token.days]));
   const named = [...masks.values()].reduce((sum, mask) => sum | mask, 0);
   for (const token of labels.filter(({ text }) => DAMAGED.test(text) && named !== EVERY_DAY)) {
-    reading.confirm({ id: `days-${token.order}`, about: [token], text: (quoted) => `${quoted}の曜日は、看板と合っていますか？` });
+    reading.confirm({
+      id: `days-${token.order}`,
+      about: [token],
+      text: (quoted) => `${quoted}の曜日は、看板と合っていますか？`,
+    });
   }
   placeSaturday(labels, masks, reading);
   const holidaysApart = placeHolidays(labels, masks, reading);

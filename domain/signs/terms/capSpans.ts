@@ -11,7 +11,11 @@ import type { Price, Purpose, Setting } from './terms';
 
 const DATE: CapSpan = { kind: 'calendarDay' };
 const rolling = (hours: number): CapSpan => ({ kind: 'rolling', hours });
-const window = ({ startMin, endMin }: Hours): CapSpan => ({ kind: 'window', windowStartMin: startMin, windowEndMin: endMin });
+const window = ({ startMin, endMin }: Hours): CapSpan => ({
+  kind: 'window',
+  windowStartMin: startMin,
+  windowEndMin: endMin,
+});
 
 export const spanKey = (span: CapSpan): string => describeCapSpan(span);
 const lengthOf = ({ length, until }: Price): number | undefined => (length ?? until)?.minutes;
@@ -37,7 +41,11 @@ export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
       return price.span === 'date' ? [rolling(hours), DATE] : [rolling(hours)];
     },
   },
-  { name: 'certain hours', example: '30分 200円;最大 20:00~8:00 300円', apply: ({ price: { hours } }) => hours && [window(hours)] },
+  {
+    name: 'certain hours',
+    example: '30分 200円;最大 20:00~8:00 300円',
+    apply: ({ price: { hours } }) => hours && [window(hours)],
+  },
   {
     name: 'a whole day by the clock',
     example: '30分 200円;0:00~24:00 最大 900円',
@@ -62,15 +70,30 @@ export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
 ];
 
 export function asCap(setting: Setting): Purpose {
-  const { price: { item, yen }, reading } = setting;
+  const {
+    price: { item, yen },
+    reading,
+  } = setting;
   const spans = decide(CAP_SPANS, setting) ?? [];
   if (spans.length === 0) {
     reading.refuse(wordsOf(item), 1);
     return { type: 'unsettled' };
   }
-  const options = [...new Map(spans.map((span): [string, Option<CapSpan>] => [spanKey(span), { id: spanKey(span), label: spanKey(span), value: span }])).values()];
+  const options = [
+    ...new Map(
+      spans.map((span): [string, Option<CapSpan>] => [
+        spanKey(span),
+        { id: spanKey(span), label: spanKey(span), value: span },
+      ]),
+    ).values(),
+  ];
   // Caps that are worded alike have one span, and share the question.
   const wording = `${labelOf(item, 'span')?.span}-${lengthOf(setting.price)}`;
-  const prompt = { id: `span-${wording}`, about: wordsOf(item), text: (): string => `「${quoteItem(item)}」は、いつまでの最大料金ですか？`, blank: { cap: { amountYen: yen } } };
+  const prompt = {
+    id: `span-${wording}`,
+    about: wordsOf(item),
+    text: (): string => `「${quoteItem(item)}」は、いつまでの最大料金ですか？`,
+    blank: { cap: { amountYen: yen } },
+  };
   return { type: 'cap', capSpan: reading.ask(prompt, options) };
 }

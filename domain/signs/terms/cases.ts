@@ -18,7 +18,9 @@ const MOST_CHOICES = 12;
 const keyOf = ({ usual, facet, text }: Token<'case'>): string => (usual && !/[・、]/.test(text) ? facet : text);
 
 /** The innermost case of each facet. */
-const casesOf = (item: Item): Token<'case'>[] => [...new Map(all(tokensOf(item), 'case').map((token) => [token.facet, token])).values()];
+const casesOf = (item: Item): Token<'case'>[] => [
+  ...new Map(all(tokensOf(item), 'case').map((token) => [token.facet, token])).values(),
+];
 
 function choicesIn(facet: Facet, items: readonly Item[], exceptions: readonly Statement[]): Case[] {
   const labels = items.map((item) => casesOf(item).find((token) => token.facet === facet));
@@ -35,14 +37,17 @@ function choicesIn(facet: Facet, items: readonly Item[], exceptions: readonly St
   // A lone 普通車, or a lone lot that heads the sign, sets nothing apart.
   const isTitle = facet === 'place' && token.order < (items[0]?.anchor.order ?? 0);
   if (!unpriced && (isTitle || (token.usual && facet !== 'occasion'))) return [];
-  return hasOwnPrices && !token.usual ? [{ facet, token: null }, ...cases] : [...cases, { facet, token: null, unpriced: token }];
+  return hasOwnPrices && !token.usual
+    ? [{ facet, token: null }, ...cases]
+    : [...cases, { facet, token: null, unpriced: token }];
 }
 
 function toOption(cases: Case[]): Option<Case[]> {
   const names = cases.flatMap(({ token }) => token?.written ?? []);
   return {
     id: cases.map(({ token }) => (token ? keyOf(token) : '-')).join('+'),
-    label: (names.join('・') || 'どれでもない') + (cases.some(({ unpriced }) => unpriced) ? '（金額は表示しない）' : ''),
+    label:
+      (names.join('・') || 'どれでもない') + (cases.some(({ unpriced }) => unpriced) ? '（金額は表示しない）' : ''),
     value: cases,
   };
 }
@@ -51,21 +56,31 @@ function toOption(cases: Case[]): Option<Case[]> {
 function askCases(facets: readonly Case[][], reading: Reading): Case[] {
   const together = facets.reduce((count, { length }) => count * length, 1) <= MOST_CHOICES;
   return (together ? [facets] : facets.map((facet) => [facet])).flatMap((asked, at) => {
-    const combinations = asked.reduce<Case[][]>((done, cases) => done.flatMap((some) => cases.map((one) => [...some, one])), [[]]);
+    const combinations = asked.reduce<Case[][]>(
+      (done, cases) => done.flatMap((some) => cases.map((one) => [...some, one])),
+      [[]],
+    );
     const about = asked.flat().flatMap(({ token }) => token ?? []);
     return reading.ask({ id: `case-${at}`, about, text: () => 'どれにあてはまりますか？' }, combinations.map(toOption));
   });
 }
 
-const isScoped = (item: Item): boolean => labelOf(item, 'days', 'daypart') !== undefined || labelOf(item, 'hours')?.spelt === false;
+const isScoped = (item: Item): boolean =>
+  labelOf(item, 'days', 'daypart') !== undefined || labelOf(item, 'hours')?.spelt === false;
 /** A rate for the whole stay, and not one step of it. */
 const isWholeRate = (item: Item): boolean =>
   !isCalledCap(item) && !isScoped(item) && !labelOf(item, 'until') && !(isFree(item) && isMeasured(item));
 const isWholeCap = (item: Item): boolean => isCalledCap(item) && !isScoped(item);
 
 /** The prices that hold for the driver, each with how many of its cases were chosen, and the names of those cases. */
-export function chooseCases(items: readonly Item[], exceptions: readonly Statement[], reading: Reading): { ranks: Map<Item, number>; names: string[] } {
-  const named = new Set([...items.flatMap(casesOf), ...exceptions.flatMap(({ tokens }) => all(tokens, 'case'))].map(({ facet }) => facet));
+export function chooseCases(
+  items: readonly Item[],
+  exceptions: readonly Statement[],
+  reading: Reading,
+): { ranks: Map<Item, number>; names: string[] } {
+  const named = new Set(
+    [...items.flatMap(casesOf), ...exceptions.flatMap(({ tokens }) => all(tokens, 'case'))].map(({ facet }) => facet),
+  );
   const facets = [...named].map((facet) => choicesIn(facet, items, exceptions)).filter(({ length }) => length > 0);
   const chosen = facets.length > 0 ? askCases(facets, reading) : [];
   for (const { unpriced } of chosen) if (unpriced) reading.refuse([unpriced]);
@@ -80,7 +95,10 @@ export function chooseCases(items: readonly Item[], exceptions: readonly Stateme
   const held = items.filter((item) => rankOf(item) >= 0);
   const special = held.filter((item) => rankOf(item) > 0);
   const isReplaced = (item: Item): boolean =>
-    rankOf(item) === 0 && (isCalledCap(item) ? special.some(isWholeCap) && !labelOf(item, 'hours', 'daypart') : special.some(isWholeRate) && !(isFree(item) && isMeasured(item)));
+    rankOf(item) === 0 &&
+    (isCalledCap(item)
+      ? special.some(isWholeCap) && !labelOf(item, 'hours', 'daypart')
+      : special.some(isWholeRate) && !(isFree(item) && isMeasured(item)));
   return {
     ranks: new Map(held.filter((item) => !isReplaced(item)).map((item) => [item, rankOf(item)])),
     names: chosen.flatMap(({ token }) => token?.written ?? []),

@@ -12,12 +12,18 @@ export const NOON = DAY_MINUTES / 2;
 const OPPOSITES: Partial<Record<Daypart, Daypart>> = { day: 'night', night: 'day', open: 'closed', closed: 'open' };
 
 export const hoursKey = ({ startMin, endMin }: Hours): string => `${startMin}-${endMin}`;
-const restOfDay = ({ startMin, endMin }: Hours): Hours => ({ startMin: endMin % DAY_MINUTES, endMin: startMin || DAY_MINUTES });
-const fits = (part: Daypart, hours: Hours): boolean => !['day', 'night', 'lateNight'].includes(part) || holdsMinute(hours, NOON) === (part === 'day');
+const restOfDay = ({ startMin, endMin }: Hours): Hours => ({
+  startMin: endMin % DAY_MINUTES,
+  endMin: startMin || DAY_MINUTES,
+});
+const fits = (part: Daypart, hours: Hours): boolean =>
+  !['day', 'night', 'lateNight'].includes(part) || holdsMinute(hours, NOON) === (part === 'day');
 
 /** The hours that a price is printed with, unless they only say that it holds all day. */
 export const printedHours = (item: Item): Hours | undefined =>
-  all(tokensOf(item), 'hours').filter((hours) => !lastsAllDay(hours)).at(-1);
+  all(tokensOf(item), 'hours')
+    .filter((hours) => !lastsAllDay(hours))
+    .at(-1);
 
 export const hoursOptions = (bands: readonly Hours[]): Option<Hours>[] =>
   [...new Map(bands.map((hours) => [hoursKey(hours), hours]))].map(([id, { startMin, endMin }]) => ({
@@ -51,10 +57,16 @@ export class Dayparts {
     const [part, printed] = [labelOf(item, 'daypart')?.part, printedHours(item)];
     if (part && printed && !fits(part, printed)) {
       const text = (quoted: string): string => `${quoted}の時間帯は、看板と合っていますか？`;
-      this.reading.doubt({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, [{ id: 'yes', label: '合っている', value: true }]);
+      this.reading.doubt({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, [
+        { id: 'yes', label: '合っている', value: true },
+      ]);
     }
     if (printed || !part || part === 'rest') return printed;
-    const prompt = { id: `daypart-${part}-${isCalledCap(item)}`, about: wordsOf(item), text: (): string => `「${quoteItem(item)}」は、何時から何時までですか？` };
+    const prompt = {
+      id: `daypart-${part}-${isCalledCap(item)}`,
+      about: wordsOf(item),
+      text: (): string => `「${quoteItem(item)}」は、何時から何時までですか？`,
+    };
     const known = this.meaningsOf(part, item);
     if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
     const candidates = hoursOptions([...this.bands, ...this.bands.map(restOfDay)].filter((hours) => fits(part, hours)));
@@ -62,7 +74,9 @@ export class Dayparts {
     const left = this.bands.map(restOfDay).filter((hours) => fits(part, hours));
     if (!isCalledCap(item) && left.length > 0 && OPPOSITES[part]) return this.reading.ask(prompt, hoursOptions(left));
     const yen = item.anchor.kind === 'price' ? item.anchor.yen : 0;
-    const blank = isCalledCap(item) ? { cap: { kind: 'window' as const, amountYen: yen } } : { period: { unitMinutes: labelOf(item, 'length')?.minutes, unitYen: yen } };
+    const blank = isCalledCap(item)
+      ? { cap: { kind: 'window' as const, amountYen: yen } }
+      : { period: { unitMinutes: labelOf(item, 'length')?.minutes, unitYen: yen } };
     return this.reading.doubt({ ...prompt, id: `${prompt.id}-${item.anchor.order}`, blank }, candidates) ?? null;
   }
 

@@ -15,27 +15,50 @@ const casesOf = (item: Item): string[] => all(tokensOf(item), 'case').map(({ tex
 
 function benefitOf(item: Item, items: readonly Item[]): Benefit | undefined {
   const { anchor } = item;
-  if (is(anchor, 'price') && anchor.form === 'off') return { ...NO_BENEFIT, yen: Math.min(anchor.yen, DISCOUNT_LIMITS.yen.max) };
+  if (is(anchor, 'price') && anchor.form === 'off')
+    return { ...NO_BENEFIT, yen: Math.min(anchor.yen, DISCOUNT_LIMITS.yen.max) };
   const minutes = labelOf(item, 'length', 'until')?.minutes;
-  const conditions = all(tokensOf(item), 'case').filter(({ facet, usual }) => !usual && (facet === 'purchase' || facet === 'visitor'));
+  const conditions = all(tokensOf(item), 'case').filter(
+    ({ facet, usual }) => !usual && (facet === 'purchase' || facet === 'visitor'),
+  );
   if (!isFree(item) || !minutes || conditions.length === 0) return undefined;
   // Free time is part of a visitor's own tariff where they have one.
-  const hasOwnTariff = items.some((other) => !isFree(other) && conditions.some(({ text }) => casesOf(other).includes(text)));
-  return hasOwnTariff ? undefined : { yen: 0, minutes: Math.min(minutes, DISCOUNT_LIMITS.minutes.max), inAll: !labelOf(item, 'added') };
+  const hasOwnTariff = items.some(
+    (other) => !isFree(other) && conditions.some(({ text }) => casesOf(other).includes(text)),
+  );
+  return hasOwnTariff
+    ? undefined
+    : { yen: 0, minutes: Math.min(minutes, DISCOUNT_LIMITS.minutes.max), inAll: !labelOf(item, 'added') };
 }
 
 /** The prices that are no discount, and what the driver has said applies. */
-export function chooseDiscount(items: readonly Item[], offers: readonly Statement[], reading: Reading): { items: Item[]; benefit: Benefit } {
+export function chooseDiscount(
+  items: readonly Item[],
+  offers: readonly Statement[],
+  reading: Reading,
+): { items: Item[]; benefit: Benefit } {
   const options: Option<Benefit | Statement>[] = [];
   const about: { lines: number[] }[] = [...offers];
   const rest = items.filter((item) => {
     const value = benefitOf(item, items);
     if (!value) return true;
-    options.push({ id: `price-${item.anchor.order}`, label: wordsOf(item).map(({ written }) => written).join(' '), value });
+    options.push({
+      id: `price-${item.anchor.order}`,
+      label: wordsOf(item)
+        .map(({ written }) => written)
+        .join(' '),
+      value,
+    });
     about.push(...wordsOf(item));
     return false;
   });
-  options.push(...offers.map((offer) => ({ id: `offer-${offer.order}`, label: `${offer.written}（金額は表示しない）`, value: offer })));
+  options.push(
+    ...offers.map((offer) => ({
+      id: `offer-${offer.order}`,
+      label: `${offer.written}（金額は表示しない）`,
+      value: offer,
+    })),
+  );
   if (options.length === 0) return { items: rest, benefit: NO_BENEFIT };
   const chosen = reading.doubt(
     { id: 'discount', about, text: () => '今日は割引を使いますか？' },

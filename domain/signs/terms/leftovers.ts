@@ -7,8 +7,10 @@ import { is, meaningOf, slotOf, type Token } from '../words/tokens';
 
 /** Whether an outer label leaves room for an inner one of its slot, as 全日 does for 平日. */
 function admits(outer: Token, inner: Token): boolean {
-  if (is(outer, 'days') && is(inner, 'days')) return inner.sense === 'except' || outer.sense === 'except' || (inner.days & ~outer.days) === 0;
-  if (is(outer, 'hours')) return lastsAllDay(outer) || meaningOf(outer) === meaningOf(inner) || (is(inner, 'hours') && inner.spelt);
+  if (is(outer, 'days') && is(inner, 'days'))
+    return inner.sense === 'except' || outer.sense === 'except' || (inner.days & ~outer.days) === 0;
+  if (is(outer, 'hours'))
+    return lastsAllDay(outer) || meaningOf(outer) === meaningOf(inner) || (is(inner, 'hours') && inner.spelt);
   return is(outer, 'role', 'span', 'case', 'stage') || meaningOf(outer) === meaningOf(inner);
 }
 
@@ -32,7 +34,8 @@ export function askLeftovers(items: readonly Item[], reading: Reading): Item[] {
       {
         id: `unread-${first.order}`,
         about: wordsOf(item),
-        text: () => `「${quoteItem(item)}」のそばの「${words}」を読み取れませんでした。この料金は今回の駐車にあてはまりますか？`,
+        text: () =>
+          `「${quoteItem(item)}」のそばの「${words}」を読み取れませんでした。この料金は今回の駐車にあてはまりますか？`,
       },
       [
         { id: 'holds', label: 'あてはまる', value: 'holds' },

@@ -35,12 +35,15 @@ const minutesOf = (token: Token): number | undefined => (is(token, 'length', 'un
 function named({ tokens, caps }: Note): Item[] {
   const selectors = all(tokens, ...SELECTORS).filter((token) => !(is(token, 'span') && token.span === 'visit'));
   const matches = (selector: Token, { token }: Item['labels'][number]): boolean =>
-    meaningOf(token) === meaningOf(selector) || (minutesOf(token) ?? NaN) === minutesOf(selector) || (token.kind === 'span' && selector.kind === 'span');
+    meaningOf(token) === meaningOf(selector) ||
+    (minutesOf(token) ?? NaN) === minutesOf(selector) ||
+    (token.kind === 'span' && selector.kind === 'span');
   if (selectors.length === 0) return [...caps];
   return caps.filter(({ labels }) => selectors.some((selector) => labels.some((label) => matches(selector, label))));
 }
 
-const itemAbove = ({ tokens, items }: Note): Item | undefined => items.filter(({ anchor }) => anchor.order < (tokens[0]?.order ?? 0)).at(-1);
+const itemAbove = ({ tokens, items }: Note): Item | undefined =>
+  items.filter(({ anchor }) => anchor.order < (tokens[0]?.order ?? 0)).at(-1);
 
 /** A note that does not say 最大料金 may be about the price just above it, or about every cap. */
 function targetsOf(note: Note, isDays: boolean): readonly Item[] {
@@ -52,10 +55,13 @@ function targetsOf(note: Note, isDays: boolean): readonly Item[] {
   const isFollowed = caps.some(({ anchor }) => anchor.order > above.anchor.order);
   if (above.anchor.row === tokens[0]?.row || isFollowed) return [above];
   if (!isDays) return caps;
-  return reading.ask({ id: `note-${tokens[0]?.order}`, about: tokens, text: (quoted) => `${quoted}は、どの料金のことですか？` }, [
-    { id: 'all', label: 'すべての最大料金', value: caps },
-    { id: 'last', label: quoteItem(above), value: [above] },
-  ]);
+  return reading.ask(
+    { id: `note-${tokens[0]?.order}`, about: tokens, text: (quoted) => `${quoted}は、どの料金のことですか？` },
+    [
+      { id: 'all', label: 'すべての最大料金', value: caps },
+      { id: 'last', label: quoteItem(above), value: [above] },
+    ],
+  );
 }
 
 const giveTo = (give: Token[], to: readonly Item[]): Effect | undefined => when(to.length > 0, { give, to });
@@ -71,9 +77,17 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;24時間最大 900円;※最大料金は1回限り',
     apply: (note) => {
       const repeats = all(note.tokens, 'repeats');
-      if (new Set(repeats.map(meaningOf)).size !== 1 || !holdsOnly(note, 'repeats', 'over', 'stage', 'only', 'days', ...SELECTORS)) return undefined;
+      if (
+        new Set(repeats.map(meaningOf)).size !== 1 ||
+        !holdsOnly(note, 'repeats', 'over', 'stage', 'only', 'days', ...SELECTORS)
+      )
+        return undefined;
       const days = find(note.tokens, 'days');
-      if (days?.sense === 'plain') return giveTo(repeats, note.caps.filter((cap) => labelOf(cap, 'days')?.days === days.days));
+      if (days?.sense === 'plain')
+        return giveTo(
+          repeats,
+          note.caps.filter((cap) => labelOf(cap, 'days')?.days === days.days),
+        );
       return giveTo([...repeats, ...all(note.tokens, 'days')], targetsOf(note, false));
     },
   },
@@ -82,7 +96,8 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;24時間最大 900円;※最大料金は平日のみ',
     apply: (note) => {
       const [days, more] = all(note.tokens, 'days');
-      if (!days || more || !holdsOnly(note, 'days', ...SELECTORS) || (days.sense === 'plain' && !saysCap(note.tokens))) return undefined;
+      if (!days || more || !holdsOnly(note, 'days', ...SELECTORS) || (days.sense === 'plain' && !saysCap(note.tokens)))
+        return undefined;
       if (days.days === EVERY_DAY) return NO_EFFECT;
       const targets = targetsOf(note, true);
       // A cap that names its own days keeps them, unless no other cap could be meant.
@@ -95,9 +110,12 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '昼 30分 200円;夜 60分 100円;※昼は8:00~20:00、夜は20:00~8:00',
     apply: (note) => {
       const { tokens } = note;
-      const isDaypart = all(tokens, 'daypart').length === 1 && all(tokens, 'hours').length === 1 && holdsOnly(note, 'daypart', 'hours');
+      const isDaypart =
+        all(tokens, 'daypart').length === 1 && all(tokens, 'hours').length === 1 && holdsOnly(note, 'daypart', 'hours');
       const isDay = find(tokens, 'span') && holdsOnly(note, 'span', 'length', 'until', 'hours', 'stage');
-      return when((isDaypart && (!saysCap(tokens) || named(note).length > 0)) || (isDay && !saysCap(tokens)), { facts: { definitions: [[...tokens]] } });
+      return when((isDaypart && (!saysCap(tokens) || named(note).length > 0)) || (isDay && !saysCap(tokens)), {
+        facts: { definitions: [[...tokens]] },
+      });
     },
   },
   {
@@ -105,8 +123,11 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;最大 900円;※最大料金は入庫後24時間までです',
     apply: (note) => {
       const { tokens, caps } = note;
-      if (!saysCap(tokens) || !find(tokens, ...SELECTORS) || !holdsOnly(note, 'length', 'until', 'span', 'hours')) return undefined;
-      const open = caps.filter((cap) => !labelOf(cap, 'length', 'until', 'hours', 'daypart') && labelOf(cap, 'span')?.span !== 'date');
+      if (!saysCap(tokens) || !find(tokens, ...SELECTORS) || !holdsOnly(note, 'length', 'until', 'span', 'hours'))
+        return undefined;
+      const open = caps.filter(
+        (cap) => !labelOf(cap, 'length', 'until', 'hours', 'daypart') && labelOf(cap, 'span')?.span !== 'date',
+      );
       return giveTo(all(tokens, ...SELECTORS), open) ?? when(named(note).length > 0, NO_EFFECT);
     },
   },
@@ -114,7 +135,13 @@ export const NOTES: Rule<Note, Effect>[] = [
     name: 'a heading with nothing more to say',
     example: '24時間最大 900円;30分 200円;最大料金あり',
     apply: (note) => {
-      const isIdle = note.tokens.every((token) => is(token, 'role', 'added', 'every') || (is(token, 'case') && (token.usual || token.facet === 'place')) || (is(token, 'days') && token.days === EVERY_DAY) || (is(token, 'hours') && token.spelt));
+      const isIdle = note.tokens.every(
+        (token) =>
+          is(token, 'role', 'added', 'every') ||
+          (is(token, 'case') && (token.usual || token.facet === 'place')) ||
+          (is(token, 'days') && token.days === EVERY_DAY) ||
+          (is(token, 'hours') && token.spelt),
+      );
       return when(isIdle && (note.caps.length > 0 || !saysCap(note.tokens)), NO_EFFECT);
     },
   },
@@ -123,7 +150,10 @@ export const NOTES: Rule<Note, Effect>[] = [
 export function applyNotes(notes: readonly (readonly Token[])[], items: readonly Item[], reading: Reading): SignFacts {
   const facts: SignFacts = { backdated: false, definitions: [] };
   const caps = items.filter((item) => isCalledCap(item) && item.anchor.kind === 'price');
-  const couldBeCaps = caps.length > 0 ? caps : items.filter((item) => (labelOf(item, 'length', 'until')?.minutes ?? 0) > 120 || labelOf(item, 'span'));
+  const couldBeCaps =
+    caps.length > 0
+      ? caps
+      : items.filter((item) => (labelOf(item, 'length', 'until')?.minutes ?? 0) > 120 || labelOf(item, 'span'));
   for (const tokens of notes) {
     const effect = decide(NOTES, { tokens, items, caps: find(tokens, 'repeats') ? couldBeCaps : caps, reading });
     if (!effect) reading.unclear(tokens[0]?.order ?? 0, tokens);

@@ -29,7 +29,8 @@ const sharesHours = (a: Price, b: Price): boolean => !a.hours || !b.hours || hou
 /** The other prices of its ladder, caps aside, on either side of it. */
 function ladder({ price, peers }: Setting): { earlier: Price[]; later: Price[] } {
   const at = peers.indexOf(price);
-  const isRung = (other: Price): boolean => !other.isCap && other.item.anchor.kind === 'price' && sharesHours(price, other);
+  const isRung = (other: Price): boolean =>
+    !other.isCap && other.item.anchor.kind === 'price' && sharesHours(price, other);
   return { earlier: peers.slice(0, at).filter(isRung), later: peers.slice(at + 1).filter(isRung) };
 }
 
@@ -38,7 +39,15 @@ const minutesOf = ({ length, until }: Price): number => (until ?? length)?.minut
 
 /** The rate that runs from entry beside this price, which is therefore a limit on it. */
 const runningRate = ({ price, peers }: Setting): Price | undefined =>
-  peers.find((other, at) => other !== price && isPlainRate(other) && !opensLadder(other, peers.slice(at + 1).filter(({ isCap }) => !isCap)));
+  peers.find(
+    (other, at) =>
+      other !== price &&
+      isPlainRate(other) &&
+      !opensLadder(
+        other,
+        peers.slice(at + 1).filter(({ isCap }) => !isCap),
+      ),
+  );
 
 /** Whether a plain 「1時間 300円」 is a first block, as it is where 以降 comes after it or after more of its kind. */
 function opensLadder(price: Price, later: readonly Price[]): boolean {
@@ -57,7 +66,12 @@ function tierOrCap(setting: Setting, minutes: number, running: Price): Purpose {
   if (minutes <= LONGEST_UNIT && (leads || price.until?.wording === 'first')) return tier(minutes);
   const capLike = !isDearer && price.until?.wording !== 'first' && (!leads || minutes >= LONG_TIER);
   const isCap = reading.weigh(promptFor(setting, 'どちらの料金ですか？'), [
-    { id: 'cap', label: '最大料金', value: true, cost: isDearer || price.until?.wording === 'first' ? COST.unlikely : 0 },
+    {
+      id: 'cap',
+      label: '最大料金',
+      value: true,
+      cost: isDearer || price.until?.wording === 'first' ? COST.unlikely : 0,
+    },
     { id: 'tier', label: '最初にかかる一律の料金', value: false, cost: capLike ? COST.impossible : 0 },
   ]);
   return isCap ? asCap(setting) : tier(minutes);
@@ -86,7 +100,9 @@ function flatForDay(setting: Setting): Purpose {
 function flatOrCap(setting: Setting): Purpose {
   const { price, peers, reading } = setting;
   const middle = price.hours ? (price.hours.startMin + 1) % DAY_MINUTES : 0;
-  const isCharged = peers.some((other) => other !== price && other.length && !other.isCap && (!other.hours || holdsMinute(other.hours, middle)));
+  const isCharged = peers.some(
+    (other) => other !== price && other.length && !other.isCap && (!other.hours || holdsMinute(other.hours, middle)),
+  );
   const saysFlat = price.span === 'visit' || price.span === 'overnight';
   if (!isCharged || saysFlat) return rate('window');
   const isCap = reading.ask(promptFor(setting, 'どちらの料金ですか？'), [
@@ -99,7 +115,9 @@ function flatOrCap(setting: Setting): Purpose {
 function askPurpose(setting: Setting): Purpose {
   const { price, reading } = setting;
   const options: Option<Purpose | 'cap'>[] = [
-    runningRate(setting) ? { id: 'cap', label: '最大料金', value: 'cap' } : { id: 'stay', label: '1回の料金', value: rate('stay') },
+    runningRate(setting)
+      ? { id: 'cap', label: '最大料金', value: 'cap' }
+      : { id: 'stay', label: '1回の料金', value: rate('stay') },
     { id: 'not', label: '今回は関係ない', value: UNSETTLED },
   ];
   const blank = { period: { unitYen: price.yen, startMin: price.hours?.startMin, endMin: price.hours?.endMin } };
@@ -116,7 +134,11 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
   {
     name: 'free time',
     example: '最初の30分無料;30分 200円',
-    apply: ({ price }) => when(price.yen === 0 && minutesOf(price) > 0 && !follows(price) && !price.length?.each, { type: 'free', minutes: minutesOf(price) }),
+    apply: ({ price }) =>
+      when(price.yen === 0 && minutesOf(price) > 0 && !follows(price) && !price.length?.each, {
+        type: 'free',
+        minutes: minutesOf(price),
+      }),
   },
   {
     name: 'free hours or days',
@@ -125,16 +147,23 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
       const { price, peers } = setting;
       if (price.yen > 0) return undefined;
       const isScoped = price.hours ?? labelOf(price.item, 'days', 'case', 'daypart', 'hours');
-      return (isScoped ?? peers.length === 1) && minutesOf(price) === 0 && !follows(price) ? rate(1) : askPurpose(setting);
+      return (isScoped ?? peers.length === 1) && minutesOf(price) === 0 && !follows(price)
+        ? rate(1)
+        : askPurpose(setting);
     },
   },
-  { name: 'a cap by name', example: '30分 200円;24時間最大 900円', apply: (setting) => (setting.price.isCap ? asCap(setting) : undefined) },
+  {
+    name: 'a cap by name',
+    example: '30分 200円;24時間最大 900円',
+    apply: (setting) => (setting.price.isCap ? asCap(setting) : undefined),
+  },
   {
     name: 'the rate again, after a cap',
     example: '60分 300円;12時間最大 1,500円;以降 60分 300円',
     apply: (setting) => {
       const { price, peers } = setting;
-      const isSame = (other: Price): boolean => isPlainRate(other) && other.yen === price.yen && minutesOf(other) === minutesOf(price);
+      const isSame = (other: Price): boolean =>
+        isPlainRate(other) && other.yen === price.yen && minutesOf(other) === minutesOf(price);
       return when(follows(price) && peers[peers.indexOf(price) - 1]?.isCap && peers.some(isSame), { type: 'resume' });
     },
   },
@@ -143,7 +172,9 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     example: '30分 100円;5時間を超え24時間まで 1,000円',
     apply: (setting) => {
       const { until, span, length } = setting.price;
-      return (until ?? (span === 'date' || span === 'day')) && !length && endsRate(setting) ? asCap(setting) : undefined;
+      return (until ?? (span === 'date' || span === 'day')) && !length && endsRate(setting)
+        ? asCap(setting)
+        : undefined;
     },
   },
   {
@@ -169,7 +200,10 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     apply: (setting) => {
       const { price } = setting;
       const reached = price.over?.minutes ?? Math.max(0, ...ladder(setting).earlier.map(minutesOf));
-      return when(price.until && follows(price) && minutesOf(price) <= reached && !ladder(setting).later.some(follows), rate(minutesOf(price)));
+      return when(
+        price.until && follows(price) && minutesOf(price) <= reached && !ladder(setting).later.some(follows),
+        rate(minutesOf(price)),
+      );
     },
   },
   {
@@ -188,7 +222,10 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     apply: (setting) => {
       const { price } = setting;
       const isCapped = minutesOf(price) > LONGEST_UNIT && runningRate(setting);
-      return when(price.length && !isCapped && (price.stage === 'first' || opensLadder(price, ladder(setting).later)), tier(minutesOf(price)));
+      return when(
+        price.length && !isCapped && (price.stage === 'first' || opensLadder(price, ladder(setting).later)),
+        tier(minutesOf(price)),
+      );
     },
   },
   {
@@ -196,9 +233,12 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     example: '30分 200円;24時間 900円',
     apply: (setting) => {
       const { price } = setting;
-      const isLong = minutesOf(price) > LONGEST_UNIT || (!price.length && (price.span === 'date' || price.span === 'day'));
+      const isLong =
+        minutesOf(price) > LONGEST_UNIT || (!price.length && (price.span === 'date' || price.span === 'day'));
       const running = runningRate(setting);
-      return isLong && !price.hours && !follows(price) && running && price.yen > running.yen ? asCap(setting) : undefined;
+      return isLong && !price.hours && !follows(price) && running && price.yen > running.yen
+        ? asCap(setting)
+        : undefined;
     },
   },
   { name: 'a rate', example: '30分 200円', apply: ({ price: { length } }) => length && rate(length.minutes) },
@@ -221,7 +261,10 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     apply: (setting) => {
       const { over, added, hours } = setting.price;
       if (!over || added || hours) return undefined;
-      const prompt = promptFor(setting, 'それ以上は増えない料金として計算します。日をまたぐと加算されることがあります。');
+      const prompt = promptFor(
+        setting,
+        'それ以上は増えない料金として計算します。日をまたぐと加算されることがあります。',
+      );
       setting.reading.confirm({ ...prompt, id: `open-${over.order}` });
       return rate('stay');
     },

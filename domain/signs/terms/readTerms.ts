@@ -28,13 +28,20 @@ function toPrice(item: Item, rank: number, days: number, hours: Hours | undefine
 }
 
 /** What 1日 is, from a note, or from a price that gives both wordings. */
-function meaningOfDay(wordings: readonly (readonly Token[])[], isNote: (tokens: readonly Token[]) => boolean): Setting['day'] {
+function meaningOfDay(
+  wordings: readonly (readonly Token[])[],
+  isNote: (tokens: readonly Token[]) => boolean,
+): Setting['day'] {
   const meanings = wordings.flatMap((tokens): Setting['day'][] => {
     const spans = all(tokens, 'span').map(({ span }) => span);
     if (spans.includes('date') && (isNote(tokens) || spans.includes('day') || find(tokens, 'added'))) return ['date'];
     if (!spans.includes('day')) return [];
     if (find(tokens, 'length', 'until')?.minutes === DAY_MINUTES) return ['24h'];
-    return all(tokens, 'hours').some(({ startMin, endMin, spelt }) => !spelt && startMin === 0 && endMin === DAY_MINUTES) ? ['date'] : [];
+    return all(tokens, 'hours').some(
+      ({ startMin, endMin, spelt }) => !spelt && startMin === 0 && endMin === DAY_MINUTES,
+    )
+      ? ['date']
+      : [];
   });
   return new Set(meanings).size === 1 ? meanings[0] : undefined;
 }
@@ -53,7 +60,9 @@ export function readTerms({ ranks, calendar, definitions, openingHours }: Sign, 
     const hours = item.anchor.kind === 'noCap' ? undefined : dayparts.hoursOf(item);
     return hours === null ? [] : [toPrice(item, rank, calendar.daysOf(item), hours)];
   });
-  const day = meaningOfDay([...definitions, ...items.map(tokensOf)], (tokens) => definitions.some((note) => note === tokens));
+  const day = meaningOfDay([...definitions, ...items.map(tokensOf)], (tokens) =>
+    definitions.some((note) => note === tokens),
+  );
   return prices.map((price) => {
     const peers = prices.filter((other) => other === price || other.days & price.days);
     const purpose = decide(PURPOSES, { price, peers, day, bands: dayparts.bands, reading });

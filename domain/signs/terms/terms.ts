@@ -59,4 +59,5 @@ export const isPlainRate = ({ isCap, yen, length, until, over, stage }: Price): 
   !isCap && yen > 0 && length !== undefined && length.minutes <= LONGEST_UNIT && !until && !over && !stage;
 
 /** What a stay of that length costs at a rate. */
-export const costAt = ({ length, yen }: Price, minutes: number): number => Math.ceil(minutes / (length?.minutes ?? minutes)) * yen;
+export const costAt = ({ length, yen }: Price, minutes: number): number =>
+  Math.ceil(minutes / (length?.minutes ?? minutes)) * yen;

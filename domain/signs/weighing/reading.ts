@@ -71,10 +71,15 @@ export class Reading {
   }
 
   /** Something that no tariff would say. Gives the driver's answer, if there is one. */
-  doubt<Value>(prompt: Prompt, options: readonly Option<Value>[] = [], cost: number = COST.impossible): Value | undefined {
+  doubt<Value>(
+    prompt: Prompt,
+    options: readonly Option<Value>[] = [],
+    cost: number = COST.impossible,
+  ): Value | undefined {
     this.charge(prompt.id, cost);
     const answer = options.find(({ id }) => id === this.answers[prompt.id]);
-    if (!this.isEscaped(prompt) && !answer && !this.doubts.has(prompt.id)) this.doubts.set(prompt.id, { ...prompt, options });
+    if (!this.isEscaped(prompt) && !answer && !this.doubts.has(prompt.id))
+      this.doubts.set(prompt.id, { ...prompt, options });
     return answer?.value;
   }
 
@@ -120,9 +125,11 @@ export class Reading {
     const answer = named(this.answers[prompt.id]);
     if (answer) return answer.value;
     const taken =
-      named(this.turns[prompt.id]) ?? options.reduce((best, next) => ((next.cost ?? 0) < (best.cost ?? 0) ? next : best));
+      named(this.turns[prompt.id]) ??
+      options.reduce((best, next) => ((next.cost ?? 0) < (best.cost ?? 0) ? next : best));
     this.charge(prompt.id, taken.cost ?? 0);
-    if (!this.isEscaped(prompt) && options.length > 1 && !this.forks.has(prompt.id)) this.forks.set(prompt.id, { ...prompt, options, weighed, taken });
+    if (!this.isEscaped(prompt) && options.length > 1 && !this.forks.has(prompt.id))
+      this.forks.set(prompt.id, { ...prompt, options, weighed, taken });
     return taken.value;
   }
 }

@@ -16,7 +16,8 @@ const LISTING = /^(?:[・、,.&と/]|及び|および|または|and| )+$/;
 const touches = ({ between, right }: Pair): boolean => between === '' && !right.spaced;
 const isLetter = (token: Token): boolean => token.text.length === 1 && is(token, 'days', 'daypart', 'case', 'added');
 const isWord = (token: Token): boolean => token.kind === 'unknown' && !/\d/.test(token.text);
-const isInOneClause = ({ between, left, right }: Pair): boolean => !/[、,・/()]/.test(between) && left.cell === right.cell;
+const isInOneClause = ({ between, left, right }: Pair): boolean =>
+  !/[、,・/()]/.test(between) && left.cell === right.cell;
 
 /** 休日 adds Sundays and holidays to a list; whether Saturday is in is then for the list to say. */
 const listed = ({ days, loose }: Token<'days'>): number => (loose ? days & ~SATURDAY : days);
@@ -37,7 +38,8 @@ const onDays =
 
 function joinCases({ left, right, between }: Pair): Meaning | undefined {
   if (!is(left, 'case') || !is(right, 'case') || left.cell !== right.cell) return undefined;
-  const isOneName = !/[、,・/()]/.test(between) && !right.spaced && (left.facet === right.facet || !(left.usual || right.usual));
+  const isOneName =
+    !/[、,・/()]/.test(between) && !right.spaced && (left.facet === right.facet || !(left.usual || right.usual));
   const isList = left.facet === right.facet && (/^\($/.test(between) || (LISTING.test(between) && between !== ' '));
   const facet = right.facet === 'purchase' ? right.facet : left.facet;
   return when(isOneName || isList, { kind: 'case', facet, usual: left.usual || right.usual });
@@ -49,7 +51,8 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     example: '日本橋パーク;30分 200円',
     apply: (pair) => {
       const both = [pair.left, pair.right];
-      const isOneWord = both.some((one) => one.kind === 'unknown') && both.every((one) => one.kind === 'unknown' || isLetter(one));
+      const isOneWord =
+        both.some((one) => one.kind === 'unknown') && both.every((one) => one.kind === 'unknown' || isLetter(one));
       return when(touches(pair) && isOneWord, { kind: 'unknown' });
     },
   },
@@ -59,14 +62,17 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     apply: (pair) => {
       const [named, word] = is(pair.left, 'case') ? [pair.left, pair.right] : [pair.right, pair.left];
       const isNext = isInOneClause(pair) && !/は|:/.test(pair.between) && !pair.right.spaced;
-      return is(named, 'case') && isWord(word) && isNext ? { kind: 'case', facet: named.facet, usual: false } : undefined;
+      return is(named, 'case') && isWord(word) && isNext
+        ? { kind: 'case', facet: named.facet, usual: false }
+        : undefined;
     },
   },
   { name: 'cases in a list are one case', example: '普通車・軽自動車 30分 200円', apply: joinCases },
   {
     name: 'a case or a time that holds alone',
     example: '30分 200円;軽自動車専用 24時間最大 600円',
-    apply: ({ left, right, between }) => when(is(left, 'case', 'daypart', 'hours') && right.kind === 'only' && !/入庫|出庫/.test(between), left),
+    apply: ({ left, right, between }) =>
+      when(is(left, 'case', 'daypart', 'hours') && right.kind === 'only' && !/入庫|出庫/.test(between), left),
   },
   {
     name: 'days in Japanese, and again in English',
@@ -102,7 +108,9 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     name: 'a list of days',
     example: '平日 30分 200円;土・日・祝 30分 300円',
     apply: onDays((left, { right, between }) =>
-      is(right, 'days') && (isOneList(left, right, between) || (left.text.includes('(') && !between.includes(')') && right.days & ~left.days && !right.spaced))
+      is(right, 'days') &&
+      (isOneList(left, right, between) ||
+        (left.text.includes('(') && !between.includes(')') && right.days & ~left.days && !right.spaced))
         ? { ...plainDays(listed(left) | listed(right)), sense: left.sense }
         : undefined,
     ),
@@ -111,13 +119,19 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     name: 'days that are left out',
     example: '30分 200円;24時間最大 900円(土日祝はのぞきます)',
     apply: onDays((left, pair) =>
-      when(is(pair.right, 'except', 'none') && isInOneClause(pair) && left.sense === 'plain', { ...left, sense: 'except' }),
+      when(is(pair.right, 'except', 'none') && isInOneClause(pair) && left.sense === 'plain', {
+        ...left,
+        sense: 'except',
+      }),
     ),
   },
   {
     name: 'the same in English',
     example: '30分 200円;24時間最大 900円;Except weekends and holidays',
-    apply: ({ left, right }) => (left.kind === 'except' && /^[a-z]/.test(left.text) && is(right, 'days') ? { ...right, sense: 'except' } : undefined),
+    apply: ({ left, right }) =>
+      left.kind === 'except' && /^[a-z]/.test(left.text) && is(right, 'days')
+        ? { ...right, sense: 'except' }
+        : undefined,
   },
   {
     name: 'days that hold alone',
@@ -128,7 +142,9 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     name: 'a cap that is not there',
     example: '30分 200円;平日 24時間最大 900円;土日祝 24時間最大 なし',
     apply: ({ left, right, between }) =>
-      when(is(left, 'role') && left.role === 'cap' && right.kind === 'none' && !between.includes('('), { kind: 'noCap' }),
+      when(is(left, 'role') && left.role === 'cap' && right.kind === 'none' && !between.includes('('), {
+        kind: 'noCap',
+      }),
   },
 ];
 
@@ -147,7 +163,10 @@ export function fold(tokens: readonly Token[]): Token[] {
     let start = done.length - 2;
     while (start >= 0 && isSilent(done[start] as Token)) start--;
     const [left, right] = [done[start], done.at(-1) as Token];
-    const between = done.slice(start + 1, -1).map(({ text }) => text).join('');
+    const between = done
+      .slice(start + 1, -1)
+      .map(({ text }) => text)
+      .join('');
     const meaning = left && decide(FOLDS, { left, between, right, next: spoken[count] });
     if (!meaning) return;
     done.push(joinAll(done.splice(start), meaning));
@@ -155,7 +174,8 @@ export function fold(tokens: readonly Token[]): Token[] {
   };
   for (const token of tokens) {
     const last = done.at(-1);
-    if (token.kind === 'close' && is(last, 'days', 'case') && awaitsClose(last)) done[done.length - 1] = merge(last, token);
+    if (token.kind === 'close' && is(last, 'days', 'case') && awaitsClose(last))
+      done[done.length - 1] = merge(last, token);
     else done.push(token);
     if (isSilent(token)) continue;
     count++;

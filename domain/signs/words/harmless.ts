@@ -46,8 +46,17 @@ export const ASIDES: Phrase[] = [
     `(?:${LENGTH}(?:未満|に満たない)の?)?(?:端数|時間|場合|分)?は?、?(?:${LENGTH}(?:単位)?[にで]?)?切り?上げ`,
     `${LENGTH}(?:未満|に満たない)の?(?:端数|時間|場合|とき)?(?:があるとき)?[はも]、?${LENGTH}と(?:する|します|みな[すし]|して)`,
   ),
-  harmless('tax that is included', '税込10%', '(?:消費)?税(?:等|\\(?\\d\\d?%\\)?)?を?(?:込み?|含む|含み)(?:\\d\\d?%)?|内税', english('tax incl(?:uded|\\.)?|incl(?:uding|\\.)? tax')),
-  harmless('the date of the tariff', '2026年4月1日改定', `${DATE}(?:料金)?(?:改[定訂正]後?|現在|時点|有料化)(?!予定|前)`),
+  harmless(
+    'tax that is included',
+    '税込10%',
+    '(?:消費)?税(?:等|\\(?\\d\\d?%\\)?)?を?(?:込み?|含む|含み)(?:\\d\\d?%)?|内税',
+    english('tax incl(?:uded|\\.)?|incl(?:uding|\\.)? tax'),
+  ),
+  harmless(
+    'the date of the tariff',
+    '2026年4月1日改定',
+    `${DATE}(?:料金)?(?:改[定訂正]後?|現在|時点|有料化)(?!予定|前)`,
+  ),
   harmless(
     'no condition at all',
     'お買物の有無にかかわらず',
@@ -82,7 +91,13 @@ export const FILLERS: Phrase[] = [
   harmless(
     'English that says nothing',
     'parking',
-    english('p|parking|rates?|fees?|price|charges?|for|the|of|from|entry|and|is|per|time|hourly|coin|ok|after|a|each|every'),
+    english(
+      'p|parking|rates?|fees?|price|charges?|for|the|of|from|entry|and|is|per|time|hourly|coin|ok|after|a|each|every',
+    ),
   ),
-  harmless('marks', '…', '[ :;.。!=_|"\'「」『』“”※*■□●○◎◆◇★☆▼▲▽△♪]|(?<![月火水木金土日曜円])[~-](?=[¥無]|[\\d,]{2,7}円)|^-(?=.)'),
+  harmless(
+    'marks',
+    '…',
+    '[ :;.。!=_|"\'「」『』“”※*■□●○◎◆◇★☆▼▲▽△♪]|(?<![月火水木金土日曜円])[~-](?=[¥無]|[\\d,]{2,7}円)|^-(?=.)',
+  ),
 ];

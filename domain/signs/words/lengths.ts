@@ -17,7 +17,8 @@ function readLength(text: string): number {
 }
 
 const FIRST = '(?:最初|はじめ|初め|始め|初回|当初)の?';
-const EXCEEDS = '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し|後|分)?|超)';
+const EXCEEDS =
+  '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し|後|分)?|超)';
 const LEAVING = '(?:の|に|で|での)?ご?(?:出庫|出場|退場|出車|精算)';
 
 const until =
@@ -52,12 +53,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     (text) => ({ kind: 'over', minutes: firstFigure(text) * 60, excess: false }),
     '(?<![\\d:])\\d\\d?[~-](?=\\d\\d?時間)',
   ),
-  phrase(
-    'the same in minutes',
-    '31~',
-    (text) => readOver(`${text}分`),
-    '(?<![\\d:])\\d{1,3}[~-](?=\\d{1,3}分)',
-  ),
+  phrase('the same in minutes', '31~', (text) => readOver(`${text}分`), '(?<![\\d:])\\d{1,3}[~-](?=\\d{1,3}分)'),
   phrase(
     'a unit',
     '30分までごと',
@@ -73,7 +69,13 @@ export const LENGTH_PHRASES: Phrase[] = [
     `${LENGTH}(?:[~-]|から)(?=\\d{1,4}(?:分|時間)|$)`,
     `${english('after|over')} ?${LENGTH}`,
   ),
-  phrase('leaving within a length', '30分以内の出庫', until('leaving'), `(?:${FIRST})?${LENGTH}(?:まで|以内|未満)${LEAVING}`, `${LENGTH}以内のご?(?:利用|駐車)`),
+  phrase(
+    'leaving within a length',
+    '30分以内の出庫',
+    until('leaving'),
+    `(?:${FIRST})?${LENGTH}(?:まで|以内|未満)${LEAVING}`,
+    `${LENGTH}以内のご?(?:利用|駐車)`,
+  ),
   phrase(
     'the first length',
     '最初の1時間',
@@ -81,7 +83,13 @@ export const LENGTH_PHRASES: Phrase[] = [
     `${FIRST}${LENGTH}(?:まで|以内|未満)?`,
     `${english('first')} ?${LENGTH}`,
   ),
-  phrase('within a length', '30分以内', until('within'), `${LENGTH}(?:以内|未満|以下)(?:まで)?`, `${english('within')} ?${LENGTH}`),
+  phrase(
+    'within a length',
+    '30分以内',
+    until('within'),
+    `${LENGTH}(?:以内|未満|以下)(?:まで)?`,
+    `${english('within')} ?${LENGTH}`,
+  ),
   phrase(
     'up to a length',
     '3時間まで',
@@ -112,7 +120,12 @@ export const LENGTH_PHRASES: Phrase[] = [
     `(?:入庫|駐車|利用)?1(?:回|入庫|駐車)(?:の(?:入庫|駐車|ご?利用))?${EACH}?|(?<=[円\\d]/)回`,
     english('per (?:visit|entry|use)'),
   ),
-  phrase('a night', '1泊', { kind: 'span', span: 'overnight' }, `1泊${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊まり?|留め?置き?`),
+  phrase(
+    'a night',
+    '1泊',
+    { kind: 'span', span: 'overnight' },
+    `1泊${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊まり?|留め?置き?`,
+  ),
   phrase('at first', '初回', { kind: 'stage', stage: 'first' }, `${FIRST}|初日|1日目`),
   phrase('next', '次の', { kind: 'stage', stage: 'next' }, '次の', english('next')),
   phrase(

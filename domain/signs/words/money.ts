@@ -70,10 +70,21 @@ export const MONEY_PHRASES: Phrase[] = [
     `${CAP}(?:駐車)?(?:料金|金?額)?(?:[2-9](?=\\())?|パック(?:料金)?`,
     english('max(?:imum)?|up to(?= ?¥)'),
   ),
-  phrase('a rate', '通常料金', { kind: 'role', role: 'rate' }, '(?:通常|基本|時間|普通|時間貸し?|時間制)(?:駐車|時間)?料金|通常|基本'),
+  phrase(
+    'a rate',
+    '通常料金',
+    { kind: 'role', role: 'rate' },
+    '(?:通常|基本|時間|普通|時間貸し?|時間制)(?:駐車|時間)?料金|通常|基本',
+  ),
   phrase('on top', '加算', { kind: 'added' }, '加算|追加|増し?|プラス|さらに|更に|\\+'),
   phrase('all of them', 'いずれも', { kind: 'every' }, 'いずれも|どちらも|ともに?|共に|それぞれ'),
-  phrase('except', 'を除く', { kind: 'except' }, '(?:除|のぞ)[くき]|除外|以外|を(?:除|のぞ)[くき]', english('except|excluding')),
+  phrase(
+    'except',
+    'を除く',
+    { kind: 'except' },
+    '(?:除|のぞ)[くき]|除外|以外|を(?:除|のぞ)[くき]',
+    english('except|excluding'),
+  ),
   phrase('only', 'のみ', { kind: 'only' }, 'のみ|限定|に限[りる]|限り|専用|(?<!いた)だけ', english('only')),
   phrase(
     'none',
