@@ -48,11 +48,10 @@ function readLimit(sign: Sign): number | null {
 export function interpret(sign: Sign, reading: Reading): Interpretation {
   const { items: labelled, stranded } = attachLabels(sign.prices, sign.labels, reading);
   spreadRoles(labelled, reading);
-  spreadMeasures(labelled, reading);
+  spreadMeasures(labelled);
   spreadScopes(labelled, reading);
 
-  const { items: undiscounted, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
-  const items = askLeftovers(undiscounted, reading);
+  const { items, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
   // A word on repeating that lands on a rate is about the caps.
   const astray = items.flatMap((item) =>
     isCalledCap(item) || (labelOf(item, 'length', 'until')?.minutes ?? Infinity) > 120
@@ -66,9 +65,10 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
   ];
   const { backdated, definitions } = applyNotes(notes, items, reading);
   const { ranks, names } = chooseCases(items, about(sign, 'exception'), reading);
-  const calendar = readCalendar([...ranks.keys()], reading);
+  const held = askLeftovers([...ranks.keys()], reading);
+  const calendar = readCalendar(held, reading);
   const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));
-  const terms = readTerms({ ranks, calendar, definitions, openingHours }, reading);
+  const terms = readTerms({ items: held, ranks, calendar, definitions, openingHours }, reading);
   const assembled = assemble(
     { terms, holidaysApart: calendar.holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) },
     reading,

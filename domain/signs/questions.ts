@@ -41,13 +41,9 @@ export function confirmDoubtful(lines: readonly TextLine[], statements: readonly
   const isAside = ({ topic }: Statement): boolean => topic === 'notice' || topic === 'name';
   const asides = new Set(linesOf(statements.filter(isAside)));
   const bearing = new Set(linesOf(statements.filter((one) => !isAside(one))));
-  const doubtful = lines.flatMap(({ doubtful }, line) =>
-    doubtful && (bearing.has(line) || !asides.has(line)) ? [line] : [],
-  );
-  if (doubtful.length === 0) return;
-  reading.confirm({
-    id: 'doubtful',
-    about: [{ lines: doubtful }],
-    text: (quoted) => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？`,
+  lines.forEach(({ doubtful }, line) => {
+    if (!doubtful || (asides.has(line) && !bearing.has(line))) return;
+    const text = (quoted: string): string => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？`;
+    reading.confirm({ id: `doubtful-${line}`, about: [{ lines: [line] }], text });
   });
 }

@@ -157,11 +157,11 @@ test('a night rate that the sign does not give must be filled in', async () => {
 });
 
 test('a condition that is set aside stays beside the amount', async () => {
-  await scan(toLines(['30分 200円', '※イベント開催日は特別料金となります']));
+  await scan(toLines(['30分 200円', '※料金は税別です']));
   await tap('この条件を除いて計算する');
   await tap('この料金でここに駐車');
   expect(amount()).toBe('¥200');
-  expect(screen.getByText(/イベント開催日/)).toBeTruthy();
+  expect(screen.getByText(/税別/)).toBeTruthy();
 });
 
 test('a sign scanned from Home goes onto a stay that has no plan', async () => {

@@ -23,7 +23,7 @@ test.each([0.05, -0.05])('at a slope of %p no sign is silently wrong', (tilt) =>
 });
 
 test.each([
-  ['30分 200円;1日最大 1,000円', '当日の24時まで', '当日24時まで 最大¥1,000'],
+  ['30分 200円;1日最大 1,000円', '当日24時まで', '当日24時まで 最大¥1,000'],
   ['8:00～22:00 30分 200円', '無料', '22:00〜8:00 無料'],
   ['8-20時 30分200円;20-8時 60分100円;夜間最大 400円', '20:00〜8:00', '20:00〜8:00 最大¥400'],
   ['普通車 30分 200円;ハイルーフ車 30分 300円', 'ハイルーフ車', '終日 30分 ¥300'],
@@ -93,5 +93,5 @@ describe('the score', () => {
 
 test('a doubtful line of English is asked about, since it may be a misread condition', () => {
   const lines = [...toLines('30分 200円;24時間最大 1,000円'), { text: 'WeGkdays only', doubtful: true }];
-  expect(readSign(lines).questions).toMatchObject([{ lines: [2] }]);
+  expect(readSign(lines).questions[0]).toMatchObject({ id: 'doubtful-2', lines: [2] });
 });

@@ -84,12 +84,12 @@ export const LEANINGS: Rule<Style, number>[] = [
   {
     name: 'a heading in square brackets leads its prices',
     example: '30分 200円;【土日祝】;30分 300円',
-    apply: (style) => when(first(style)?.bracket === 'square' && style.chunks.every(({ alone }) => alone), -5),
+    apply: (style) => when(first(style)?.bracket?.shape === 'square' && style.chunks.every(({ alone }) => alone), -5),
   },
   {
     name: 'an aside in round brackets follows its price',
     example: '30分 200円(平日) 30分 300円(土日祝)',
-    apply: (style) => when(first(style)?.bracket === 'round', 4),
+    apply: (style) => when(first(style)?.bracket?.shape === 'round', 4),
   },
   {
     name: 'a word on repeating, or on adding, follows its price',
@@ -131,7 +131,7 @@ function chooseSide(key: string, style: Style, reading: Reading): Side {
 }
 
 const styleKey = ({ tokens, alone }: LabelChunk): string =>
-  [alone, tokens[0]?.bracket, ...new Set(tokens.map(slotOf))].join('.');
+  [alone, tokens[0]?.bracket?.shape, ...new Set(tokens.map(slotOf))].join('.');
 
 /** The labels that fit no price are given back. */
 export function attachLabels(

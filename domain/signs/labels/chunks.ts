@@ -27,25 +27,21 @@ interface Part {
   pause: Pause;
 }
 
-const clauseOf = ({ sentence, clause }: Token): string => `${sentence}.${clause}`;
-
-function pauseBetween(last: Token | undefined, token: Token, priced: ReadonlySet<string>): Pause {
+function pauseBetween(last: Token | undefined, token: Token, priced: ReadonlySet<Token['bracket']>): Pause {
   if (!last) return PAUSE.stop;
   if (last.cell !== token.cell) return PAUSE.comma;
-  // A bracket that holds a price of its own stands off from what is around it.
-  const inside = token.bracket ? token : last;
-  const isEdge = Boolean(last.bracket) !== Boolean(token.bracket) && priced.has(clauseOf(inside));
-  return isEdge && token.pause < PAUSE.comma ? PAUSE.comma : token.pause;
+  const isEdge = last.bracket !== token.bracket && (priced.has(last.bracket) || priced.has(token.bracket));
+  return isEdge && token.pause < PAUSE.aside ? PAUSE.aside : token.pause;
 }
 
 /** A row with no price moves as one, and so does a bracket with none. Between two prices, each phrase stands alone. */
 function toParts(row: Row): Part[] {
   if (!hasAnchor(row.tokens)) return [{ tokens: row.tokens, row, pause: PAUSE.stop }];
-  const priced = new Set(row.tokens.filter(isAnchor).map(clauseOf));
+  const priced = new Set(row.tokens.filter(isAnchor).flatMap(({ bracket }) => bracket ?? []));
   const parts: Part[] = [];
   row.tokens.forEach((token, at) => {
     const last = row.tokens[at - 1];
-    const isAside = token.bracket && last && clauseOf(last) === clauseOf(token) && !priced.has(clauseOf(token));
+    const isAside = token.bracket && last?.bracket === token.bracket && !priced.has(token.bracket);
     if (isAside) parts.at(-1)?.tokens.push(token);
     else parts.push({ tokens: [token], row, pause: pauseBetween(last, token, priced) });
   });

@@ -92,7 +92,7 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
 const inherit = (item: Item, labels: readonly Label[]): number =>
   item.labels.unshift(...labels.map((label) => ({ ...label, source: 'inherited' as const })));
 
-function borrowMeasure(item: Item, earlier: readonly Item[], reading: Reading): void {
+function borrowMeasure(item: Item, earlier: readonly Item[]): void {
   const isCap = isCalledCap(item);
   if (
     isMeasured(item) ||
@@ -113,12 +113,20 @@ function borrowMeasure(item: Item, earlier: readonly Item[], reading: Reading): 
   const verdict = lent.length > 0 ? decide(ELLIPSES, { item, model, earlier }) : 'none';
   if (verdict === 'none') return;
   inherit(item, lent);
-  if (verdict) return;
-  const words = lent.map(({ token }) => token.written).join(' ');
-  const text = (): string => `「${quoteItem(item)}」を「${words}」の料金と読みました。合っていますか？`;
-  reading.confirm(
-    { id: `borrow-${item.anchor.order}`, about: [item.anchor, ...lent.map(({ token }) => token)], text },
-    COST.unlikely,
+  if (!verdict) item.borrowed = lent.map(({ token }) => token);
+}
+
+/** In 「平日最大600円・休日最大800円（24時間）」 the bracket is for both. */
+function borrowFromNext(item: Item, next: Item | undefined): void {
+  if (!next || next.row !== item.row || !isCalledCap(item) || !isCalledCap(next) || isMeasured(item) || hasTime(item))
+    return;
+  if (!hasOwn(item, 'days') || !hasOwn(next, 'days')) return;
+  inherit(
+    item,
+    next.labels.filter(
+      ({ token, source }) =>
+        source === 'trailing' && token.bracket && (is(token, 'length', 'until', 'span', 'repeats') || isTime(token)),
+    ),
   );
 }
 
@@ -173,6 +181,9 @@ export function spreadRoles(items: readonly Item[], reading: Reading): void {
   });
 }
 
-export function spreadMeasures(items: readonly Item[], reading: Reading): void {
-  items.forEach((item, at) => borrowMeasure(item, items.slice(0, at), reading));
+export function spreadMeasures(items: readonly Item[]): void {
+  items.forEach((item, at) => {
+    borrowMeasure(item, items.slice(0, at));
+    borrowFromNext(item, items[at + 1]);
+  });
 }

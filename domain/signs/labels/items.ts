@@ -20,6 +20,8 @@ export interface Item {
   pause: Pause;
   /** Outermost first. */
   labels: Label[];
+  /** The labels that it took from a neighbour on no better ground than that it had none. */
+  borrowed?: Token[];
 }
 
 const LONGEST_UNIT = 120;

@@ -170,7 +170,20 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     apply: ({ scope }) => {
       const isOnly = all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain');
       return when(
-        !isHeading(scope) && (isInsideCap(scope) || isOnly || scope.labels[0]?.token.bracket === 'round'),
+        !isHeading(scope) && (isInsideCap(scope) || isOnly || scope.labels[0]?.token.bracket?.shape === 'round'),
+        'unlikely',
+      );
+    },
+  },
+  {
+    name: 'the days of a daytime cap are not those of the night cap after it',
+    example: '30分 200円;平日昼(8-18時)最大1,200円・夜(18-8時)最大400円',
+    apply: ({ scope, item }) => {
+      const isDayThenNight =
+        labelOf(scope.head, 'daypart')?.part === 'day' && labelOf(item, 'daypart')?.part === 'night';
+      const isGlued = !labelOf(scope.head, 'daypart')?.spaced && !scope.labels[0]?.token.bracket;
+      return when(
+        scope.family === 'days' && !isHeading(scope) && isCalledCap(scope.head) && isDayThenNight && isGlued,
         'unlikely',
       );
     },

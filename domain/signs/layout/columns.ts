@@ -41,7 +41,7 @@ function headerCells(tokens: readonly Token[]): Token[][] {
     const isRepeated =
       token.kind !== 'unknown' &&
       sharesSlot(
-        cell.filter(({ bracket }) => bracket === token.bracket),
+        cell.filter(({ bracket }) => Boolean(bracket) === Boolean(token.bracket)),
         token,
       );
     const isOtherSpan = token.kind === 'length' && all(cell, 'hours').some(({ piece }) => piece !== token.piece);

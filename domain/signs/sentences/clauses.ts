@@ -1,5 +1,5 @@
-/** Turns a sentence's punctuation into what each phrase knows of its place: its clause, bracket and pause. */
-import { is, isAnchor, isPunctuation, isSilent, type Pause, PAUSE, type Token } from '../words/tokens';
+/** Turns a sentence's punctuation into what each phrase knows of its place: its bracket and its pause. */
+import { is, isAnchor, isPunctuation, isSilent, type Pause, PAUSE, saysCap, type Token } from '../words/tokens';
 
 export interface Clause {
   /** Normalised, harmless words and all. */
@@ -16,17 +16,10 @@ function isPer(tokens: readonly Token[], at: number, said: readonly Token[]): bo
   const [before, after, further] = [said.at(-1), tokens[at + 1], tokens[at + 2]];
   if (is(before, 'length')) return is(after, 'price') || after?.text === ' ';
   if (!is(before, 'price') || !is(after, 'length', 'span')) return false;
-  return (
-    !further ||
-    isPunctuation(further) ||
-    !said.some(
-      (token) =>
-        is(token, 'length', 'until', 'span', 'hours') &&
-        token.pause !== PAUSE.slash &&
-        said.length < 3 &&
-        token.kind !== 'hours',
-    )
+  const isMeasured = said.some(
+    (token) => is(token, 'length', 'until', 'span') || (is(token, 'hours', 'daypart') && saysCap(said)),
   );
+  return !further || isPunctuation(further) || !isMeasured;
 }
 
 /** A comma after these does not end the clause. */
@@ -40,7 +33,7 @@ export function toClauses(tokens: readonly Token[]): Clause[] {
   let pause: Pause = PAUSE.stop;
   const punctuate = (token: Token, at: number): void => {
     if (token.kind === 'slash' && isPer(tokens, at, clause?.tokens ?? [])) pause = PAUSE.slash;
-    else if (token.kind === 'open') brackets.push(/^[(〔]/.test(token.written) ? 'round' : 'square');
+    else if (token.kind === 'open') brackets.push({ shape: /^[(〔]/.test(token.written) ? 'round' : 'square' });
     else if (token.kind === 'close') brackets.pop();
     else if (LEADS_ON.test(clause?.text ?? '')) return;
     else if (pause < PAUSE.comma) pause = PAUSE.comma;
@@ -56,7 +49,7 @@ export function toClauses(tokens: readonly Token[]): Clause[] {
     clause.written += (token.spaced && clause.written ? ' ' : '') + token.written;
     clause.lines.push(...token.lines);
     if (isSilent(token)) return;
-    clause.tokens.push({ ...token, pause, clause: clauses.length, bracket: brackets.at(-1) ?? null });
+    clause.tokens.push({ ...token, pause, bracket: brackets[0] ?? null });
     pause = PAUSE.space;
   });
   return clauses;

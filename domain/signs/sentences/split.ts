@@ -17,7 +17,7 @@ const ROW_STRIDE = 1_000_000;
 const LONGEST_WRAP = 200;
 
 const SENTENCE_END =
-  /[。!]|(?=[※*■●◆★])|(?:ください|下さい|ます|ません|です)(?![。!が、)の]|と[、\d])|(?:駐車場|パーキング|パーク):?(?=.{0,40}(?:\d円|¥))/g;
+  /[。!]|(?=[※*■●◆★])|(?:ください|下さい|ます|ません|です)(?![。!が、)の]|と[、\d])|(?:駐車場(?:利用)?|パーキング|パーク):?(?=.{0,40}(?:\d円|¥))/g;
 
 function cutRow(row: Passage, index: number): Sentence[] {
   const { text, glyphs } = row;

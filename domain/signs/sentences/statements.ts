@@ -8,7 +8,7 @@ import { scan } from '../words/scan';
 import { all, find, hasAnchor, meaningOf, saysCap, type Token } from '../words/tokens';
 import { type Clause, toClauses } from './clauses';
 import { type Sentence, toSentences } from './split';
-import { CONTRACTS, PENALTIES } from './subjects';
+import { CAR_PARK, CONTRACTS, PENALTIES } from './subjects';
 import { type Topic, TOPICS } from './topics';
 
 export interface Statement extends Clause {
@@ -41,11 +41,17 @@ const isOtherCharge = ({ text }: Clause): boolean => PENALTIES.test(text) || CON
 const isSumAlone = ({ tokens }: Clause): boolean =>
   !saysCap(tokens) && !find(tokens, 'length', 'until', 'span', 'over');
 
-/** A sentence of prices may hold other subjects too. The sums that follow a penalty or a contract belong to it. */
+const isHoursAlone = ({ tokens }: Clause): boolean =>
+  find(tokens, 'hours') !== undefined && !find(tokens, 'price', 'role', 'length', 'until');
+
+/** A sentence of prices may hold other subjects too. The sums after a penalty or a contract, and the hours after the opening hours, belong to those. */
 function sortClauses(clauses: readonly Clause[], besidePrice: boolean): [Clause, Topic][] {
   let inCharge = false;
+  let inHours = false;
   return clauses.map((clause) => {
-    const topic: Topic = inCharge && isSumAlone(clause) ? 'notice' : topicOf(clause, besidePrice);
+    const carriesOn = (inCharge && isSumAlone(clause)) || (inHours && isHoursAlone(clause));
+    const topic: Topic = carriesOn ? 'notice' : topicOf(clause, besidePrice);
+    inHours = topic === 'notice' && (inHours || find(clause.tokens, 'openingHours') !== undefined);
     inCharge = topic === 'notice' && (inCharge || isOtherCharge(clause));
     return [clause, topic];
   });
@@ -102,11 +108,46 @@ function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
   const isLabel = ({ text, row, tokens }: Statement): boolean => {
     if (pricedRows.has(row) || (tariffRows.has(row) && row > firstRow)) return true;
     if (text.length > LONGEST_LABEL) return false;
-    const isAside = tokens.every(({ bracket }) => bracket === 'round');
+    const isAside = tokens.every(({ bracket }) => bracket?.shape === 'round');
     return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || /^[\d,:]+$/.test(text));
   };
   return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
 }
 
+/** A lone lot at the head of the sign is only the car park's name. */
+function lotAsName(statements: readonly Statement[]): Statement[] {
+  const isLot = ({ tokens }: Statement): boolean => all(tokens, 'case').some(({ facet }) => facet === 'place');
+  const [lot, another] = statements.filter((one) => isLot(one) && one.topic !== 'notice');
+  const isTitle =
+    lot &&
+    !another &&
+    lot.tokens.length === 1 &&
+    !statements.some(({ order, tokens }) => order < lot.order && hasAnchor(tokens));
+  return statements.map((one) => (isTitle && one === lot && CAR_PARK.test(one.text) ? { ...one, topic: 'name' } : one));
+}
+
+/** Where several names each head prices of their own, they are lots to choose between. */
+function namesAsLots(statements: readonly Statement[]): Statement[] {
+  const parts = statements.filter(({ topic, tokens }) => topic === 'name' || (topic === 'tariff' && hasAnchor(tokens)));
+  const lots = new Set(parts.filter(({ topic }, at) => topic === 'name' && parts[at + 1]?.topic === 'tariff'));
+  return statements.map((one) => {
+    const [first] = one.tokens;
+    if (lots.size < 2 || !lots.has(one) || !first) return one;
+    const lot: Token = {
+      ...first,
+      kind: 'case',
+      facet: 'place',
+      usual: false,
+      text: one.text,
+      written: one.written,
+      lines: one.lines,
+    };
+    return { ...one, topic: 'tariff', tokens: [lot] };
+  });
+}
+
 export const toStatements = (rows: readonly Piece[][]): Statement[] =>
-  keepPossibleLabels(setGlossesAside(toSentences(rows).flatMap(sortSentence)));
+  [setGlossesAside, lotAsName, namesAsLots, keepPossibleLabels].reduce(
+    (statements, pass) => pass(statements),
+    toSentences(rows).flatMap(sortSentence),
+  );

@@ -46,6 +46,10 @@ export const NOTICES: [subject: RegExp, accountsFor: Kind[]][] = [
   ],
 ];
 
+/** The start of a sentence that gives the opening hours. */
+export const OPENING_HOURS =
+  /^\W?(?:[月火水木金土日祝平休・~]{1,8}のみ)?(?:営業|ご?利用(?:可能)?|開[場放門]|入出[庫場]|[入出][庫場](?:可能)?|供用)(?:時間帯?|日)?(?![後時内外中者料かよ~]|[\d.]+(?:分|時間|回))/;
+
 /** What no notice may say, since it would change the fee. */
 export const FEE_CHANGE =
   /最大(?!積載|\d+台)|上限|無料|有料(?!駐車|パーキング)|加算|追加|適用(?!条件|時間)|対象外|異な|別料金|別途|特別|[倍%]|台分の|除[くき].*料|料.*除[くき]|割引/;

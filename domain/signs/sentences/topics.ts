@@ -10,6 +10,7 @@ import {
   LIMIT,
   MONEY_WORDS,
   NOTICES,
+  OPENING_HOURS,
   PENALTIES,
   POLITE,
   SMALL_PRINT,
@@ -115,6 +116,29 @@ export const TOPICS: Rule<Subject, Topic>[] = [
   { name: 'a price', example: '30分 200円', apply: ({ tokens }) => when(isPriced(tokens), 'tariff') },
   { name: 'a limit', example: '60分 300円;制限時間 60分', apply: (subject) => when(isLimit(subject), 'limit') },
   {
+    name: 'opening hours, by day or by season',
+    example: '30分 200円;営業 4月~9月 6:00~22:00',
+    apply: ({ text, tokens }) =>
+      when(
+        OPENING_HOURS.test(text) &&
+          find(tokens, 'hours', 'openingHours') &&
+          !FEE_CHANGE.test(text) &&
+          !/場合|限[りる定]|料金/.test(text),
+        'notice',
+      ),
+  },
+  {
+    name: 'a vehicle that may not park',
+    example: '30分 200円(大型車不可)',
+    apply: ({ text, tokens }) =>
+      when(
+        /不可|できません|禁止|お断り/.test(text) &&
+          all(tokens, 'case').some(({ facet }) => facet === 'vehicle') &&
+          !FEE_CHANGE.test(text),
+        'notice',
+      ),
+  },
+  {
     name: 'a discount with no size',
     example: '30分 200円;お見舞いの方は受付で割引します',
     apply: (subject) => when(DISCOUNTS.test(subject.text) && !isUnderstood(subject), 'offer'),
@@ -134,16 +158,20 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     example: '30分 200円;身障者用スペース1台',
     apply: ({ text, tokens }) =>
       when(
-        /スペース|充電器|\d台(?!分|目|あたり|につ|1回)/.test(text) &&
+        /スペース|充電器|\d台(?!分の|目|あたり|につ|1回)/.test(text) &&
           !/(?<!\d)1台$/.test(text.replace(/スペース.*/, '')) &&
-          tokens.every((token) => is(token, 'case', 'unknown')),
+          tokens.every((token) => is(token, 'case', 'unknown', 'added')),
         'notice',
       ),
   },
   {
     name: 'nothing but harmless words',
     example: 'ご利用料金;30分 200円',
-    apply: ({ tokens }) => when(tokens.length === 0, 'notice'),
+    apply: ({ tokens }) =>
+      when(
+        tokens.every(({ kind }) => kind === 'openingHours'),
+        'notice',
+      ),
   },
   {
     name: 'a note on other prices',
@@ -159,7 +187,7 @@ export const TOPICS: Rule<Subject, Topic>[] = [
         (token) => is(token, 'unknown') || (is(token, 'case') && token.facet === 'place') || token.text.length === 1,
       );
       const isSentence = POLITE.test(text) || FEE_CHANGE.test(text) || /[はを]/.test(text.replace(/^[ぁ-ん]+/, ''));
-      return when(!besidePrice && CAR_PARK.test(text) && isPlain && !isSentence, 'name');
+      return when((besidePrice ? /駐車場$/ : CAR_PARK).test(text) && isPlain && !isSentence, 'name');
     },
   },
   {

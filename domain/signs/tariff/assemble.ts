@@ -10,7 +10,7 @@ import type { Reading } from '../weighing/reading';
 import type { Hours } from '../words/tokens';
 import { readCaps } from './caps';
 import { fillGaps } from './gaps';
-import { readLadder } from './ladder';
+import { type Rate, readLadder } from './ladder';
 import { type PeriodRow, readPeriods } from './periods';
 import { checkFigures, isWithinLimits } from './plausibility';
 import { daySets, type Drafted, joinDays } from './rivals';
@@ -51,6 +51,15 @@ function asMeter(periods: Drafted<PeriodRow>[], limitMinutes: number | null): Dr
   return isMeter ? periods.map((period) => ({ ...period, row: { ...period.row, unitMinutes: 'stay' } })) : periods;
 }
 
+/** A rate that holds at no time was misread, or is for somebody else. */
+function checkAllUsed(rates: readonly Rate[], periods: readonly Drafted<PeriodRow>[], reading: Reading): void {
+  if (reading.hasMet('rivals') || rates.some(({ rank }) => rank > 0)) return;
+  for (const { item, unit, yen } of rates) {
+    const isUsed = periods.some(({ row }) => row.unitMinutes === unit && row.unitYen === yen);
+    if (!isUsed) reading.unclear(item.anchor.order, wordsOf(item));
+  }
+}
+
 export function assemble(sign: Sign, reading: Reading): Assembled {
   const { holidaysApart, backdated, openingHours, limitMinutes } = sign;
   const everyDay = everyDayMask(holidaysApart);
@@ -76,6 +85,7 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
   const openings = inSignOrder(
     ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])),
   );
+  checkAllUsed(everyRate, read, reading);
   const lastTier = openings.at(-1)?.row.tiers.at(-1);
   let periods = [
     ...asMeter(read, limitMinutes),

@@ -69,12 +69,7 @@ function cancels(none: Term<'noCap'>, cap: CapTerm, caps: readonly CapTerm[], re
 }
 
 /** A word against a cap needs a cap to be about, and must say which. */
-function checkNones(
-  nones: readonly Term<'noCap'>[],
-  caps: readonly CapTerm[],
-  everyDay: number,
-  reading: Reading,
-): void {
+function checkNones(nones: readonly Term<'noCap'>[], caps: readonly Term[], everyDay: number, reading: Reading): void {
   for (const { item, days, rank } of nones) {
     const isScoped =
       days !== everyDay || rank > 0 || labelOf(item, 'daypart', 'length', 'until', 'span') || printedHours(item);
@@ -99,7 +94,12 @@ function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: 
 
 export function readCaps(terms: readonly Term[], everyDay: number, reading: Reading): Drafted<CapRow>[] {
   const [caps, nones] = [termsOf(terms, 'cap'), termsOf(terms, 'noCap')];
-  checkNones(nones, caps, everyDay, reading);
+  checkNones(
+    nones,
+    terms.filter(({ isCap, type }) => type === 'cap' || (isCap && type !== 'noCap')),
+    everyDay,
+    reading,
+  );
   const bySpan = new Map<string, CapTerm[]>();
   for (const cap of caps) {
     const key = `${spanKey(cap.capSpan)}+${startOf(cap, terms)}`;

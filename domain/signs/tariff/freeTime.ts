@@ -39,8 +39,9 @@ export const FREE_KINDS: Rule<FreeTime, FreeKind>[] = [
     apply: (time) => {
       const isLeaving = time.free.until?.wording === 'leaving';
       return when(
-        paid(time).some(({ stage, over }) => over?.excess || (stage === 'after' && !isLeaving)) &&
-          termsOf(time.terms, 'tier').length === 0,
+        paid(time).some(
+          ({ stage, over, added }) => over?.excess || (over && added) || (stage === 'after' && !isLeaving),
+        ) && termsOf(time.terms, 'tier').length === 0,
         'deduct',
       );
     },

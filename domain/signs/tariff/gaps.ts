@@ -7,7 +7,7 @@ import { formatMinutes } from '@/utils/format';
 import { DAY_MINUTES } from '@/utils/jst';
 
 import { wordsOf } from '../labels/items';
-import type { Option, Reading } from '../weighing/reading';
+import { COST, type Option, type Reading } from '../weighing/reading';
 import type { Hours } from '../words/tokens';
 import type { PeriodRow } from './periods';
 import type { Drafted } from './rivals';
@@ -27,13 +27,11 @@ function optionsFor({ periods, lastTier }: Sign, gap: Hours): Option<Unit>[] {
   const rates = periods
     .filter(({ row }) => row.unitYen > 0 && row.unitMinutes !== 'stay')
     .map(({ row }) => [describeRate(row), row] as const);
-  const same = [...new Map(rates)]
-    .slice(0, MOST_RATES_OFFERED)
-    .map(([label, { unitMinutes, unitYen }]) => ({
-      id: label,
-      label: `同じく ${label}`,
-      value: { unitMinutes, unitYen },
-    }));
+  const same = [...new Map(rates)].slice(0, MOST_RATES_OFFERED).map(([label, { unitMinutes, unitYen }]) => ({
+    id: label,
+    label: `同じく ${label}`,
+    value: { unitMinutes, unitYen },
+  }));
   const free = {
     id: 'free',
     label: lastTier && lastsAllDay(gap) ? 'それ以上はかからない' : '無料',
@@ -46,6 +44,7 @@ function optionsFor({ periods, lastTier }: Sign, gap: Hours): Option<Unit>[] {
 export function fillGaps(sign: Sign, reading: Reading): Drafted<PeriodRow>[] {
   const { periods, lastTier, openingHours, holidaysApart } = sign;
   const rows = periods.map(({ row, days }) => ({ ...row, dayType: dayTypeOfMask(days, holidaysApart) }));
+  const awaitsRate = [...reading.doubts.values()].some(({ blank }) => blank && 'period' in blank);
   return findGaps(rows, holidaysApart).flatMap((gap) => {
     const days = maskOf(gap.dayType);
     const { startMin, endMin } = gap;
@@ -65,7 +64,9 @@ export function fillGaps(sign: Sign, reading: Reading): Drafted<PeriodRow>[] {
       text: (): string => `${when}の料金を読み取れませんでした。いくらですか？`,
       blank: { period: gap },
     };
-    const unit = reading.doubt(prompt, optionsFor(sign, gap));
+    // A rate that the driver has yet to complete may be the one that is missing.
+    if (awaitsRate) reading.charge(prompt.id, COST.impossible);
+    const unit = awaitsRate ? undefined : reading.doubt(prompt, optionsFor(sign, gap));
     return unit ? [{ row: { startMin, endMin, fromMinutes: 0, ...unit }, days, prices: [] }] : [];
   });
 }

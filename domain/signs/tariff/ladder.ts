@@ -31,15 +31,12 @@ class Climb {
   constructor(terms: readonly Term[], free: number, reading: Reading) {
     this.reading = reading;
     this.reached = free;
-    const isRung = (term: Term): boolean =>
-      term.type === 'tier' || (term.type === 'rate' && Boolean(term.until ?? term.over));
-    const lastRung = terms.map(isRung).lastIndexOf(true);
     const tiers = termsOf(terms, 'tier');
+    const lastTier = terms.indexOf(tiers.at(-1) as Term);
     // A plain rate that is printed before a first block still comes after it.
-    const leading = terms.filter(
-      (term, at) => term.type === 'tier' || (at <= lastRung && (isRung(term) || tiers.some(({ over }) => over))),
-    );
-    for (const term of [...leading, ...terms.filter((term) => !leading.includes(term))]) {
+    const waits = (term: Term): boolean => term.type === 'rate' && !term.until && !tiers.some(({ over }) => over);
+    const early = terms.slice(0, lastTier + 1);
+    for (const term of [...early.filter((one) => !waits(one)), ...early.filter(waits), ...terms.slice(lastTier + 1)]) {
       if (term.type === 'tier') this.addTier(term);
       else if (term.type === 'rate') this.addRate(term);
     }
@@ -136,15 +133,27 @@ function inForce(terms: readonly Term[], reading: Reading): Term[] {
   return terms.filter((term) => !isReplaced(term));
 }
 
+/** A ladder that starts at 「30分を超え」 seems to leave the time before it free. */
+function unsaidFreeTime(terms: readonly Term[], reading: Reading): number {
+  const first = terms.find(({ type }) => type === 'tier' || type === 'rate');
+  const minutes = first?.over?.minutes ?? 0;
+  if (!first || minutes === 0 || minutes > PLAN_LIMITS.freeMinutes.max) return 0;
+  const text = (): string => `最初の${formatMinutes(minutes)}の料金を読み取れませんでした。無料ですか？`;
+  reading.doubt({ id: `start-${first.item.anchor.order}`, about: wordsOf(first.item), text }, [
+    { id: 'yes', label: '無料', value: true },
+  ]);
+  return minutes;
+}
+
 function climbBand(terms: readonly Term[], backdated: boolean, reading: Reading): Ladder {
   const { free, freeKind } = readFreeTime(terms, backdated, reading);
-  const freeMinutes = free?.minutes ?? 0;
+  const freeMinutes = free?.minutes ?? unsaidFreeTime(terms, reading);
   const climb = new Climb(terms, freeMinutes, reading);
   climb.checkEnd(termsOf(terms, 'cap'));
   const { tiers, rates } = climb;
   return {
-    opening: { freeMinutes, freeKind: tiers.length > 0 && free ? 'grace' : freeKind, tiers },
-    prices: [...(free ? [free] : []), ...climb.prices],
+    opening: { freeMinutes, freeKind: tiers.length > 0 && freeMinutes > 0 ? 'grace' : freeKind, tiers },
+    prices: [...(free ? [free] : []), ...(freeMinutes > 0 && !free && tiers.length === 0 ? rates : climb.prices)],
     rates,
   };
 }

@@ -5,7 +5,7 @@ import { DAY_MINUTES, modulo } from '@/utils/jst';
 
 import { labelOf, quoteItem, wordsOf } from '../labels/items';
 import { decide, type Rule } from '../rules';
-import type { Option } from '../weighing/reading';
+import { COST, type Option } from '../weighing/reading';
 import type { Hours } from '../words/tokens';
 import type { Price, Purpose, Setting } from './terms';
 
@@ -19,6 +19,7 @@ const window = ({ startMin, endMin }: Hours): CapSpan => ({
 
 export const spanKey = (span: CapSpan): string => describeCapSpan(span);
 const lengthOf = ({ length, until }: Price): number | undefined => (length ?? until)?.minutes;
+const wordingOf = (price: Price): string => `${price.span ?? 'none'}-${lengthOf(price) ?? 0}`;
 export const minutesIn = ({ startMin, endMin }: Hours): number => modulo(endMin - startMin, DAY_MINUTES) || DAY_MINUTES;
 
 /** One span settles it, several are put to the driver, and none means that a plan cannot hold the cap. */
@@ -70,30 +71,25 @@ export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
 ];
 
 export function asCap(setting: Setting): Purpose {
-  const {
-    price: { item, yen },
-    reading,
-  } = setting;
-  const spans = decide(CAP_SPANS, setting) ?? [];
-  if (spans.length === 0) {
-    reading.refuse(wordsOf(item), 1);
+  const { price, reading, prices } = setting;
+  const { item, yen } = price;
+  const spans = new Map((decide(CAP_SPANS, setting) ?? []).map((span) => [spanKey(span), span]));
+  const options = [...spans].map(([id, value]): Option<CapSpan> => ({ id, label: id, value }));
+  if (options.length === 0) {
+    reading.refuse(wordsOf(item), COST.odd);
     return { type: 'unsettled' };
   }
-  const options = [
-    ...new Map(
-      spans.map((span): [string, Option<CapSpan>] => [
-        spanKey(span),
-        { id: spanKey(span), label: spanKey(span), value: span },
-      ]),
-    ).values(),
-  ];
   // Caps that are worded alike have one span, and share the question.
-  const wording = `${labelOf(item, 'span')?.span}-${lengthOf(setting.price)}`;
+  const alike = prices.filter(
+    (other) =>
+      other === price || (other.isCap && other.yen > 0 && !other.hours && wordingOf(other) === wordingOf(price)),
+  );
   const prompt = {
-    id: `span-${wording}`,
-    about: wordsOf(item),
+    id: `span-${wordingOf(price)}`,
+    about: alike.flatMap((other) => wordsOf(other.item)),
     text: (): string => `「${quoteItem(item)}」は、いつまでの最大料金ですか？`,
-    blank: { cap: { amountYen: yen } },
+    blank: alike.length === 1 ? { cap: { amountYen: yen, dayType: setting.dayType } } : undefined,
   };
-  return { type: 'cap', capSpan: reading.ask(prompt, options) };
+  const capSpan = options.length === 1 ? options[0]?.value : reading.doubt(prompt, options, 0);
+  return capSpan ? { type: 'cap', capSpan } : { type: 'unsettled' };
 }

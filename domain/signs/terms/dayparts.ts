@@ -36,11 +36,13 @@ export class Dayparts {
   /** The hours of the timed rates. */
   readonly bands: Hours[];
   private readonly defined: { part: Daypart; hours: Hours; item?: Item }[] = [];
+  private readonly timedRates: Item[];
   private readonly reading: Reading;
 
   constructor(items: readonly Item[], definitions: readonly Token[][], opening: readonly Hours[], reading: Reading) {
     this.reading = reading;
-    this.bands = items.flatMap((item) => (isCalledCap(item) ? [] : (printedHours(item) ?? [])));
+    this.timedRates = items.filter((item) => !isCalledCap(item) && printedHours(item));
+    this.bands = this.timedRates.flatMap((item) => printedHours(item) ?? []);
     for (const item of items) {
       const [part, hours] = [labelOf(item, 'daypart')?.part, printedHours(item)];
       if (part && hours) this.defined.push({ part, hours, item });
@@ -67,6 +69,11 @@ export class Dayparts {
       about: wordsOf(item),
       text: (): string => `「${quoteItem(item)}」は、何時から何時までですか？`,
     };
+    const beside = this.timedRates
+      .filter((rate) => rate.row === item.row && rate.anchor.order < item.anchor.order)
+      .at(-1);
+    const own = beside && isCalledCap(item) && item.anchor.bracket && printedHours(beside);
+    if (own && fits(part, own)) return own;
     const known = this.meaningsOf(part, item);
     if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
     const candidates = hoursOptions([...this.bands, ...this.bands.map(restOfDay)].filter((hours) => fits(part, hours)));
@@ -77,7 +84,7 @@ export class Dayparts {
     const blank = isCalledCap(item)
       ? { cap: { kind: 'window' as const, amountYen: yen } }
       : { period: { unitMinutes: labelOf(item, 'length')?.minutes, unitYen: yen } };
-    return this.reading.doubt({ ...prompt, id: `${prompt.id}-${item.anchor.order}`, blank }, candidates) ?? null;
+    return this.reading.doubt({ ...prompt, id: `${prompt.id}-${item.anchor.order}`, blank }, candidates, 0) ?? null;
   }
 
   /** What the sign says the part is. A rate goes by the rates' hours, and a cap by the caps', before the other's. */

@@ -3,7 +3,7 @@ import { lastsAllDay } from '@/domain/fees/periods';
 
 import { type Item, quoteItem, tokensOf, wordsOf } from '../labels/items';
 import { COST, type Reading } from '../weighing/reading';
-import { is, meaningOf, slotOf, type Token } from '../words/tokens';
+import { is, meaningOf, slotOf, type Token, writtenAs } from '../words/tokens';
 
 /** Whether an outer label leaves room for an inner one of its slot, as 全日 does for 平日. */
 function admits(outer: Token, inner: Token): boolean {
@@ -23,13 +23,21 @@ function unreadIn(item: Item): Token[] {
   );
 }
 
+function confirmBorrowed(item: Item, reading: Reading): void {
+  const { borrowed, anchor } = item;
+  if (!borrowed) return;
+  const text = (): string => `「${quoteItem(item)}」を「${writtenAs(borrowed)}」の料金と読みました。合っていますか？`;
+  reading.confirm({ id: `borrow-${anchor.order}`, about: [anchor, ...borrowed], text }, COST.unlikely);
+}
+
 /** Asks about the words that no price accounts for, and gives back the prices that the driver has not ruled out. */
 export function askLeftovers(items: readonly Item[], reading: Reading): Item[] {
   return items.filter((item) => {
+    confirmBorrowed(item, reading);
     const unread = unreadIn(item);
     const [first] = unread;
     if (!first) return true;
-    const words = unread.map(({ written }) => written).join(' ');
+    const words = writtenAs(unread);
     const answer = reading.doubt(
       {
         id: `unread-${first.order}`,

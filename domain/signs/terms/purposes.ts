@@ -120,7 +120,14 @@ function askPurpose(setting: Setting): Purpose {
       : { id: 'stay', label: '1回の料金', value: rate('stay') },
     { id: 'not', label: '今回は関係ない', value: UNSETTLED },
   ];
-  const blank = { period: { unitYen: price.yen, startMin: price.hours?.startMin, endMin: price.hours?.endMin } };
+  const blank = {
+    period: {
+      dayType: setting.dayType,
+      unitYen: price.yen,
+      startMin: price.hours?.startMin,
+      endMin: price.hours?.endMin,
+    },
+  };
   const answer = reading.doubt({ ...promptFor(setting, '何の料金ですか？'), blank }, options) ?? UNSETTLED;
   return answer === 'cap' ? asCap(setting) : answer;
 }
@@ -192,6 +199,23 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
       const { price } = setting;
       const isFirstPaid = price.stage === 'after' && price.until?.wording === 'first';
       return when(minutesOf(price) > 0 && (price.stage === 'next' || isFirstPaid), tier(minutesOf(price), true));
+    },
+  },
+  {
+    name: 'a tier after その後, which may count from entry or from there',
+    example: '30分無料;その後 1時間まで 200円;以降 30分 100円',
+    apply: (setting) => {
+      const { price, reading } = setting;
+      if (
+        !price.until ||
+        !labelOf(price.item, 'stage')?.text.startsWith('その') ||
+        !ladder(setting).later.some(follows)
+      )
+        return undefined;
+      return reading.ask(promptFor(setting, 'いつから数えた時間ですか？'), [
+        { id: 'entry', label: '入庫した時から', value: tier(minutesOf(price)) },
+        { id: 'there', label: 'その前の時間が終わってから', value: tier(minutesOf(price), true) },
+      ]);
     },
   },
   {

@@ -1,4 +1,5 @@
 /** From prices with labels to the terms of one tariff. */
+import { dayTypeOfMask } from '@/domain/fees/days';
 import { DAY_MINUTES } from '@/utils/jst';
 
 import { isCalledCap, type Item, labelOf, tokensOf } from '../labels/items';
@@ -47,25 +48,33 @@ function meaningOfDay(
 }
 
 interface Sign {
+  items: readonly Item[];
   ranks: ReadonlyMap<Item, number>;
   calendar: Calendar;
   definitions: readonly Token[][];
   openingHours: readonly Hours[];
 }
 
-export function readTerms({ ranks, calendar, definitions, openingHours }: Sign, reading: Reading): Term[] {
-  const items = [...ranks.keys()];
+export function readTerms({ items, ranks, calendar, definitions, openingHours }: Sign, reading: Reading): Term[] {
   const dayparts = new Dayparts(items, definitions, openingHours, reading);
-  const prices = [...ranks].flatMap(([item, rank]) => {
+  const prices = items.flatMap((item) => {
     const hours = item.anchor.kind === 'noCap' ? undefined : dayparts.hoursOf(item);
-    return hours === null ? [] : [toPrice(item, rank, calendar.daysOf(item), hours)];
+    return hours === null ? [] : [toPrice(item, ranks.get(item) ?? 0, calendar.daysOf(item), hours)];
   });
   const day = meaningOfDay([...definitions, ...items.map(tokensOf)], (tokens) =>
     definitions.some((note) => note === tokens),
   );
   return prices.map((price) => {
     const peers = prices.filter((other) => other === price || other.days & price.days);
-    const purpose = decide(PURPOSES, { price, peers, day, bands: dayparts.bands, reading });
+    const purpose = decide(PURPOSES, {
+      price,
+      peers,
+      prices,
+      dayType: dayTypeOfMask(price.days, calendar.holidaysApart),
+      day,
+      bands: dayparts.bands,
+      reading,
+    });
     return { ...price, ...(purpose ?? { type: 'unsettled' }) };
   });
 }

@@ -1,4 +1,4 @@
-import type { CapSpan, FlatSpan } from '@/domain/fees/rules';
+import type { CapSpan, DayType, FlatSpan } from '@/domain/fees/rules';
 
 import type { Item } from '../labels/items';
 import type { Reading } from '../weighing/reading';
@@ -44,6 +44,9 @@ export interface Setting {
   price: Price;
   /** The prices that share a day with it, itself among them, in reading order. */
   peers: readonly Price[];
+  /** All the prices that hold for the driver. */
+  prices: readonly Price[];
+  dayType: DayType;
   /** What the sign says 1日 is, if it says. */
   day: 'date' | '24h' | undefined;
   /** The hours of the timed rates. */

@@ -109,6 +109,11 @@ export class Reading {
     this.unsupported.push({ lines: linesOf(about) });
   }
 
+  /** Whether a question of this sort has come up, answered or not. */
+  hasMet(sort: string): boolean {
+    return [...this.charged].some((id) => id.startsWith(`${sort}-`));
+  }
+
   /** Counts against the reading, once, without a question. */
   charge(id: string, cost: number): void {
     if (!this.charged.has(id)) this.cost += cost;

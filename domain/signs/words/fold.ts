@@ -40,7 +40,11 @@ function joinCases({ left, right, between }: Pair): Meaning | undefined {
   if (!is(left, 'case') || !is(right, 'case') || left.cell !== right.cell) return undefined;
   const isOneName =
     !/[、,・/()]/.test(between) && !right.spaced && (left.facet === right.facet || !(left.usual || right.usual));
-  const isList = left.facet === right.facet && (/^\($/.test(between) || (LISTING.test(between) && between !== ' '));
+  const isList =
+    left.facet === right.facet &&
+    (/^\($/.test(between) ||
+      (LISTING.test(between) && between !== ' ') ||
+      (left.facet === 'bay' && /^ ?$/.test(between)));
   const facet = right.facet === 'purchase' ? right.facet : left.facet;
   return when(isOneName || isList, { kind: 'case', facet, usual: left.usual || right.usual });
 }
@@ -80,6 +84,11 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     apply: onDays((left, { right }) =>
       when(is(right, 'days') && /^[a-z]/.test(right.text) && !/^[a-z]/.test(left.text) && left.days & right.days, left),
     ),
+  },
+  {
+    name: '全日 after some days is the whole of them',
+    example: '平日 30分 200円;土日祝 全日 60分 200円',
+    apply: onDays((left, pair) => when(pair.right.text === '全日' && isInOneClause(pair), left)),
   },
   {
     name: 'days less other days',

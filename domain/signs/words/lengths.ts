@@ -31,7 +31,7 @@ function readOver(text: string): Meaning {
   return {
     kind: 'over',
     minutes: minutes % 10 === 1 && minutes > 1 ? minutes - 1 : minutes,
-    excess: /以[降後]|[たる過]部?分|[たる]時間|後/.test(text),
+    excess: /以[降後]|除|[たる過]部?分|[たる]時間|後/.test(text),
   };
 }
 
@@ -68,6 +68,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     `${LENGTH}(?:${EXCEEDS}|以上|以降|以後)(?:[~-]|から)?`,
     `${LENGTH}(?:[~-]|から)(?=\\d{1,4}(?:分|時間)|$)`,
     `${english('after|over')} ?${LENGTH}`,
+    `${FIRST}${LENGTH}(?:を除[きく]|を?[超越]え(?:た分|る分|た後)?|以[降後]|経過後)`,
   ),
   phrase(
     'leaving within a length',
@@ -95,7 +96,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     '3時間まで',
     until('upTo'),
     `${LENGTH}まで`,
-    `(?:(?<=(?:\\d|分|時間|超|超え|以上)[~-]|分から|時間から)|(?:入[庫場]後?|^)~)${LENGTH}(?![\\d]|${EACH}|まで|以内|未満)`,
+    `(?:(?<=(?:\\d|分|時間|超|超え|以上)[~-]|分から|時間から)|(?<=入[庫場]後?~)|^~)${LENGTH}(?![0-5]?\\d分|${EACH}|まで|以内|未満)`,
     `${english('up to')} ?${LENGTH}`,
   ),
   phrase('a length', '1時間30分', (text) => ({ kind: 'length', minutes: readLength(text), each: false }), LENGTH),

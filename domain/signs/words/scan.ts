@@ -57,7 +57,7 @@ export function scan(passage: Passage, sentence: number): Token[] {
     const { piece, row, cell, x, spaced } = words.glyphs[0] as Glyph;
     return {
       ...(PHRASES[match.indexOf(text, 1) - 1]?.read(text) ?? UNKNOWN),
-      ...{ text, piece, row, cell, sentence, spaced, prose, pause: PAUSE.space, clause: 0, bracket: null },
+      ...{ text, piece, row, cell, spaced, prose, pause: PAUSE.space, bracket: null },
       written: writtenText(words),
       lines: linesOfPassage(words),
       x: (x + (words.glyphs.at(-1) as Glyph).x) / 2,

@@ -57,19 +57,17 @@ export interface Origin {
   x: number;
   /** Rises in reading order. */
   order: number;
-  /** The `order` at which its sentence starts. */
-  sentence: number;
   spaced: boolean;
   /** Whether its sentence is small print, with a ※ or a verb, and not a label. */
   prose: boolean;
   /** How far it stands from the phrase before it. */
   pause: Pause;
-  /** Counts the commas and brackets before it in its sentence. */
-  clause: number;
-  bracket: 'round' | 'square' | null;
+  /** The bracket that it stands in: one object for all the phrases of one bracket. */
+  bracket: { shape: 'round' | 'square' } | null;
 }
 
-export const PAUSE = { slash: 0, space: 1, comma: 2, stop: 3 } as const;
+/** `aside` is the edge of a bracket that holds a price of its own. */
+export const PAUSE = { slash: 0, space: 1, comma: 2, aside: 3, stop: 4 } as const;
 export type Pause = (typeof PAUSE)[keyof typeof PAUSE];
 
 export type Token<K extends Kind = Kind> = Meaning & { kind: K } & Origin;
@@ -107,12 +105,14 @@ export function meaningOf(token: Token): string {
   return token.kind + VALUE_FIELDS.map((field) => Reflect.get(token, field)).join();
 }
 
+export const writtenAs = (tokens: readonly Token[]): string => tokens.map(({ written }) => written).join(' ');
+
 /** Two phrases as one, with the meaning of the first unless another is given. */
 export function merge(first: Token, second: Token, meaning?: Meaning): Token {
-  const { piece, row, cell, order, sentence, spaced, prose, pause, clause, bracket } = first;
+  const { piece, row, cell, order, spaced, prose, pause, bracket } = first;
   return {
     ...(meaning ?? first),
-    ...{ piece, row, cell, order, sentence, spaced, prose, pause, clause, bracket },
+    ...{ piece, row, cell, order, spaced, prose, pause, bracket },
     text: first.text + second.text,
     written: first.written + second.written,
     lines: linesOf([first, second]),
