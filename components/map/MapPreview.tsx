@@ -42,10 +42,8 @@ export function MapPreview({ record, height, inset }: Props): ReactElement {
   return (
     <>
       <TileLayer tiles={tiles} scene={scene} inset={covered} onSnapshot={onSnapshot} />
-      <Tappable
+      <View
         testID={tiles.showing ? undefined : 'grid-map'}
-        aria-label="地図を全画面で表示"
-        onPress={() => routes.navigate('FullMap', { sessionId: session.id })}
         className={`absolute inset-0 ${tiles.showing ? '' : 'bg-ground'}`}
       >
         {!tiles.showing && (
@@ -60,7 +58,12 @@ export function MapPreview({ record, height, inset }: Props): ReactElement {
         <View style={{ bottom: inset.bottom + 12 }} className="absolute right-4 rounded-full bg-card p-1.5">
           <Icon name="expand" />
         </View>
-      </Tappable>
+        <Tappable
+          aria-label="地図を全画面で表示"
+          onPress={() => routes.navigate('FullMap', { sessionId: session.id })}
+          className="absolute inset-0 active:bg-ground"
+        />
+      </View>
       <TileSwitch tiles={tiles} top={inset.top + 4} />
       {isActive && scene.pin && (
         <View style={{ bottom: inset.bottom + 6 }} className="absolute max-w-[72%] flex-row self-center">
