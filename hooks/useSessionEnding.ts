@@ -14,12 +14,12 @@ export function useAfterEnd(): () => Promise<void> {
   const runtime = useRuntime();
   const dialogs = useDialogs();
   const routes = useRoutes();
-  const onHome = (): boolean => {
-    const [tabs, ...above] = routes.getState().routes;
-    return above.length === 0 && !tabs?.state?.index && dialogs.state.get().questions.length === 0;
-  };
+  const onHomeTab = (): boolean => !routes.getState().routes[0]?.state?.index;
+  const onHome = (): boolean =>
+    routes.getState().index === 0 && onHomeTab() && dialogs.state.get().questions.length === 0;
   return async () => {
-    routes.popTo('Tabs', { screen: 'ParkHere' });
+    // Naming the tab draws every navigator twice more, a fifth of End's time, so it is named only when it must change.
+    routes.popTo('Tabs', onHomeTab() ? undefined : { screen: 'ParkHere' });
     const ad = await claimInterstitial(runtime, onHome).catch(() => null);
     if (ad && onHome()) routes.navigate('Interstitial', ad);
   };
