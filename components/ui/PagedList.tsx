@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import type { PagedItems } from '@/hooks/usePagedList';
 
@@ -12,10 +12,20 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
+const CONTENT = 'grow px-4 pb-3 pt-1';
+
 const idOf = ({ id }: { id: string }): string => id;
 
 /** Cards that load as they are scrolled to; only those near the screen are kept drawn. */
 export function PagedList<Item extends { id: string }>({ list, renderItem, header, empty }: Props<Item>): ReactElement {
+  // With nothing to show yet, the list would only be built twice.
+  if (!list.items && !header) {
+    return (
+      <View className={CONTENT}>
+        <Placeholders />
+      </View>
+    );
+  }
   return (
     <FlatList
       data={list.items}
@@ -30,7 +40,7 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, heade
       ListHeaderComponent={header}
       ListEmptyComponent={list.items ? empty : <Placeholders />}
       className="flex-1"
-      contentContainerClassName="grow px-4 pb-3 pt-1"
+      contentContainerClassName={CONTENT}
     />
   );
 }
