@@ -44,7 +44,6 @@ export interface Dialogs {
   confirm: (question: Omit<Question, 'choices'> & { action: string; danger?: boolean }) => Promise<boolean>;
   /** A toast goes with the screen that it is shown on, unless it is `lasting`. */
   toast: (text: string, options?: { lasting: boolean }) => void;
-  screenChanged: () => void;
 }
 
 function createDialogs(): Dialogs {
@@ -69,9 +68,6 @@ function createDialogs(): Dialogs {
     confirm: async ({ action, danger, ...question }) =>
       (await ask({ ...question, choices: [{ id: 'yes', label: action, danger }] })) !== null,
     toast: (text, { lasting } = { lasting: false }) => state.update({ toast: { key: ++shown, text, lasting } }),
-    screenChanged() {
-      if (state.get().toast?.lasting === false) state.update({ toast: null });
-    },
   };
 }
 

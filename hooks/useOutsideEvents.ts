@@ -14,6 +14,7 @@ import { formatMoment } from '@/utils/format';
 import { correctEnd, END_AND_PARK, endQuestion, type RootNavigation } from './endQuestion';
 import { retrying } from './useAttempt';
 import { useParkWith } from './usePark';
+import { useToastScreen } from './useToastScreen';
 
 /** The system repeats the launch link when the screens are mounted again, as after a change of text size. */
 const launched = new WeakSet<Runtime>();
@@ -48,6 +49,7 @@ export function useOutsideEvents(navigation: RootNavigation): void {
   const runtime = useRuntime();
   const dialogs = useDialogs();
   const park = useParkWith(navigation);
+  useToastScreen(navigation);
   const waitingPress = useSnapshot((state) => state.waitingPress);
   const shortcutSessionId = useSnapshot(
     ({ active }) => active?.session.startSource === 'shortcut' && active.session.id,
@@ -94,8 +96,6 @@ export function useOutsideEvents(navigation: RootNavigation): void {
     ];
     return () => stops.forEach((stop) => stop());
   }, [runtime, navigation]);
-
-  useEffect(() => navigation.addListener('state', dialogs.screenChanged), [navigation, dialogs]);
 
   useEffect(() => {
     if (shortcutSessionId) showSession();

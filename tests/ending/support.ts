@@ -7,7 +7,7 @@ import { activeSession, createPhone, pass } from '../support/phone';
 import { jst, period, plan } from '../support/plans';
 import { wait } from '../support/screens';
 
-export const HALF_HOURLY = { periods: [period(30, 200)] };
+const HALF_HOURLY = { periods: [period(30, 200)] };
 
 /** Sets the clock, as happens to a phone that has lain in a pocket. */
 export async function clockTo(time) {
