@@ -54,7 +54,7 @@ function ByHand({ sign, question }: QuestionProps): ReactElement | null {
   return (
     <>
       {choices.length === 0 && <ActionButton label="看板を確認した。このままでよい" onPress={confirm} />}
-      <ActionButton look="outline" icon="create" label="表で直す" onPress={correct} />
+      <ActionButton look="outline" icon="create" label={row ? '表で直す' : '表に追加する'} onPress={correct} />
     </>
   );
 }

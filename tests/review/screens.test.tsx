@@ -139,6 +139,22 @@ test('a picture that needs more than three questions leads with taking it again 
   expect(amount()).toBe('¥250');
 });
 
+test('a discount that applies today goes on the stay, not the plan', async () => {
+  const phone = await scan(toLines(['30分 200円', '2000円以上お買い上げで1時間無料']));
+  await tap(/1時間.*無料/);
+  await tap('この料金でここに駐車');
+  expect(amount()).toBe('¥0');
+  expect(phone.glance.stay).toMatchObject({ discount: { minutes: 60, yen: 0 }, rules: { openings: [] } });
+});
+
+test('a price that was not read clearly is corrected in its row', async () => {
+  await scan(toLines(['30分 200円'], { doubtful: true }));
+  await tap('表で直す');
+  type('料金', '800');
+  await tap('この料金でここに駐車');
+  expect(amount()).toBe('¥800');
+});
+
 test('an empty reading leads to blank fields', async () => {
   await scan([]);
   expect(screen.getByText('料金を読み取れませんでした')).toBeTruthy();
