@@ -41,7 +41,7 @@ export function Capture({ route, navigation }: ScreenProps<'Capture'>): ReactEle
   const take = async (): Promise<void> => {
     setTaking(true);
     const uri = (await shutter.current?.capture().catch(() => null)) ?? null;
-    if (!uri) toast('撮影できませんでした');
+    if (!uri) toast('撮影できませんでした', { lasting: true });
     await proceed(uri);
     setTaking(false);
   };
