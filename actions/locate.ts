@@ -1,7 +1,7 @@
 /** Setting the active session's pin: from the receiver, by hand, or back to what it was. */
 import { dequal } from 'dequal';
 
-import { GOOD_ACCURACY_M, missingPlace, placeAt, positionOf } from '@/domain/fixes';
+import { bestFix, GOOD_ACCURACY_M, missingPlace, placeAt, positionOf } from '@/domain/fixes';
 import { pinOf, type Place, placeOf, type Session } from '@/domain/sessions';
 import { updateSession } from '@/storage/sessions';
 import type { LatLng } from '@/utils/geo';
@@ -16,6 +16,12 @@ export type SearchOutcome = 'found' | Exclude<SearchEnd, 'settled'>;
 export function labelled(runtime: Runtime, place: Place): Place {
   const pin = pinOf(place);
   return { ...place, addressLabel: pin && runtime.device.addressLabeler.label(pin) };
+}
+
+/** Where the fixes in hand put a car that is parked at `tappedAt`, for the write that starts its session. */
+export function placeInHand(runtime: Runtime, tappedAt: number): Place | null {
+  const fix = bestFix(runtime.fixesInHand, tappedAt);
+  return fix && labelled(runtime, placeAt(fix));
 }
 
 export const savePlace = (runtime: Runtime, sessionId: string, place: Place): Promise<void> =>
