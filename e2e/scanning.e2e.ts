@@ -92,7 +92,7 @@ test('a condition that cannot be computed can be set aside', async (t) => {
   await app.park();
   await app.tap(/看板/);
   await app.see('カメラの利用が許可されていません');
-  await app.choosePicture('tests/cases/photos/sign-35.jpg');
+  await app.choosePicture(await app.printed(['30分 300円', '※料金は税別です']));
   await app.tap('この条件を除いて計算する');
   await app.tap('保存して計算');
   await app.amountIs('¥300');

@@ -45,7 +45,7 @@ export function SignFooter({ offered, forStay, scannedAt, discount, onSave }: Pr
     <>
       {notes.length > 0 && (
         <Txt size="caption" tone="muted" className="-mt-1.5 text-center">
-          {notes.join('／')}
+          {notes.join('\n')}
         </Txt>
       )}
       <View className="flex-row flex-wrap gap-2">
