@@ -1,7 +1,7 @@
 import { type Ending, endingAsShown, endingAt } from '@/domain/ending';
 import { planContentOf } from '@/domain/fees/rules';
 import { missingPlace } from '@/domain/fixes';
-import { newSession, NO_FINAL_ESTIMATE, type Session, type SessionRecord } from '@/domain/sessions';
+import { newSession, NO_FINAL_ESTIMATE, type Place, type Session, type SessionRecord } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getPlan } from '@/storage/plans';
 import { getActiveRecord, insertSession, updateSession } from '@/storage/sessions';
@@ -9,26 +9,32 @@ import { getActiveRecord, insertSession, updateSession } from '@/storage/session
 import { changeAppState } from './appState';
 import { commit } from './commit';
 import { refreshGlances } from './glances';
-import { cancelSearch, locate } from './locate';
+import { cancelSearch, locate, placeInHand } from './locate';
 import { inBackground, type Runtime } from './runtime';
 
 /** What is known of a session before it begins. It starts at the tap unless told otherwise. */
 export interface Start extends Partial<Pick<Session, 'startedAt' | 'feePlanId' | 'discount'>> {
   /** The driver has left the car, so the phone's position is not taken for it. */
   awayFromCar?: boolean;
+  /** What `placeInHand` gave at the tap, for a session that may be written later and elsewhere. */
+  place?: Place | null;
 }
 
 /** When a session ends: as the clock read, or as the driver corrected it. */
 export type End = number | { corrected: number };
 
-const sessionFor = (runtime: Runtime, tappedAt: number, { awayFromCar, ...known }: Start): Session => ({
+const sessionFor = (
+  runtime: Runtime,
+  tappedAt: number,
+  { awayFromCar, place = placeInHand(runtime, tappedAt), ...known }: Start,
+): Session => ({
   ...newSession(runtime.device.newId(), tappedAt, 'tap'),
   ...known,
-  ...(awayFromCar && missingPlace('interrupted')),
+  ...(awayFromCar ? missingPlace('interrupted') : place),
 });
 
-function findCar(runtime: Runtime, session: Session, tappedAt: number): void {
-  if (session.locationStatus === 'pending') inBackground(locate(runtime, session.id, tappedAt));
+function startSearch(runtime: Runtime, session: Session, tappedAt: number): void {
+  if (session.locationProblem === null) inBackground(locate(runtime, session.id, tappedAt));
 }
 
 /** Starts a session, writing it before anything else. False if one is already active. */
@@ -42,7 +48,7 @@ export async function park(runtime: Runtime, tappedAt: number, start: Start = {}
   if (!active) return false;
   runtime.state.update({ active });
   refreshGlances(runtime);
-  findCar(runtime, session, tappedAt);
+  startSearch(runtime, session, tappedAt);
   return true;
 }
 
@@ -103,7 +109,7 @@ export async function parkAgain(
     },
     'historyVersion',
   );
-  findCar(runtime, session, tappedAt);
+  startSearch(runtime, session, tappedAt);
   if (ended) await countCompleted(runtime);
 }
 

@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
 
+import { placeInHand } from '@/actions/locate';
 import { park, parkAgain, type Start } from '@/actions/parking';
 import { SAVE_FAILED_ADVICE } from '@/constants/wording';
 import { useDialogs } from '@/context/dialogs';
@@ -25,8 +26,9 @@ export function useParkWith(navigation: RootNavigation): Park {
     return parked;
   };
 
-  return async (start = {}) => {
+  return async (known) => {
     const tappedAt = Date.now();
+    const start = { ...known, place: placeInHand(runtime, tappedAt) };
     const { active } = runtime.state.get();
     if (!active) return record(tappedAt, () => park(runtime, tappedAt, start));
 

@@ -3,6 +3,7 @@ import { addEventListener } from 'expo-linking';
 
 import { PARK_LINK } from '@/constants/links';
 
+import { CAR, ELSEWHERE } from '../support/phone';
 import { jst, period, rollingCap } from '../support/plans';
 import { amount, endParking, openApp, tap, wait } from '../support/screens';
 import { appState, clockTo, phoneWithStay, stays } from './support';
@@ -118,6 +119,25 @@ describe('parking again after a forgotten End', () => {
       ['01-07 10:50', null, null],
     ]);
     expect(screen.getByTestId('started-at')).toHaveTextContent('10:50');
+  });
+
+  test.each([
+    ['where it was tapped', true, CAR.lat],
+    ['nowhere, with no fix at the tap', false, null],
+  ])('answered far from the car pins it %s', async (_where, hadFix, lat) => {
+    const phone = await openStay();
+    await tap('戻る');
+    if (hadFix) phone.fix(30);
+    await tap('ここに駐車');
+    act(() => phone.setForeground(false));
+    await clockTo('2027-01-06 14:10');
+    act(() => phone.setForeground(true));
+    await wait();
+    phone.fix(5, ELSEWHERE);
+    await tap('終了して新しく駐車');
+    phone.fix(5, ELSEWHERE);
+    await wait();
+    expect(phone.query('SELECT lat FROM sessions WHERE endedAt IS NULL')).toEqual([[lat]]);
   });
 
   test('changes nothing if the correction is left', async () => {
