@@ -3,7 +3,7 @@ import { repriced } from '@/domain/ending';
 import { sameRules } from '@/domain/fees/compare';
 import { settleCaps } from '@/domain/fees/repeats';
 import { planContentOf } from '@/domain/fees/rules';
-import type { Discount } from '@/domain/fees/stay';
+import { type Discount, DISCOUNT_LIMITS } from '@/domain/fees/stay';
 import type { Session } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getPlan, putPlan } from '@/storage/plans';
@@ -32,6 +32,18 @@ export const setSessionPlan = (runtime: Runtime, id: string, planId: string | nu
 
 export const setDiscount = (runtime: Runtime, id: string, discount: Discount): Promise<void> =>
   commitToSession(runtime, id, (sql) => changeStay(sql, id, { discount }));
+
+/** Adds a voucher to the discount as it is stored, so that quick repeats all count. False if that passes the limits. */
+export const addDiscount = (runtime: Runtime, id: string, voucher: Discount): Promise<boolean> =>
+  commitToSession(runtime, id, async (sql) => {
+    const record = await getRecord(sql, id);
+    if (!record) return false;
+    const { minutes, yen } = record.session.discount;
+    const discount = { minutes: minutes + voucher.minutes, yen: yen + voucher.yen };
+    if (discount.minutes > DISCOUNT_LIMITS.minutes.max || discount.yen > DISCOUNT_LIMITS.yen.max) return false;
+    await changeStay(sql, id, { discount });
+    return true;
+  });
 
 export const setLeaveBy = (runtime: Runtime, id: string, leaveBy: number | null): Promise<void> =>
   commitToSession(runtime, id, (sql) => updateSession(sql, id, { leaveBy }));

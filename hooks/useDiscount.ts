@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import { DISCOUNT_LIMITS, NO_DISCOUNT } from '@/domain/fees/stay';
-import type { Session } from '@/domain/sessions';
+import { addDiscount, setDiscount } from '@/actions/stay';
+import { useDialogs } from '@/context/dialogs';
+import { useRuntime } from '@/context/runtime';
+import { type Discount, DISCOUNT_LIMITS, NO_DISCOUNT } from '@/domain/fees/stay';
 import { formatMinutes, formatYen } from '@/utils/format';
 import { parseYen } from '@/utils/typed';
 
-import { useStayChanges } from './useStayChanges';
+import { retrying, useAttempt } from './useAttempt';
 
 export interface DiscountForm {
   addMinutes: (minutes: number) => unknown;
@@ -16,22 +18,24 @@ export interface DiscountForm {
   error: string | undefined;
 }
 
+const TOO_MUCH = `割引は、合計${formatMinutes(DISCOUNT_LIMITS.minutes.max)}・${formatYen(DISCOUNT_LIMITS.yen.max)}までです`;
+
 /** A stay's discount. Each voucher adds to what is there. */
-export function useDiscount({ id, discount }: Session): DiscountForm {
-  const { setDiscount } = useStayChanges(id);
+export function useDiscount(sessionId: string): DiscountForm {
+  const runtime = useRuntime();
+  const dialogs = useDialogs();
+  const attempt = useAttempt();
   const [typedYen, setTypedYen] = useState('');
   const [error, setError] = useState<string>();
 
-  async function add(minutes: number, yen: number): Promise<boolean> {
-    const sum = { minutes: discount.minutes + minutes, yen: discount.yen + yen };
-    const fits = sum.minutes <= DISCOUNT_LIMITS.minutes.max && sum.yen <= DISCOUNT_LIMITS.yen.max;
-    const most = yen > 0 ? formatYen(DISCOUNT_LIMITS.yen.max) : formatMinutes(DISCOUNT_LIMITS.minutes.max);
-    setError(fits ? undefined : `割引は合計${most}までです`);
-    return fits && setDiscount(sum);
+  async function add(voucher: Discount): Promise<void> {
+    const added = await addDiscount(runtime, sessionId, voucher);
+    setError(added ? undefined : TOO_MUCH);
+    if (added && voucher.yen > 0) setTypedYen('');
   }
 
   return {
-    addMinutes: (minutes) => add(minutes, 0),
+    addMinutes: (minutes) => retrying(dialogs, () => add({ minutes, yen: 0 })),
     typedYen,
     typeYen(text) {
       setTypedYen(text);
@@ -40,11 +44,11 @@ export function useDiscount({ id, discount }: Session): DiscountForm {
     async addYen() {
       const parsed = parseYen(typedYen, { ...DISCOUNT_LIMITS.yen, min: 1 });
       if ('error' in parsed) setError(parsed.error);
-      else if (await add(0, parsed.value)) setTypedYen('');
+      else await attempt(() => add({ minutes: 0, yen: parsed.value }));
     },
     clear() {
       setError(undefined);
-      return setDiscount(NO_DISCOUNT);
+      return attempt(() => setDiscount(runtime, sessionId, NO_DISCOUNT));
     },
     error,
   };

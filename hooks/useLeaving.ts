@@ -1,5 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { setLeaveBy } from '@/actions/stay';
+import { useDialogs } from '@/context/dialogs';
+import { useRuntime } from '@/context/runtime';
 import { CHART_RANGES, type ChartRange } from '@/domain/feeChart';
 import { capOutlastsItsDay } from '@/domain/fees/capState';
 import { type Amount, feeAt, type FeeOutlook, feeOutlook, LOOKAHEAD_MS, type NoAmount } from '@/domain/fees/estimate';
@@ -10,9 +13,9 @@ import { type Doubt, firstDoubt } from '@/domain/runningFee';
 import type { SessionRecord } from '@/domain/sessions';
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
+import { retrying } from './useAttempt';
 import { useFeeClock } from './useClock';
 import { useStay } from './useRunningFee';
-import { useStayChanges } from './useStayChanges';
 
 const SNAP_MS = 10 * MINUTE_MS;
 const FIRST_RUNGS = 8;
@@ -61,10 +64,11 @@ function firstPick(times: readonly LeaveBy[], now: number): number {
 }
 
 export function useLeaving(record: SessionRecord): Leaving {
+  const runtime = useRuntime();
+  const dialogs = useDialogs();
   const { session } = record;
   const stay = useStay(record);
   const now = useFeeClock(session.startedAt);
-  const { setLeaveBy } = useStayChanges(session.id);
   const times = leaveByTimes(session.leaveBy, stay);
   const limit = limitOf(times);
   const [range, setRange] = useState<ChartRange>(CHART_RANGES[0]);
@@ -106,7 +110,8 @@ export function useLeaving(record: SessionRecord): Leaving {
     async choose(chosen) {
       if (chosen !== null) pick(chosen);
       // The limit sets itself, and follows a corrected start as a copy of it would not.
-      await setLeaveBy(chosen !== null && chosen < limit ? chosen : null);
+      const own = chosen !== null && chosen < limit ? chosen : null;
+      await retrying(dialogs, () => setLeaveBy(runtime, session.id, own));
     },
   };
 }

@@ -14,7 +14,7 @@ import { formatMinutes } from '@/utils/format';
 const VOUCHER_MINUTES = [30, 60, 120];
 
 function Vouchers({ session }: { session: Session }): ReactElement {
-  const form = useDiscount(session);
+  const form = useDiscount(session.id);
   const applied = describeDiscount(session.discount);
   return (
     <View className="gap-2">

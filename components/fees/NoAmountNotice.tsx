@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { describeNoAmount } from '@/domain/fees/describe';
+import { Txt } from '@/components/ui/Txt';
+import { describeDays, describeNoAmount } from '@/domain/fees/describe';
 import type { NoAmount } from '@/domain/fees/estimate';
 import type { SessionRecord } from '@/domain/sessions';
 import { useRoutes } from '@/hooks/useRoutes';
@@ -17,8 +18,17 @@ export function NoAmountNotice({ record, why }: { record: SessionRecord; why: No
   const routes = useRoutes();
   const { id: sessionId, feePlanId } = record.session;
   const editorLabel = EDITOR_LABELS[why.reason];
+  const detail =
+    why.reason === 'gap'
+      ? `${describeDays(why.gap.dayType)}の、この時間帯の料金が必要です。`
+      : record.plan?.unsupportedNote;
   return (
-    <Notice look="warn" icon="alert-circle" title={describeNoAmount(why)} text={record.plan?.unsupportedNote}>
+    <Notice look="warn" icon="alert-circle" title={describeNoAmount(why)}>
+      {detail ? (
+        <Txt size="small" numberOfLines={2}>
+          {detail}
+        </Txt>
+      ) : null}
       <ActionButton
         label={editorLabel ?? '開始時刻を確認'}
         onPress={() =>

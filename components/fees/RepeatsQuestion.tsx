@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import type { Amount } from '@/domain/fees/estimate';
-import { useStayChanges } from '@/hooks/useStayChanges';
+import { useSettleRepeats } from '@/hooks/useSettleRepeats';
 import { formatYen } from '@/utils/format';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 
 /** Both readings of a cap that does not say whether it repeats, where they differ. One tap settles it. */
 export function RepeatsQuestion({ sessionId, amount, when = '' }: Props): ReactElement | null {
-  const { settleRepeats } = useStayChanges(sessionId);
+  const settleRepeats = useSettleRepeats(sessionId);
   if (amount.onceYen === null) return null;
   const answers = [
     [true, '繰り返し', amount.yen],

@@ -17,6 +17,8 @@ import { HOUR_MS } from '@/utils/jst';
 const STROKE = { fill: 'none', vectorEffect: 'non-scaling-stroke' } as const;
 /** More time marks than this get a label on every other one. */
 const MOST_TIME_LABELS = 4;
+/** A label further left would touch the yen marks. */
+const LEAST_LABEL_X = 8;
 
 interface Props {
   outlook: FeeOutlook;
@@ -32,7 +34,9 @@ export function StepChart({ outlook, now, range, marked, onPick }: Props): React
   const [size, onLayout] = useSize();
   const { line, onceLine, last, yenMarks, timeMarks, xOf } = feeChart(outlook, now, range);
   const grid = [...yenMarks.map(({ y }) => `M0 ${y}H100`), ...timeMarks.map(({ x }) => `M${x} 0V100`)].join('');
-  const labelled = timeMarks.filter((_, index) => timeMarks.length <= MOST_TIME_LABELS || index % 2 === 0);
+  const labelled = timeMarks
+    .filter(({ x }) => x >= LEAST_LABEL_X)
+    .filter((_, index, all) => all.length <= MOST_TIME_LABELS || index % 2 === 0);
 
   const pick = ({ x }: { x: number }): void => {
     if (size) onPick(now + clamp(x / size.width, 0, 1) * range.hours * HOUR_MS);

@@ -1,1 +1,0 @@
-export { askToNotify, keepMapSnapshot, refreshGlances as refreshSurfaces } from './glances';
