@@ -5,7 +5,7 @@ import type { Discount } from '@/domain/fees/stay';
 import { attachLabels } from './labels/attach';
 import type { LabelChunk, PriceChunk } from './labels/chunks';
 import { spreadMeasures, spreadRoles } from './labels/ellipsis';
-import { isCalledCap, labelOf } from './labels/items';
+import { isPlainlyRate, labelOf } from './labels/items';
 import { spreadScopes } from './labels/scopes';
 import type { Statement } from './sentences/statements';
 import type { Topic } from './sentences/topics';
@@ -17,7 +17,7 @@ import { askLeftovers } from './terms/leftovers';
 import { applyNotes } from './terms/notes';
 import { readTerms } from './terms/readTerms';
 import type { Reading } from './weighing/reading';
-import { all } from './words/tokens';
+import { all, saysCap, writtenAs } from './words/tokens';
 
 /** What every reading of a sign starts from. */
 export interface Sign {
@@ -45,6 +45,19 @@ function readLimit(sign: Sign): number | null {
   return held.length > 0 ? Math.min(...held) : null;
 }
 
+/** A table has no holes. One in a row of rates is a gap in the day, and is asked about as such. */
+function askHoles({ prices }: Sign, reading: Reading): void {
+  for (const { row, anchor } of prices) {
+    if (row.holes.length === 0 || !saysCap([...row.labels, ...row.holes])) continue;
+    const text = (): string => `表の「${writtenAs(row.holes)}」の欄を読み取れませんでした。`;
+    reading.doubt(
+      { id: `hole-${anchor.order}`, about: [...row.holes, anchor], text, blank: { cap: {} } },
+      [{ id: 'none', label: '最大料金はない', value: true }],
+      0,
+    );
+  }
+}
+
 export function interpret(sign: Sign, reading: Reading): Interpretation {
   const { items: labelled, stranded } = attachLabels(sign.prices, sign.labels, reading);
   spreadRoles(labelled, reading);
@@ -53,11 +66,7 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
 
   const { items, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
   // A word on repeating that lands on a rate is about the caps.
-  const astray = items.flatMap((item) =>
-    isCalledCap(item) || (labelOf(item, 'length', 'until')?.minutes ?? Infinity) > 120
-      ? []
-      : (labelOf(item, 'repeats') ?? []),
-  );
+  const astray = items.flatMap((item) => (isPlainlyRate(item) ? (labelOf(item, 'repeats') ?? []) : []));
   const notes = [
     ...about(sign, 'note').map(({ tokens }) => tokens),
     ...stranded,
@@ -74,6 +83,7 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
     reading,
   );
 
+  askHoles(sign, reading);
   for (const statement of about(sign, 'unclear')) reading.unclear(statement.order, [statement], 0);
   for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);
   const alreadyFree = Math.max(

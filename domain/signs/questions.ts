@@ -41,9 +41,20 @@ export function confirmDoubtful(lines: readonly TextLine[], statements: readonly
   const isAside = ({ topic }: Statement): boolean => topic === 'notice' || topic === 'name';
   const asides = new Set(linesOf(statements.filter(isAside)));
   const bearing = new Set(linesOf(statements.filter((one) => !isAside(one))));
+  const read = new Set(
+    linesOf(statements.filter((one) => !isAside(one) && one.tokens.some(({ kind }) => kind !== 'unknown'))),
+  );
   lines.forEach(({ doubtful }, line) => {
     if (!doubtful || (asides.has(line) && !bearing.has(line))) return;
-    const text = (quoted: string): string => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？`;
-    reading.confirm({ id: `doubtful-${line}`, about: [{ lines: [line] }], text });
+    const prompt = { id: `doubtful-${line}`, about: [{ lines: [line] }] };
+    if (read.has(line)) {
+      reading.confirm({
+        ...prompt,
+        text: (quoted) => `${quoted}は、はっきり読み取れませんでした。看板と合っていますか？`,
+      });
+    } else {
+      const text = (): string => '読み取れない行があります。料金や条件が書かれていますか？';
+      reading.doubt({ ...prompt, text }, [{ id: 'no', label: '書かれていない', value: false }], 0);
+    }
   });
 }

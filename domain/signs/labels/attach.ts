@@ -3,7 +3,7 @@ import { lastsAllDay } from '@/domain/fees/periods';
 
 import { isProviso, placesOf } from '../layout/rows';
 import { decide, type Rule, when } from '../rules';
-import type { Reading } from '../weighing/reading';
+import { COST, type Reading } from '../weighing/reading';
 import { find, is, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
 import { EVERY_DAY } from '../words/week';
 import type { LabelChunk, PriceChunk } from './chunks';
@@ -24,17 +24,28 @@ const isEverywhere = (token: Token): boolean =>
   (is(token, 'hours') && lastsAllDay(token)) ||
   (is(token, 'case') && token.facet === 'place');
 
-function clashes(token: Token, item: Item): boolean {
+function clashes(token: Token, item: Item, isTied = false): boolean {
   const held = isUnslotted(token) ? undefined : inSlot(item, token)?.token;
   if (held) return meaningOf(held) !== meaningOf(token) && !(is(token, 'span') && token.span === 'date');
-  return is(token, 'hours') && !lastsAllDay(token) && isCalledCap(item) && Boolean(labelOf(item, 'length', 'until'));
+  return (
+    is(token, 'hours') &&
+    !lastsAllDay(token) &&
+    isCalledCap(item) &&
+    Boolean(isTied ? labelOf(item, 'length', 'until') : isMeasured(item))
+  );
 }
 
 function fitsBefore(chunk: LabelChunk, item: Item): boolean {
   const { tokens, alone, tie } = chunk;
-  if (tokens.some((token) => clashes(token, item) || (tie !== 'before' && !isUnslotted(token) && inSlot(item, token))))
+  if (
+    tokens.some(
+      (token) =>
+        clashes(token, item, tie === 'before') || (tie !== 'before' && !isUnslotted(token) && inSlot(item, token)),
+    )
+  )
     return false;
-  if (saysCap(tokens) && isPlainlyRate(item)) return false;
+  if ((saysCap(tokens) || (find(tokens, 'span')?.span === 'date' && !tokens[0]?.bracket)) && isPlainlyRate(item))
+    return false;
   if (tie === 'before') return true;
   if (find(tokens, 'stage', 'over') || (find(tokens, 'length', 'until') && labelOf(item, 'length', 'until')))
     return false;
@@ -47,6 +58,9 @@ function fitsAfter({ tokens, tie }: LabelChunk, item: Item): boolean {
   if (tie === 'after') return true;
   const isShadowed = (token: Token): boolean => token.kind === 'role' || isEverywhere(token);
   if (tokens.some((token) => !isShadowed(token) && clashes(token, item))) return false;
+  // The name of one cap does not head another.
+  const namesCap = saysCap(tokens) && find(tokens, 'length', 'until', 'span');
+  if (namesCap && isCalledCap(item) && labelOf(item, 'daypart', 'hours', 'length', 'until', 'span')) return false;
   const isAboutCaps = saysCap(tokens) || find(tokens, 'repeats');
   return !(
     isAboutCaps &&
@@ -133,6 +147,18 @@ function chooseSide(key: string, style: Style, reading: Reading): Side {
 const styleKey = ({ tokens, alone }: LabelChunk): string =>
   [alone, tokens[0]?.bracket?.shape, ...new Set(tokens.map(slotOf))].join('.');
 
+/** A sign does not put some of its days or hours over their prices and others of the same style under them. */
+function checkOneSide(style: readonly LabelChunk[], taken: ReadonlyMap<LabelChunk, Side>, reading: Reading): void {
+  const chunks = style.filter(
+    ({ alone, tokens }) => alone && find(tokens, 'days', 'hours', 'daypart') && !isProviso(tokens),
+  );
+  if (!chunks.some((chunk) => taken.get(chunk) === 'before') || !chunks.some((chunk) => taken.get(chunk) === 'after'))
+    return;
+  const about = chunks.flatMap(({ tokens }) => tokens);
+  const text = (): string => '曜日や時間帯が、どの料金のものかはっきりしません。表は看板と合っていますか？';
+  reading.confirm({ id: `sides-${about[0]?.order}`, about, text }, COST.impossible);
+}
+
 /** The labels that fit no price are given back. */
 export function attachLabels(
   prices: readonly PriceChunk[],
@@ -159,6 +185,7 @@ export function attachLabels(
   );
 
   const stranded: Token[][] = [];
+  const taken = new Map<LabelChunk, Side>();
   /** Once a label has gone to the price after it, those that follow it cannot go back. */
   let passed = -1;
   for (const chunk of loose) {
@@ -166,8 +193,10 @@ export function attachLabels(
     const order: Side[] = wanted === 'before' ? ['before', 'after'] : ['after', 'before'];
     const side = order.find((one) => !(one === 'before' && chunk.before < passed) && give(chunk, one));
     if (side === 'after') passed = chunk.after;
-    if (!side) stranded.push(chunk.tokens);
+    if (side) taken.set(chunk, side);
+    else stranded.push(chunk.tokens);
   }
+  for (const members of styles.values()) checkOneSide(members, taken, reading);
   for (const { labels } of items)
     labels.sort((a, b) => Number(b.source === 'boxed') - Number(a.source === 'boxed') || a.token.order - b.token.order);
   return { items, stranded };

@@ -24,7 +24,8 @@ export interface Item {
   borrowed?: Token[];
 }
 
-const LONGEST_UNIT = 120;
+/** The longest unit that nobody would take for a cap's span. */
+export const LONGEST_UNIT = 120;
 
 export const tokensOf = ({ labels }: Item): Token[] => labels.map(({ token }) => token);
 

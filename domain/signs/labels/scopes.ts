@@ -15,6 +15,10 @@ interface Scope {
   followers: Item[];
   /** The scopes that it is set against, as 平日 is against 土日祝, itself among them. */
   round: Scope[];
+  /** Whether the sign says the same again for the price before or after, as one does whose labels never carry. */
+  restated: boolean;
+  /** Whether no price comes before it. */
+  opensSign: boolean;
 }
 
 interface Reach {
@@ -23,7 +27,7 @@ interface Reach {
 }
 
 /** `likely` and `unlikely` yield to the tariff's own sense, and `open` is a tie. */
-type Verdict = 'likely' | 'open' | 'unlikely' | 'no';
+type Verdict = 'yes' | 'likely' | 'open' | 'unlikely' | 'no';
 
 function familyOf(token: Token): string | undefined {
   if (is(token, 'hours', 'daypart')) return 'time';
@@ -39,20 +43,22 @@ function overlap(a: Scope, b: Scope): boolean {
   return (daysOf(a) & daysOf(b)) !== 0 || isAllDay || tokensIn(b).some((token) => keys.includes(meaningOf(token)));
 }
 
-function openScopes(item: Item, scopes: Scope[]): Scope[] {
+function openScopes(item: Item, scopes: Scope[], opensSign: boolean): Scope[] {
   const opened: Scope[] = [];
   for (const label of item.labels) {
     const family = familyOf(label.token);
     if (!family || (label.source !== 'heading' && label.source !== 'leading')) continue;
     const scope = opened.find((one) => one.family === family);
     if (scope) scope.labels.push(label);
-    else opened.push({ family, labels: [label], head: item, followers: [], round: [] });
+    else opened.push({ family, labels: [label], head: item, followers: [], round: [], restated: false, opensSign });
   }
   for (const scope of opened) {
     const last = scopes.filter(({ family }) => family === scope.family).at(-1);
     const isNewRound =
       last?.labels[0]?.column !== scope.labels[0]?.column || last?.round.some((other) => overlap(other, scope));
-    scope.round = last && !isNewRound ? last.round : [];
+    if (last && tokensIn(last).map(meaningOf).join() === tokensIn(scope).map(meaningOf).join())
+      last.restated = scope.restated = true;
+    scope.round = last && (scope.restated || !isNewRound) ? last.round : [];
     scope.round.push(scope);
   }
   return opened;
@@ -69,7 +75,7 @@ function findScopes(items: readonly Item[]): Scope[] {
     const ended = open.findIndex(({ family }) => families.includes(family));
     if (ended >= 0) open = open.slice(0, ended);
     for (const scope of open) scope.followers.push(item);
-    const opened = openScopes(item, scopes);
+    const opened = openScopes(item, scopes, item === items[0]);
     scopes.push(...opened);
     open.push(...opened);
   }
@@ -119,7 +125,11 @@ export const REACHES: Rule<Reach, Verdict>[] = [
       if (scope.family !== 'time' || isPlainlyRate(item) || !isMeasured(item) || labelOf(item, 'stage', 'over'))
         return undefined;
       const isShort = (labelOf(item, 'length', 'until')?.minutes ?? Infinity) < 1440;
-      return isShort && sharesSentence(reach) && !isLast(scope) ? 'open' : 'no';
+      return isShort &&
+        (sharesSentence(reach) || isHeading(scope)) &&
+        scope.round.slice(scope.round.indexOf(scope) + 1).some(({ head }) => isPlainlyRate(head))
+        ? 'open'
+        : 'no';
     },
   },
   {
@@ -133,14 +143,27 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     apply: ({ scope, item }) => when(item.row.column !== scope.labels[0]?.column, 'likely'),
   },
   {
+    name: 'a label that is said again for each price ends with its row',
+    example: '平日 30分 200円;土日祝 8:00~20:00 30分 300円;土日祝 20:00~8:00 60分 100円;24時間最大 900円',
+    apply: (reach) => {
+      const { scope } = reach;
+      if (!scope.restated || sharesRow(reach) || scope.family === 'time') return undefined;
+      const isParallel =
+        scope.round.some((other) => !overlap(other, scope) && other.followers.length > 0) && hasParallel(reach);
+      return isParallel
+        ? 'likely'
+        : when(isLast(scope) || overlap(scope, scope.round[scope.round.indexOf(scope) + 1] as Scope), 'unlikely');
+    },
+  },
+  {
     name: 'up to the next label of the round',
     example: '平日 30分 200円;24時間最大 900円;土日祝 30分 300円',
-    apply: ({ scope }) => when(!isLast(scope), 'likely'),
+    apply: ({ scope }) => when(!isLast(scope), 'yes'),
   },
   {
     name: 'the last of a round runs parallel to the others',
     example: '平日 30分 200円;24時間最大 900円;土日祝 30分 300円;24時間最大 1,200円',
-    apply: (reach) => when(hasParallel(reach), 'likely'),
+    apply: (reach) => when(hasParallel(reach), 'yes'),
   },
   {
     name: 'what comes 以降 carries on the price before',
@@ -193,11 +216,14 @@ export const REACHES: Rule<Reach, Verdict>[] = [
     example: '【平日】;30分 200円;【土日祝】;30分 300円;24時間最大 900円',
     apply: ({ scope, item }) => {
       if (!isHeading(scope)) return undefined;
-      if (isPlainlyRate(item)) return scope.round.length > 1 && !isPlainlyRate(scope.head) ? 'unlikely' : 'likely';
+      if (item.row === scope.head.row) return 'yes';
+      if (isPlainlyRate(item)) return scope.round.length > 1 && !isPlainlyRate(scope.head) ? 'unlikely' : 'yes';
       const isNewSection =
         item.labels.some(({ source }) => source === 'heading') && scope.round.length > 1 && isUnderRole(scope.round[0]);
       if (isNewSection) return 'unlikely';
-      return scope.round.length > 1 || all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain')
+      const isUnmarked =
+        scope.family === 'days' && (isCalledCap(scope.head) ? !scope.labels[0]?.token.bracket : !scope.opensSign);
+      return scope.round.length > 1 || isUnmarked || all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain')
         ? 'open'
         : 'likely';
     },
@@ -210,7 +236,8 @@ export const REACHES: Rule<Reach, Verdict>[] = [
       if (!sharesSentence(reach)) return undefined;
       const hasOwnRow = scope.round.every((other) => other === scope || other.head.row !== item.row);
       if (scope.round.length === 1) return isCalledCap(scope.head) && scope.family === 'days' ? 'open' : 'likely';
-      if (hasOwnRow) return 'likely';
+      if (hasOwnRow)
+        return scope.family === 'days' && isCalledCap(item) && item.pause < PAUSE.comma ? 'open' : 'likely';
       return item.anchor.bracket || item.pause < PAUSE.comma ? 'open' : 'unlikely';
     },
   },
@@ -227,7 +254,7 @@ const isUnderRole = (scope: Scope | undefined): boolean =>
   false;
 
 function holds(reach: Reach, verdict: Verdict, reading: Reading): boolean {
-  if (verdict === 'no') return false;
+  if (verdict === 'yes' || verdict === 'no') return verdict === 'yes';
   const { scope, item } = reach;
   const words = tokensIn(scope)
     .map(({ written }) => written)

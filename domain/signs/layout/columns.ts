@@ -24,6 +24,7 @@ const OFF_CENTRE = { panels: 0.35, table: 0.2 };
 const LONGEST_UNIT = 120;
 
 const isOnePiece = (tokens: readonly Token[]): boolean => tokens.every(({ piece }) => piece === tokens[0]?.piece);
+const isOneCell = (tokens: readonly Token[]): boolean => tokens.every(({ cell }) => cell === tokens[0]?.cell);
 const countPrices = (tokens: readonly Token[]): number => tokens.filter(isAnchor).length;
 const sharesSlot = (tokens: readonly Token[], token: Token): boolean =>
   tokens.some((other) => slotOf(other) === slotOf(token));
@@ -115,20 +116,23 @@ function cutByShape(tokens: readonly Token[], header: Header): Cut | null {
 function standsAlone(cut: Cut, header: Header, below: readonly Row[]): boolean {
   const hasPriceBelow = (column: number): boolean =>
     below.some((row) => hasAnchor(cutByPlace(row.tokens, header).cells[column] ?? []));
-  return cut.cells.every(
-    (cell, column) =>
-      hasAnchor(cell) ||
-      isProviso(cell) ||
-      cell.every(({ bracket }) => bracket) ||
-      find(cell, 'none') ||
-      hasPriceBelow(column),
+  return (
+    header.panels ||
+    cut.cells.every(
+      (cell, column) =>
+        hasAnchor(cell) ||
+        isProviso(cell) ||
+        cell.every(({ bracket }) => bracket) ||
+        find(cell, 'none') ||
+        hasPriceBelow(column),
+    )
   );
 }
 
 function isUnderHeader(cut: Cut, tokens: readonly Token[], header: Header): boolean {
   const column = cut.cells.findIndex(({ length }) => length > 0);
   const cell = cut.cells[column];
-  if (!cell || (isOnePiece(tokens) && cut.stub.length > 0)) return false;
+  if (!cell || (isOneCell(tokens) && cut.stub.length > 0)) return false;
   const offset = Math.abs(centreOf(cell, tokens) - (header.centres[column] ?? 0));
   return offset < spacingOf(header) * OFF_CENTRE[header.panels ? 'panels' : 'table'];
 }
@@ -139,7 +143,7 @@ export function cutRow({ tokens }: Row, header: Header, below: readonly Row[]): 
   const cut = cutByPlace(tokens, header);
   const prices = countPrices(tokens);
   const filled = cut.cells.filter(({ length }) => length > 0).length;
-  if (isOnePiece(tokens) && (filled > 1 || prices > 1)) return cutByShape(tokens, header);
+  if (prices > 1 ? isOnePiece(tokens) : isOneCell(tokens) && filled > 1) return cutByShape(tokens, header);
   if (prices > 1) return cut.cells.filter(hasAnchor).length > 1 ? cut : (cutByShape(tokens, header) ?? cut);
   return (filled > 1 ? standsAlone(cut, header, below) : isUnderHeader(cut, tokens, header)) ? cut : null;
 }

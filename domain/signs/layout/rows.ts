@@ -12,6 +12,8 @@ export interface Row {
   column: string;
   /** A merged cell to the right of its neighbours, which no label of theirs reaches. */
   apart: boolean;
+  /** The labels of the cells in its row of a table that hold nothing. */
+  holes: Token[];
 }
 
 /** The tariff's phrases, row by row. */
@@ -21,7 +23,7 @@ export function toRows(statements: readonly Statement[]): Row[] {
     if (token.kind === 'openingHours') continue;
     const last = rows.at(-1);
     if (last?.tokens[0]?.row === token.row) last.tokens.push(token);
-    else rows.push({ tokens: [token], labels: [], column: '', apart: false });
+    else rows.push({ tokens: [token], labels: [], column: '', apart: false, holes: [] });
   }
   return rows;
 }

@@ -72,6 +72,11 @@ function centredGroups(labels: readonly Split[], bodies: readonly Split[], start
   return groups;
 }
 
+const pricedPieces = ({ body }: Split): number => new Set(body.filter(isAnchor).map(({ piece }) => piece)).size;
+/** One piece of writing under a row of several priced cells. */
+const runsAcross = (split: Split, head: Split): boolean =>
+  pricedPieces(head) > 1 && new Set(split.body.map(({ piece }) => piece)).size === 1;
+
 /** For each label the rows from its own down to the next label, as far as they line up with its own. */
 function topGroups(run: readonly Split[]): Split[][] {
   const groups: Split[][] = [];
@@ -79,7 +84,13 @@ function topGroups(run: readonly Split[]): Split[][] {
     const group = groups.at(-1);
     const x = split.body[0]?.piece.place?.x ?? 0;
     if (split.label.length > 0) groups.push([split]);
-    else if (group?.[0] && split.body.some(isAnchor) && x > leftEdge(group[0].body) && x < rightEdge(group[0].body))
+    else if (
+      group?.[0] &&
+      split.body.some(isAnchor) &&
+      !runsAcross(split, group[0]) &&
+      x > leftEdge(group[0].body) &&
+      x < rightEdge(group[0].body)
+    )
       group.push(split);
   }
   return groups;
@@ -95,7 +106,7 @@ function groupsOf(run: readonly Split[]): Split[][] | null {
   const [centred = null] = Array.from({ length: above + 1 }, (_, start) => centredGroups(labels, bodies, start)).sort(
     (a, b) => priced(b) - priced(a),
   );
-  if (labels.some(({ body }) => body.length === 0)) return above > 0 ? centred : null;
+  if (labels.some(({ body }) => body.length === 0)) return above > 0 || labels[0]?.body.length ? centred : null;
   const top = topGroups(run);
   const isEven = top.every(({ length }) => length === top[0]?.length);
   return priced(centred) > priced(top) || (priced(centred) === priced(top) && !isEven) ? centred : top;

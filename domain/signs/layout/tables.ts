@@ -63,9 +63,17 @@ class Table {
 
   private take(row: Row, { stub, cells }: Cut, index: number): void {
     this.hasStub ||= stub.length + row.labels.length > 0;
+    const empty = this.header.cells.filter((_, column) => cells[column]?.length === 0).flat();
+    const holes =
+      stub.length > 0 && hasAnchor(row.tokens) && empty.length > 0 && !this.header.panels ? [...stub, ...empty] : [];
     cells.forEach((cell, column) => {
       if (cell.length === 0) return;
-      this.columns[column]?.push(...this.headings, { ...row, tokens: asCell(cell), labels: [...row.labels, ...stub] });
+      this.columns[column]?.push(...this.headings, {
+        ...row,
+        holes,
+        tokens: asCell(cell),
+        labels: [...row.labels, ...stub],
+      });
       this.seen.push(...cell);
     });
     this.across.push(...this.passed);

@@ -42,7 +42,7 @@ export function toClauses(tokens: readonly Token[]): Clause[] {
   tokens.forEach((token, at) => {
     if (isPunctuation(token)) return punctuate(token, at);
     const last = tokens[at - 1];
-    if (!clause || (last && isAnchor(last) && token.spaced)) {
+    if (!clause || (last && isAnchor(last) && (token.spaced || token.kind === 'role'))) {
       clauses.push((clause = { text: '', written: '', lines: [], order: token.order, tokens: [] }));
     }
     clause.text += token.text;

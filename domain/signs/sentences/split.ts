@@ -17,7 +17,7 @@ const ROW_STRIDE = 1_000_000;
 const LONGEST_WRAP = 200;
 
 const SENTENCE_END =
-  /[。!]|(?=[※*■●◆★])|(?:ください|下さい|ます|ません|です)(?![。!が、)の]|と[、\d])|(?:駐車場(?:利用)?|パーキング|パーク):?(?=.{0,40}(?:\d円|¥))/g;
+  /[。!]|(?=[※*■●◆★])|(?:ください|下さい|ます|ません|です)(?![。!が、)のと])|(?:駐車場(?:利用)?|パーキング|パーク):?(?=.{0,40}(?:\d円|¥))/g;
 
 function cutRow(row: Passage, index: number): Sentence[] {
   const { text, glyphs } = row;
@@ -28,7 +28,7 @@ function cutRow(row: Passage, index: number): Sentence[] {
   }
   for (let at = 1; at < text.length; at++) {
     const isWideGap = glyphs[at]?.cell !== glyphs[at - 1]?.cell;
-    if (isWideGap && !/[~:¥]|\d[分時円]/.test(text.slice(at - 1, at + 1))) cuts.add(at);
+    if (isWideGap && !/[\d時]~|~\d|[:¥]|\d[分時円]/.test(text.slice(at - 1, at + 1))) cuts.add(at);
   }
   const sorted = [...cuts].sort((a, b) => a - b);
   return sorted
@@ -64,6 +64,12 @@ export const WRAPS: Rule<{ text: string; next: string }, boolean>[] = [
     name: 'a bracket closes on the next line',
     example: '30分 200円;24時間最大 900円(土日祝を;除く)',
     apply: ({ text, next }) => when(count(text, '(') > count(text, ')') && count(next, ')') > count(next, '('), true),
+  },
+  {
+    name: 'a line cannot start with the end of a word',
+    example: '30分 200円;24時間最大 900円;繰り返し適用はあり;ません',
+    apply: ({ next }) =>
+      when(/^(?:ま?せん|ん|ます|され|れま|りま|[をがにでの]|は(?!じめ)|[くき]$|きます)/.test(next), true),
   },
   {
     name: 'a particle leaves it open',

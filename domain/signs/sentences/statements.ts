@@ -92,12 +92,16 @@ function setGlossesAside(statements: readonly Statement[]): Statement[] {
   const translates = (token: Token): boolean =>
     said.has(meaningOf(token)) || (token.kind === 'days' && token.sense === 'plain' && Boolean(find(japanese, 'days')));
   const isGloss = ({ tokens, topic }: Statement): boolean =>
-    topic === 'tariff' && all(tokens, 'price', 'days', 'hours', 'length', 'repeats', 'case').every(translates);
+    topic === 'tariff' &&
+    (!find(tokens, 'unknown') || tokens.some(({ kind }) => kind !== 'unknown')) &&
+    all(tokens, 'price', 'days', 'hours', 'length', 'repeats', 'case').every(translates);
   if (!hasAnchor(japanese)) return [...statements];
   return statements.map((one) => (isEnglish(one) && isGloss(one) ? { ...one, topic: 'notice' } : one));
 }
 
 const LONGEST_LABEL = 8;
+/** What is left of a figure, a range or a day's name. */
+const DAMAGED_LABEL = /^[\d,:]+$|~|^(?=.{1,4}$).*[月金土日祝平昼夜]/;
 
 /** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
 function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
@@ -106,10 +110,10 @@ function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
   const tariffRows = new Set(statements.filter(({ topic }) => topic === 'tariff').map(({ row }) => row));
   const firstRow = priced[0]?.row ?? Infinity;
   const isLabel = ({ text, row, tokens }: Statement): boolean => {
-    if (pricedRows.has(row) || (tariffRows.has(row) && row > firstRow)) return true;
+    if (pricedRows.has(row) || (tariffRows.has(row) && (row > firstRow || text.length <= LONGEST_LABEL))) return true;
     if (text.length > LONGEST_LABEL) return false;
     const isAside = tokens.every(({ bracket }) => bracket?.shape === 'round');
-    return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || /^[\d,:]+$/.test(text));
+    return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || DAMAGED_LABEL.test(text));
   };
   return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
 }
@@ -126,13 +130,14 @@ function lotAsName(statements: readonly Statement[]): Statement[] {
   return statements.map((one) => (isTitle && one === lot && CAR_PARK.test(one.text) ? { ...one, topic: 'name' } : one));
 }
 
-/** Where several names each head prices of their own, they are lots to choose between. */
+/** A name that heads some of the prices, and not all, is a lot to choose. */
 function namesAsLots(statements: readonly Statement[]): Statement[] {
   const parts = statements.filter(({ topic, tokens }) => topic === 'name' || (topic === 'tariff' && hasAnchor(tokens)));
+  const firstPrice = parts.find(({ topic }) => topic === 'tariff')?.order ?? 0;
   const lots = new Set(parts.filter(({ topic }, at) => topic === 'name' && parts[at + 1]?.topic === 'tariff'));
   return statements.map((one) => {
     const [first] = one.tokens;
-    if (lots.size < 2 || !lots.has(one) || !first) return one;
+    if (!lots.has(one) || !first || (lots.size < 2 && one.order < firstPrice)) return one;
     const lot: Token = {
       ...first,
       kind: 'case',

@@ -4,6 +4,7 @@ import { all, find, hasAnchor, is, type Kind, saysCap, type Token } from '../wor
 import type { Clause } from './clauses';
 import {
   CAR_PARK,
+  CONDITIONS,
   CONTRACTS,
   DISCOUNTS,
   FEE_CHANGE,
@@ -13,6 +14,7 @@ import {
   OPENING_HOURS,
   PENALTIES,
   POLITE,
+  REQUEST,
   SMALL_PRINT,
   SURCHARGES,
 } from './subjects';
@@ -55,6 +57,9 @@ const isUnderstood = ({ tokens }: Clause): boolean => !find(tokens, 'unknown');
 const isRestriction = (token: Token): boolean =>
   token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain');
 
+const limitsCap = (tokens: readonly Token[]): boolean =>
+  tokens.some((token) => token.kind === 'noCap' || (isRestriction(token) && !(is(token, 'repeats') && token.repeats)));
+
 /** Whether the first price comes before the words that `subject` finds, and so is no part of them. */
 const opensWithPrice = (text: string, subject: RegExp): boolean =>
   /\d円|¥\d|無料/.test(text.slice(0, text.search(subject)));
@@ -95,7 +100,7 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     example: '30分 200円;料金は予告なく変更する場合があります',
     apply: ({ text, tokens }) => {
       const at = SMALL_PRINT.findIndex((pattern) => pattern.test(text));
-      return when(at === 0 || (at > 0 && !find(tokens, 'price')), 'notice');
+      return when(at === 0 || (at > 0 && !find(tokens, 'price') && (at === 1 || !limitsCap(tokens))), 'notice');
     },
   },
   {
@@ -104,7 +109,14 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     apply: (subject) => {
       const { text, tokens } = subject;
       const charge = [PENALTIES, CONTRACTS].find((pattern) => pattern.test(text));
-      if (!charge || opensWithPrice(text, charge) || holdsRate(subject) || /除[くき]|以外/.test(text)) return undefined;
+      if (
+        !charge ||
+        opensWithPrice(text, charge) ||
+        (limitsCap(tokens) && !/^[^最繰回]*(?:紛失|不正|定期|月極)/.test(text)) ||
+        holdsRate(subject) ||
+        /除[くき]|以外/.test(text)
+      )
+        return undefined;
       return charge === CONTRACTS && saysCap(tokens) ? undefined : 'notice';
     },
   },
@@ -116,12 +128,32 @@ export const TOPICS: Rule<Subject, Topic>[] = [
   { name: 'a price', example: '30分 200円', apply: ({ tokens }) => when(isPriced(tokens), 'tariff') },
   { name: 'a limit', example: '60分 300円;制限時間 60分', apply: (subject) => when(isLimit(subject), 'limit') },
   {
+    name: 'a condition that names no price',
+    example: '30分 200円;24時間最大 900円;※現金払いの場合に限ります',
+    apply: ({ text, tokens, besidePrice }) => {
+      const isOnly =
+        find(tokens, 'only') && !/のみ(?:ご?[使利]用|使え|対応|可|営業|駐車|入庫|出庫|です|とな)|専用/.test(text);
+      const isUnread = find(tokens, 'unknown') !== undefined || tokens.length === 0;
+      const isCondition = (CONDITIONS.test(text) && !/対象車[両種]|一時駐車の/.test(text)) || isOnly;
+      if (
+        !isUnread ||
+        !isCondition ||
+        (REQUEST.test(text) && !/裏面|別紙/.test(text)) ||
+        DISCOUNTS.test(text) ||
+        (find(tokens, 'case') && FEE_CHANGE.test(text))
+      )
+        return undefined;
+      return besidePrice && tokens.length > 0 ? 'tariff' : 'unclear';
+    },
+  },
+  {
     name: 'opening hours, by day or by season',
     example: '30分 200円;営業 4月~9月 6:00~22:00',
     apply: ({ text, tokens }) =>
       when(
         OPENING_HOURS.test(text) &&
-          find(tokens, 'hours', 'openingHours') &&
+          !find(tokens, 'repeats') &&
+          /\d(?::\d|時)/.test(text) &&
           !FEE_CHANGE.test(text) &&
           !/場合|限[りる定]|料金/.test(text),
         'notice',
@@ -207,7 +239,12 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     apply: ({ text, tokens }) => {
       const isTimely = find(tokens, 'days', 'hours', 'length', 'until', 'over', 'role', 'repeats', 'only', 'except');
       const isAboutMoney = MONEY_WORDS.test(text.replace(/(?:駐車|ご?利用)料金$|料金(?:表|の?ご?案内)|有料駐車場/, ''));
-      return when(isTimely || isAboutMoney || /\d,\d{3}|\d:\d\d|限定|^\W?要|プラン|コース/.test(text), 'unclear');
+      return when(
+        isTimely ||
+          isAboutMoney ||
+          /\d,\d{3}|\d:\d\d|限定|^\W?要|プラン|コース|^[※*](?!.*(?:ください|下さい|ます|ません))/.test(text),
+        'unclear',
+      );
     },
   },
   {

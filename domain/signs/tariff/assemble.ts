@@ -5,7 +5,7 @@ import { linesOf } from '@/domain/text/passage';
 
 import type { RowSource, SignDraft } from '../draft';
 import { wordsOf } from '../labels/items';
-import type { Term } from '../terms/terms';
+import type { Price, Term } from '../terms/terms';
 import type { Reading } from '../weighing/reading';
 import type { Hours } from '../words/tokens';
 import { readCaps } from './caps';
@@ -32,13 +32,14 @@ const firstOrder = ({ prices }: Drafted<unknown>): number => prices[0]?.item.anc
 const inSignOrder = <Row>(rows: readonly Drafted<Row>[]): Drafted<Row>[] =>
   joinDays(rows).sort((a, b) => (firstOrder(a) === firstOrder(b) ? 0 : firstOrder(a) - firstOrder(b)));
 
-/** A price that makes several rows numbers them. */
-function sourcesOf(kind: string, rows: readonly Drafted<unknown>[]): RowSource[] {
-  const names = rows.map(({ prices: [price] }) => `${kind}-${price?.item.anchor.order ?? 'answer'}`);
-  return rows.map(({ prices }, at) => ({
-    id: `${names[at]}-${names.slice(0, at).filter((name) => name === names[at]).length}`,
-    lines: linesOf(prices.flatMap(({ item }) => wordsOf(item))),
-  }));
+/** Names each row by its price, whatever sort of row that makes. A price that makes several numbers them. */
+function sourceNamer(): (row: Drafted<unknown>) => RowSource {
+  const counts = new Map<string, number>();
+  return ({ prices }) => {
+    const name = `price-${prices[0]?.item.anchor.order ?? 'answer'}`;
+    counts.set(name, (counts.get(name) ?? 0) + 1);
+    return { id: `${name}-${counts.get(name)}`, lines: linesOf(prices.flatMap(({ item }) => wordsOf(item))) };
+  };
 }
 
 /** A meter's one unit is a flat fee, since paying again buys no time. */
@@ -54,9 +55,12 @@ function asMeter(periods: Drafted<PeriodRow>[], limitMinutes: number | null): Dr
 /** A rate that holds at no time was misread, or is for somebody else. */
 function checkAllUsed(rates: readonly Rate[], periods: readonly Drafted<PeriodRow>[], reading: Reading): void {
   if (reading.hasMet('rivals') || rates.some(({ rank }) => rank > 0)) return;
-  for (const { item, unit, yen } of rates) {
-    const isUsed = periods.some(({ row }) => row.unitMinutes === unit && row.unitYen === yen);
-    if (!isUsed) reading.unclear(item.anchor.order, wordsOf(item));
+  const keyOf = ({ yen, length, hours }: Price): string =>
+    [yen, length?.minutes, hours?.startMin, hours?.endMin].join();
+  const used = new Set(periods.flatMap(({ prices }) => prices.map(keyOf)));
+  for (const rate of rates) {
+    const { item } = rate;
+    if (!used.has(keyOf(rate))) reading.unclear(item.anchor.order, wordsOf(item));
   }
 }
 
@@ -116,12 +120,13 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
     caps.length > PLAN_LIMITS.caps.max ||
     openings.some(({ row }) => row.tiers.length > PLAN_LIMITS.tiers.max);
   if (isTooLong) reading.refuse(terms.map(({ item }) => item.anchor));
+  const sourceOf = sourceNamer();
   return {
     rules: toRules(),
     sources: {
-      openings: sourcesOf('opening', openings),
-      periods: sourcesOf('period', periods),
-      caps: sourcesOf('cap', caps),
+      openings: openings.map(sourceOf),
+      periods: periods.map(sourceOf),
+      caps: caps.map(sourceOf),
     },
   };
 }

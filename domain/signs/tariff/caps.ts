@@ -4,7 +4,7 @@ import { describeDays, laterCapFrom } from '@/domain/fees/describe';
 import type { Cap, CapSpan } from '@/domain/fees/rules';
 import { DAY_MINUTES } from '@/utils/jst';
 
-import { labelOf, quoteItem, wordsOf } from '../labels/items';
+import { isPlainlyRate, labelOf, quoteItem, wordsOf } from '../labels/items';
 import { spanKey } from '../terms/capSpans';
 import { printedHours } from '../terms/dayparts';
 import { type Term, termsOf } from '../terms/terms';
@@ -37,8 +37,8 @@ function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
     (other) => other.days & cap.days && spanKey(other.capSpan) === spanKey(cap.capSpan) && startOf(other, terms) > 0,
   );
   if (isFollowed) return true;
-  const said = labelOf(cap.item, 'repeats')?.repeats;
-  if (said !== undefined) return said;
+  const said = labelOf(cap.item, 'repeats');
+  if (said) return said.repeats;
   const next = terms[terms.indexOf(cap) + 1];
   const resumes = next?.type === 'resume' || (next?.type === 'rate' && next.over?.minutes === lengthOf(cap));
   if (resumes || cap.stage === 'first' || cap.until?.wording === 'first') return false;
@@ -74,7 +74,20 @@ function checkNones(nones: readonly Term<'noCap'>[], caps: readonly Term[], ever
     const isScoped =
       days !== everyDay || rank > 0 || labelOf(item, 'daypart', 'length', 'until', 'span') || printedHours(item);
     const isAboutLostCap = caps.length === 0 && days !== everyDay && item.anchor.prose && nones.length === 1;
-    if (isAboutLostCap || (!isScoped && caps.length > 0)) reading.unclear(item.anchor.order, wordsOf(item));
+    if (isAboutLostCap || (!isScoped && caps.length > 0)) reading.unclear(item.anchor.order, wordsOf(item), COST.odd);
+  }
+}
+
+/** A word on repeating must land on a cap, or on a rate that is as long as one, and name no other length. */
+function checkRepeats(terms: readonly Term[], reading: Reading): void {
+  for (const term of terms) {
+    const said = labelOf(term.item, 'repeats');
+    if (!said || term.type === 'unsettled' || isPlainlyRate(term.item)) continue;
+    const fits =
+      term.type === 'cap'
+        ? !said.after || said.after === lengthOf(term)
+        : term.type !== 'tier' && (said.repeats || term.type !== 'rate');
+    if (!fits) reading.unclear(said.order, [said], COST.odd);
   }
 }
 
@@ -94,6 +107,7 @@ function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: 
 
 export function readCaps(terms: readonly Term[], everyDay: number, reading: Reading): Drafted<CapRow>[] {
   const [caps, nones] = [termsOf(terms, 'cap'), termsOf(terms, 'noCap')];
+  checkRepeats(terms, reading);
   checkNones(
     nones,
     terms.filter(({ isCap, type }) => type === 'cap' || (isCap && type !== 'noCap')),

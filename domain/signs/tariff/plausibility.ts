@@ -4,10 +4,12 @@ import { DAY_MINUTES } from '@/utils/jst';
 
 import { labelOf, tokensOf, wordsOf } from '../labels/items';
 import { decide, type Rule, when } from '../rules';
-import { minutesIn } from '../terms/capSpans';
+import { minutesIn, spanKey } from '../terms/capSpans';
+import { hoursKey, NOON } from '../terms/dayparts';
 import { costAt, type Term, termsOf } from '../terms/terms';
 import { COST, type Reading } from '../weighing/reading';
 import { all, holdsMinute, type Hours } from '../words/tokens';
+import { EVERY_DAY, MON_TO_FRI } from '../words/week';
 
 interface Figure {
   term: Term;
@@ -19,8 +21,11 @@ const RATE_YEN = { min: 30, maxPerHour: 6000, minPerHour: 20, max: 5000 };
 const SUM_YEN = { min: 100, maxPerDay: 15_000 };
 /** How far a cap may exceed what its stretch would cost without it. */
 const IDLE_CAP = 2;
+/** A unit this short is more likely 15分 or 25分 with a digit lost. */
+const SHORTEST_UNIT = 5;
+const WORKING_DAY = 8 * 60;
 const ODD_UNITS = [6, 8, 12, 16, 18, 24];
-const CAP_HOURS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36, 48, 72, 96, 120, 168];
+const CAP_HOURS = [3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36, 48, 72, 96, 120, 168];
 
 /** Prices are round, before or after 10% tax. */
 const isRound = (yen: number): boolean => yen % 10 === 0 || yen % 55 === 0 || yen % 25 === 0;
@@ -40,6 +45,16 @@ const ratesUnder = ({ term, peers }: Figure): Term<'rate'>[] =>
   termsOf(peers, 'rate').filter(
     (rate) => rate !== term && rate.length && rate.yen > 0 && overlap(rate.hours, term.hours),
   );
+
+/** Equal for terms that would be rivals on the same day. */
+const placeOf = (term: Term): string =>
+  [
+    term.type,
+    term.hours && hoursKey(term.hours),
+    term.type === 'cap' && spanKey(term.capSpan),
+    term.until?.minutes,
+    term.over?.minutes,
+  ].join();
 
 const ofCap =
   (isOdd: (cap: Term<'cap'>, figure: Figure) => unknown) =>
@@ -69,9 +84,18 @@ export const ODDITIES: Rule<Figure, true>[] = [
       const minutes = term.type === 'tier' ? term.minutes : term.type === 'rate' && term.unit;
       if (typeof minutes !== 'number' || term.yen === 0) return undefined;
       const perHour = (term.yen * 60) / minutes;
-      const isDear = perHour > RATE_YEN.maxPerHour || term.yen > (minutes > 120 ? SUM_YEN.maxPerDay : RATE_YEN.max);
+      const isDear =
+        minutes <= SHORTEST_UNIT ||
+        perHour > RATE_YEN.maxPerHour ||
+        term.yen > (minutes > 120 ? SUM_YEN.maxPerDay : RATE_YEN.max);
       return when(isDear || (minutes <= 120 && perHour < RATE_YEN.minPerHour) || term.yen < RATE_YEN.min, true);
     },
+  },
+  {
+    name: 'a short unit with the span of a cap',
+    example: '当日 30分 200円',
+    apply: ({ term }) =>
+      when(term.type === 'rate' && term.length && term.length.minutes < DAY_MINUTES && term.span === 'date', true),
   },
   {
     name: 'a flat fee that is no more than a unit',
@@ -98,7 +122,9 @@ export const ODDITIES: Rule<Figure, true>[] = [
     name: 'a cap is above one unit',
     example: '20分 300円;24時間最大 200円',
     apply: ofCap((cap, figure) => {
-      const units = ratesUnder(figure).map(({ yen }) => yen);
+      // A night cap may well be less than one unit of an all-day rate.
+      const isNight = cap.hours && !holdsMinute(cap.hours, NOON);
+      const units = ratesUnder(figure).flatMap(({ yen, hours }) => (isNight && !hours ? [] : [yen]));
       return cap.hours ? units.length > 0 && cap.yen < Math.min(...units) : units.some((yen) => cap.yen <= yen);
     }),
   },
@@ -127,6 +153,46 @@ export const ODDITIES: Rule<Figure, true>[] = [
             other.days === cap.days,
         ),
     ),
+  },
+  {
+    name: 'a price with no days that is left with only the weekend',
+    example: '平日 30分 200円;30分 300円',
+    apply: ({ term, peers }) => {
+      const isBare = term.type === 'rate' && !term.stage && !labelOf(term.item, 'days', 'hours', 'daypart');
+      const takesWeekdays = (other: Term): boolean => {
+        const days = labelOf(other.item, 'days');
+        const isAside = other.item.anchor.prose || other.item.anchor.bracket || days?.sense !== 'plain';
+        return (
+          !isAside &&
+          (other.days & MON_TO_FRI) === MON_TO_FRI &&
+          other.days !== term.days &&
+          (placeOf(other) === placeOf(term) || (isBare && other.type === 'rate'))
+        );
+      };
+      const isDayless = (labelOf(term.item, 'days')?.days ?? EVERY_DAY) === EVERY_DAY;
+      return when(isDayless && term.yen > 0 && peers.some(takesWeekdays), true);
+    },
+  },
+  {
+    name: 'a rate with no hours that is left with only the night',
+    example: '30分 100円;8:00~20:00 30分 200円',
+    apply: ({ term, peers }) => {
+      const takesDaytime = ({ hours, days, yen, item: { anchor } }: Term): unknown =>
+        hours &&
+        holdsMinute(hours, NOON) &&
+        minutesIn(hours) >= WORKING_DAY &&
+        days === term.days &&
+        yen > 0 &&
+        !anchor.prose &&
+        !anchor.bracket;
+      const isUnlabelled =
+        term.type === 'rate' &&
+        term.length &&
+        !term.stage &&
+        !labelOf(term.item, 'hours', 'daypart', 'role') &&
+        labelOf(term.item, 'days')?.days !== EVERY_DAY;
+      return when(isUnlabelled && termsOf(peers, 'rate').some(takesDaytime), true);
+    },
   },
   {
     name: 'day and night overlap',
@@ -158,7 +224,7 @@ export function checkFigures(terms: readonly Term[], reading: Reading): void {
   for (const term of terms) {
     if (term.type === 'unsettled' || !decide(ODDITIES, { term, peers: terms.filter(({ days }) => days & term.days) }))
       continue;
-    const text = (quoted: string): string => `${quoted}の数字は、看板と合っていますか？`;
+    const text = (quoted: string): string => `${quoted}は、数字も曜日や時間も看板と合っていますか？`;
     reading.confirm({ id: `figure-${term.item.anchor.order}`, about: wordsOf(term.item), text }, COST.odd);
   }
 }

@@ -1,7 +1,7 @@
 /** Which of several prices for the same thing holds. */
 import { quoteItem, wordsOf } from '../labels/items';
 import type { Price } from '../terms/terms';
-import type { Reading } from '../weighing/reading';
+import { COST, type Reading } from '../weighing/reading';
 
 const isNarrower = (a: Price, b: Price): boolean => a.days !== b.days && (a.days & ~b.days) === 0;
 
@@ -29,6 +29,7 @@ export function settle<P extends Price>(
     reading.doubt(
       prompt,
       distinct.map((price, at) => ({ id: `${orders[at]}`, label: quoteItem(price.item), value: price })),
+      COST.unlikely + COST.odd,
     ) ?? distinct[0]
   );
 }

@@ -18,7 +18,7 @@ const MON_TO_SAT = MON_TO_FRI | SATURDAY;
 const DAYS_OFF = SUNDAY | HOLIDAY;
 
 /** Lists that no sign prints, and that a lost character makes of 平日, 月〜金 and 土日祝. */
-const DAMAGED = /^(?:日(?:のみ|限定|を?除.*)?|月[金土]|土[・、]*祝日?.*|祝日?を?除.*)$/;
+const DAMAGED = /^(?:[月火水木金土日祝](?:のみ|限定|を?除.*)?|月[金土]|土[・、]*祝日?.*)$/;
 
 function placeSaturday(labels: readonly Days[], masks: Map<Days, number>, reading: Reading): void {
   const weekdays = labels.filter((token) => masks.get(token) === MON_TO_FRI && token.sense === 'plain');
@@ -37,7 +37,7 @@ function placeSaturday(labels: readonly Days[], masks: Map<Days, number>, readin
 
 /** Whether holidays are set apart. Where a sign names Sundays and not holidays, the driver is asked. */
 function placeHolidays(labels: readonly Days[], masks: Map<Days, number>, reading: Reading): boolean {
-  if (labels.some(({ days, text }) => days & HOLIDAY || /祝/.test(text))) return true;
+  if (labels.some(({ days, text }) => days & HOLIDAY || /祝.*除/.test(text))) return true;
   const named = [...masks.values()].reduce((sum, mask) => sum | mask, 0);
   const saysWeekdays = labels.some(({ text }) => /平日|weekday/.test(text));
   if (named === WEEK && !saysWeekdays) return false;
@@ -61,7 +61,9 @@ export function readCalendar(items: readonly Item[], reading: Reading): Calendar
   const listsSaturday = labels.some(({ days, loose }) => !loose && days & SATURDAY && !(days & SUNDAY));
   const masks = new Map(labels.map((token) => [token, token.loose && listsSaturday ? DAYS_OFF : token.days]));
   const named = [...masks.values()].reduce((sum, mask) => sum | mask, 0);
-  for (const token of labels.filter(({ text }) => DAMAGED.test(text) && named !== EVERY_DAY)) {
+  const tilesTheWeek = ({ days }: Days): boolean =>
+    named === EVERY_DAY && labels.every((other) => other.days === days || !(other.days & days));
+  for (const token of labels.filter((label) => DAMAGED.test(label.text) && !tilesTheWeek(label))) {
     reading.confirm({
       id: `days-${token.order}`,
       about: [token],

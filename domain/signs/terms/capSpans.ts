@@ -45,7 +45,8 @@ export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
   {
     name: 'certain hours',
     example: '30分 200円;最大 20:00~8:00 300円',
-    apply: ({ price: { hours } }) => hours && [window(hours)],
+    apply: ({ price: { hours, span } }) =>
+      hours && (span === 'date' && hours.endMin < hours.startMin ? [DATE, window(hours)] : [window(hours)]),
   },
   {
     name: 'a whole day by the clock',

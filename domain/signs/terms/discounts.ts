@@ -1,7 +1,7 @@
 /** A discount belongs to one stay, and only the driver knows whether it applies today. */
 import { type Discount, DISCOUNT_LIMITS, NO_DISCOUNT } from '@/domain/fees/stay';
 
-import { isFree, type Item, labelOf, tokensOf, wordsOf } from '../labels/items';
+import { isCalledCap, isFree, type Item, labelOf, tokensOf, wordsOf } from '../labels/items';
 import type { Statement } from '../sentences/statements';
 import type { Option, Reading } from '../weighing/reading';
 import { all, is } from '../words/tokens';
@@ -21,7 +21,8 @@ function benefitOf(item: Item, items: readonly Item[]): Benefit | undefined {
   const conditions = all(tokensOf(item), 'case').filter(
     ({ facet, usual }) => !usual && (facet === 'purchase' || facet === 'visitor'),
   );
-  if (!isFree(item) || !minutes || conditions.length === 0) return undefined;
+  // 「最大2時間無料」 is the most that somebody may get.
+  if (!isFree(item) || !minutes || (conditions.length === 0 && !isCalledCap(item))) return undefined;
   // Free time is part of a visitor's own tariff where they have one.
   const hasOwnTariff = items.some(
     (other) => !isFree(other) && conditions.some(({ text }) => casesOf(other).includes(text)),

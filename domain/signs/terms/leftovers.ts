@@ -18,7 +18,7 @@ function unreadIn(item: Item): Token[] {
   const tokens = tokensOf(item);
   return tokens.filter(
     (token, at) =>
-      is(token, 'unknown', 'except', 'only', 'none') ||
+      is(token, 'unknown', 'also', 'except', 'only', 'none') ||
       tokens.some((inner, later) => later > at && slotOf(inner) === slotOf(token) && !admits(token, inner)),
   );
 }

@@ -1,5 +1,16 @@
 /** Small print about prices that stand elsewhere. A note adds labels to those prices, or a fact to the sign. */
-import { isCalledCap, isFree, isMeasured, type Item, labelOf, quoteItem } from '../labels/items';
+import { DAY_MINUTES } from '@/utils/jst';
+
+import {
+  isCalledCap,
+  isFree,
+  isMeasured,
+  isPlainlyRate,
+  LONGEST_UNIT,
+  type Item,
+  labelOf,
+  quoteItem,
+} from '../labels/items';
 import { decide, type Rule, when } from '../rules';
 import type { Reading } from '../weighing/reading';
 import { all, find, is, type Kind, meaningOf, saysCap, type Token } from '../words/tokens';
@@ -29,15 +40,19 @@ const SELECTORS: Kind[] = ['length', 'until', 'hours', 'daypart', 'span', 'case'
 const holdsOnly = ({ tokens }: Note, ...kinds: Kind[]): boolean =>
   tokens.every(({ kind }) => kinds.includes(kind) || ALWAYS_WELCOME.includes(kind));
 
-const minutesOf = (token: Token): number | undefined => (is(token, 'length', 'until') ? token.minutes : undefined);
+const minutesOf = (token: Token): number | undefined => {
+  if (is(token, 'span')) return when(token.span === 'date' || token.span === 'day', DAY_MINUTES);
+  return is(token, 'repeats') ? token.after : is(token, 'length', 'until', 'over') ? token.minutes : undefined;
+};
 
 /** The caps that the note names, by their span or their time. */
 function named({ tokens, caps }: Note): Item[] {
-  const selectors = all(tokens, ...SELECTORS).filter((token) => !(is(token, 'span') && token.span === 'visit'));
+  const selectors = tokens.filter(
+    (token) => (is(token, ...SELECTORS) || minutesOf(token)) && !(is(token, 'span') && token.span === 'visit'),
+  );
   const matches = (selector: Token, { token }: Item['labels'][number]): boolean =>
-    meaningOf(token) === meaningOf(selector) ||
-    (minutesOf(token) ?? NaN) === minutesOf(selector) ||
-    (token.kind === 'span' && selector.kind === 'span');
+    (selector.kind !== 'repeats' && meaningOf(token) === meaningOf(selector)) ||
+    (token.kind !== 'repeats' && (minutesOf(token) ?? NaN) === minutesOf(selector));
   if (selectors.length === 0) return [...caps];
   return caps.filter(({ labels }) => selectors.some((selector) => labels.some((label) => matches(selector, label))));
 }
@@ -49,7 +64,7 @@ const itemAbove = ({ tokens, items }: Note): Item | undefined =>
 function targetsOf(note: Note, isDays: boolean): readonly Item[] {
   const { tokens, reading } = note;
   const [above, caps] = [itemAbove(note), named(note)];
-  if (saysCap(tokens) || find(tokens, 'every', ...SELECTORS) || !above) return caps;
+  if (saysCap(tokens) || find(tokens, 'every', ...SELECTORS) || tokens.some(minutesOf) || !above) return caps;
   if (isDays && isFree(above) && isMeasured(above)) return [above];
   if (!caps.includes(above) || caps.length === 1) return caps;
   const isFollowed = caps.some(({ anchor }) => anchor.order > above.anchor.order);
@@ -96,7 +111,13 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;24時間最大 900円;※最大料金は平日のみ',
     apply: (note) => {
       const [days, more] = all(note.tokens, 'days');
-      if (!days || more || !holdsOnly(note, 'days', ...SELECTORS) || (days.sense === 'plain' && !saysCap(note.tokens)))
+      if (
+        !days ||
+        more ||
+        (days.sense === 'plain' && !days.prose) ||
+        !holdsOnly(note, 'days', ...SELECTORS) ||
+        (days.sense === 'plain' && !saysCap(note.tokens))
+      )
         return undefined;
       if (days.days === EVERY_DAY) return NO_EFFECT;
       const targets = targetsOf(note, true);
@@ -112,10 +133,17 @@ export const NOTES: Rule<Note, Effect>[] = [
       const { tokens } = note;
       const isDaypart =
         all(tokens, 'daypart').length === 1 && all(tokens, 'hours').length === 1 && holdsOnly(note, 'daypart', 'hours');
-      const isDay = find(tokens, 'span') && holdsOnly(note, 'span', 'length', 'until', 'hours', 'stage');
-      return when((isDaypart && (!saysCap(tokens) || named(note).length > 0)) || (isDay && !saysCap(tokens)), {
-        facts: { definitions: [[...tokens]] },
-      });
+      const isDay =
+        find(tokens, 'span') &&
+        note.items.some((item) => ['day', 'date'].includes(labelOf(item, 'span')?.span ?? '')) &&
+        holdsOnly(note, 'span', 'length', 'until', 'hours', 'stage');
+      return when(
+        (isDaypart && (!saysCap(tokens) || (tokens[0]?.prose && named(note).length > 0))) ||
+          (isDay && !saysCap(tokens)),
+        {
+          facts: { definitions: [[...tokens]] },
+        },
+      );
     },
   },
   {
@@ -123,7 +151,12 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;最大 900円;※最大料金は入庫後24時間までです',
     apply: (note) => {
       const { tokens, caps } = note;
-      if (!saysCap(tokens) || !find(tokens, ...SELECTORS) || !holdsOnly(note, 'length', 'until', 'span', 'hours'))
+      if (
+        !tokens[0]?.prose ||
+        !saysCap(tokens) ||
+        !find(tokens, ...SELECTORS) ||
+        !holdsOnly(note, 'length', 'until', 'span', 'hours')
+      )
         return undefined;
       const open = caps.filter(
         (cap) => !labelOf(cap, 'length', 'until', 'hours', 'daypart') && labelOf(cap, 'span')?.span !== 'date',
@@ -147,15 +180,22 @@ export const NOTES: Rule<Note, Effect>[] = [
   },
 ];
 
+/** As 「24時間 900円」 is. */
+function isCapInAllButName(item: Item): boolean {
+  const isLong =
+    (labelOf(item, 'length')?.minutes ?? 0) > LONGEST_UNIT || (labelOf(item, 'until')?.minutes ?? 0) >= DAY_MINUTES / 2;
+  return (
+    !isPlainlyRate(item) &&
+    !labelOf(item, 'stage') &&
+    (isLong || ['date', 'day'].includes(labelOf(item, 'span')?.span ?? ''))
+  );
+}
+
 export function applyNotes(notes: readonly (readonly Token[])[], items: readonly Item[], reading: Reading): SignFacts {
   const facts: SignFacts = { backdated: false, definitions: [] };
-  const caps = items.filter((item) => isCalledCap(item) && item.anchor.kind === 'price');
-  const couldBeCaps =
-    caps.length > 0
-      ? caps
-      : items.filter((item) => (labelOf(item, 'length', 'until')?.minutes ?? 0) > 120 || labelOf(item, 'span'));
+  const caps = items.filter((item) => item.anchor.kind === 'price' && (isCalledCap(item) || isCapInAllButName(item)));
   for (const tokens of notes) {
-    const effect = decide(NOTES, { tokens, items, caps: find(tokens, 'repeats') ? couldBeCaps : caps, reading });
+    const effect = decide(NOTES, { tokens, items, caps, reading });
     if (!effect) reading.unclear(tokens[0]?.order ?? 0, tokens);
     else if ('facts' in effect) {
       facts.backdated ||= effect.facts.backdated ?? false;

@@ -1,13 +1,13 @@
 /** What each price is for: free time, a tier, a rate, a flat fee or a cap. */
 import { DAY_MINUTES } from '@/utils/jst';
 
-import { labelOf, quoteItem, wordsOf } from '../labels/items';
+import { labelOf, LONGEST_UNIT, quoteItem, wordsOf } from '../labels/items';
 import { type Rule, when } from '../rules';
 import { COST, type Option, type Prompt } from '../weighing/reading';
 import { holdsMinute } from '../words/tokens';
 import { asCap } from './capSpans';
 import { hoursKey } from './dayparts';
-import { costAt, isPlainRate, LONGEST_UNIT, type Price, type Purpose, type Setting } from './terms';
+import { costAt, isPlainRate, type Price, type Purpose, type Setting } from './terms';
 
 const UNSETTLED: Purpose = { type: 'unsettled' };
 const rate = (unit: Extract<Purpose, { type: 'rate' }>['unit']): Purpose => ({ type: 'rate', unit });
@@ -34,7 +34,8 @@ function ladder({ price, peers }: Setting): { earlier: Price[]; later: Price[] }
   return { earlier: peers.slice(0, at).filter(isRung), later: peers.slice(at + 1).filter(isRung) };
 }
 
-const follows = ({ stage, over }: Price): boolean => stage === 'after' || stage === 'next' || over !== undefined;
+const follows = ({ stage, over, until }: Price): boolean =>
+  stage === 'after' || stage === 'next' || over !== undefined || until?.wording === 'next';
 const minutesOf = ({ length, until }: Price): number => (until ?? length)?.minutes ?? 0;
 
 /** The rate that runs from entry beside this price, which is therefore a limit on it. */
@@ -198,7 +199,10 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     apply: (setting) => {
       const { price } = setting;
       const isFirstPaid = price.stage === 'after' && price.until?.wording === 'first';
-      return when(minutesOf(price) > 0 && (price.stage === 'next' || isFirstPaid), tier(minutesOf(price), true));
+      return when(
+        minutesOf(price) > 0 && (price.stage === 'next' || price.until?.wording === 'next' || isFirstPaid),
+        tier(minutesOf(price), true),
+      );
     },
   },
   {
@@ -260,9 +264,14 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
       const isLong =
         minutesOf(price) > LONGEST_UNIT || (!price.length && (price.span === 'date' || price.span === 'day'));
       const running = runningRate(setting);
-      return isLong && !price.hours && !follows(price) && running && price.yen > running.yen
-        ? asCap(setting)
-        : undefined;
+      if (!isLong || price.hours || follows(price) || !running || price.yen <= running.yen) return undefined;
+      // 「1時間 200円」 over 「3時間 500円」 may as well be a table of tiers.
+      if (price.length && minutesOf(price) <= TIER_GROWTH * minutesOf(running))
+        setting.reading.confirm({
+          ...promptFor(setting, '最大料金と読みました。合っていますか？'),
+          id: `cap-${price.item.anchor.order}`,
+        });
+      return asCap(setting);
     },
   },
   { name: 'a rate', example: '30分 200円', apply: ({ price: { length } }) => length && rate(length.minutes) },

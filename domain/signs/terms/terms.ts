@@ -1,6 +1,6 @@
 import type { CapSpan, DayType, FlatSpan } from '@/domain/fees/rules';
 
-import type { Item } from '../labels/items';
+import { type Item, LONGEST_UNIT } from '../labels/items';
 import type { Reading } from '../weighing/reading';
 import type { Hours, Token } from '../words/tokens';
 
@@ -53,9 +53,6 @@ export interface Setting {
   bands: readonly Hours[];
   reading: Reading;
 }
-
-/** The longest unit that nobody would take for a cap's span. */
-export const LONGEST_UNIT = 120;
 
 /** A rate by the half hour or so, with no word of where in the stay it holds. */
 export const isPlainRate = ({ isCap, yen, length, until, over, stage }: Price): boolean =>

@@ -1,7 +1,7 @@
 /** Joins phrases that say one thing together. */
 import { decide, type Rule, when } from '../rules';
 import { is, isSilent, type Meaning, merge, type Token } from './tokens';
-import { MON_TO_FRI, plainDays, SATURDAY } from './week';
+import { EVERY_DAY, HOLIDAY, MON_TO_FRI, plainDays, SATURDAY } from './week';
 
 /** Two phrases, with the harmless words and the punctuation between them. */
 interface Pair {
@@ -57,7 +57,8 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
       const both = [pair.left, pair.right];
       const isOneWord =
         both.some((one) => one.kind === 'unknown') && both.every((one) => one.kind === 'unknown' || isLetter(one));
-      return when(touches(pair) && isOneWord, { kind: 'unknown' });
+      const startsList = is(pair.right, 'days') && is(pair.next, 'days');
+      return when(touches(pair) && isOneWord && !startsList, { kind: 'unknown' });
     },
   },
   {
@@ -91,6 +92,31 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
     apply: onDays((left, pair) => when(pair.right.text === '全日' && isInOneClause(pair), left)),
   },
   {
+    name: 'days with other days',
+    example: '平日(土曜含む) 30分 200円;休日 30分 100円',
+    apply: onDays((left, { right, between, next }) => {
+      if (!is(right, 'days') || between !== '(' || !is(next, 'also')) return undefined;
+      // 「月~金(祝日を含む)」 only says that a holiday follows its day of the week.
+      return right.days === HOLIDAY && left.text.includes('~') ? left : { ...left, days: left.days | right.days };
+    }),
+  },
+  {
+    name: 'days that are no different from the rest',
+    example: '30分 200円;24時間最大 900円;土日祝もOK',
+    apply: onDays((left, { right }) =>
+      when(right.kind === 'also', left.text.includes('(') ? left : plainDays(EVERY_DAY)),
+    ),
+  },
+  {
+    name: 'what is left once days are left out',
+    example: '30分 200円;土日祝を除く平日 当日最大 800円',
+    apply: onDays((left, pair) =>
+      left.sense === 'except' && is(pair.right, 'days') && touches(pair)
+        ? plainDays(pair.right.days & ~left.days)
+        : undefined,
+    ),
+  },
+  {
     name: 'days less other days',
     example: '30分 200円;月~金(祝日を除く) 24時間最大 900円',
     apply: onDays((left, { right, between, next }) =>
@@ -120,7 +146,10 @@ export const FOLDS: Rule<Pair, Meaning>[] = [
       is(right, 'days') &&
       (isOneList(left, right, between) ||
         (left.text.includes('(') && !between.includes(')') && right.days & ~left.days && !right.spaced))
-        ? { ...plainDays(listed(left) | listed(right)), sense: left.sense }
+        ? {
+            ...plainDays(left.days === MON_TO_FRI ? left.days | right.days : listed(left) | listed(right)),
+            sense: left.sense,
+          }
         : undefined,
     ),
   },

@@ -9,7 +9,7 @@ export const LENGTH =
   '(?:\\d\\d?時間(?:半|[0-5]?\\d分(?!ごと|毎))|\\d{1,3}(?:\\.5)?(?:時間| ?h(?:ours?|rs?)?(?![a-z]))|半時間|' +
   '\\d{1,4}(?:分間?| ?min(?:ute)?s?\\.?(?![a-z]))|\\d\\d?日間|[2-9]日(?=まで|以[内上]|を?[超越])|[1-4]週間)';
 
-function readLength(text: string): number {
+export function readLength(text: string): number {
   const [first = 0, second = 0] = (text.match(/\d+(\.5)?/g) ?? []).map(Number);
   if (text.includes('週間')) return first * 7 * DAY_MINUTES;
   if (/\d日/.test(text)) return first * DAY_MINUTES;
@@ -18,7 +18,7 @@ function readLength(text: string): number {
 
 const FIRST = '(?:最初|はじめ|初め|始め|初回|当初)の?';
 const EXCEEDS =
-  '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し|後|分)?|超)';
+  '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し?ます|し|後|分)?|超)';
 const LEAVING = '(?:の|に|で|での)?ご?(?:出庫|出場|退場|出車|精算)';
 
 const until =
@@ -46,6 +46,12 @@ export const LENGTH_PHRASES: Phrase[] = [
       return { kind: 'over', minutes, excess: true };
     },
     `(?:\\d\\d?(?:日|時間)目|翌日)(?:\\(${LENGTH}(?:超|以降|経過後)?\\))?(?:以降|以後|から|より)`,
+  ),
+  phrase(
+    'the nth hour',
+    '2時間目',
+    (text) => ({ kind: 'until', minutes: 60, wording: firstFigure(text) === 1 ? 'first' : 'next' }),
+    '\\d時間目',
   ),
   phrase(
     'the start of a range that has its unit at the end',
@@ -125,7 +131,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'a night',
     '1泊',
     { kind: 'span', span: 'overnight' },
-    `1泊${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊まり?|留め?置き?`,
+    `1泊${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊ま?り|留め?置き?`,
   ),
   phrase('at first', '初回', { kind: 'stage', stage: 'first' }, `${FIRST}|初日|1日目`),
   phrase('next', '次の', { kind: 'stage', stage: 'next' }, '次の', english('next')),
@@ -133,7 +139,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'afterwards',
     'それ以降',
     { kind: 'stage', stage: 'after' },
-    '(?:それ|これ)?(?:以降|以後)|その後|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分)|超過(?:後|分|時|料金)?|追加料金|延長(?:料金)?',
+    '(?:それ|これ)?(?:以降|以後)|その後|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分)|超過(?:後|分|時間?|料金)?|(?:その)?[超越]え[るた](?:時間|部?分)|追加料金|延長(?:料金)?',
     english('thereafter|(?:each )?additional|after that|then'),
   ),
 ];

@@ -20,8 +20,8 @@ export type Meaning =
   | { kind: 'noCap' }
   /** 30分, 30分ごと. */
   | { kind: 'length'; minutes: number; each: boolean }
-  /** 3時間まで, 最初の1時間, 30分以内, 30分以内の出庫. */
-  | { kind: 'until'; minutes: number; wording: 'upTo' | 'first' | 'within' | 'leaving' }
+  /** 3時間まで, 最初の1時間, 2時間目, 30分以内, 30分以内の出庫. */
+  | { kind: 'until'; minutes: number; wording: 'upTo' | 'first' | 'next' | 'within' | 'leaving' }
   /** 3時間を超えると, 4日目以降. `excess` is the wording that speaks only of the time beyond. */
   | { kind: 'over'; minutes: number; excess: boolean }
   /** `spelt` is 終日, where the sign prints no figures. */
@@ -34,10 +34,11 @@ export type Meaning =
   /** 当日, 1日, 1回, 1泊. */
   | { kind: 'span'; span: 'date' | 'day' | 'visit' | 'overnight' }
   | { kind: 'stage'; stage: 'first' | 'next' | 'after' }
-  | { kind: 'repeats'; repeats: boolean }
+  /** `after` is the length that the words name, as in 「24時間以降は通常料金」. */
+  | { kind: 'repeats'; repeats: boolean; after?: number }
   /** `usual` is what holds when nothing is special: 普通車, 一般, 通常期. */
   | { kind: 'case'; facet: Facet; usual: boolean }
-  | { kind: 'added' | 'backdated' | 'every' | 'except' | 'only' | 'none' }
+  | { kind: 'added' | 'also' | 'backdated' | 'every' | 'except' | 'only' | 'none' }
   | { kind: 'open' | 'close' | 'comma' | 'slash' }
   | { kind: 'harmless' | 'unknown' };
 

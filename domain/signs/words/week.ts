@@ -37,7 +37,7 @@ export const WEEK_PHRASES: Phrase[] = [
     'every day',
     '全曜日',
     plainDays(EVERY_DAY),
-    '全日|毎日|全曜日|曜日を?問わず|曜日に(?:かかわ|関わ)らず|^共通|(?:上記|それ)以外(?:の曜?日)?(?!の)|その他の曜?日',
+    '全日|毎日|全曜日|^共通|(?:上記|それ)以外(?:の曜?日)?(?!の)|その他の曜?日',
     english('every ?day|all days'),
   ),
   phrase('weekdays', '平日', plainDays(MON_TO_FRI), '平日|ウィークデ[ーイ]', english('weekdays?')),
@@ -50,5 +50,18 @@ export const WEEK_PHRASES: Phrase[] = [
   ),
   phrase('the weekend', '週末', plainDays(SATURDAY | SUNDAY), '週末', english('weekends?')),
   phrase('days off', '休日', { ...plainDays(SATURDAY | SUNDAY | HOLIDAY), loose: true }, '休祝?日'),
+  phrase(
+    'days with nothing between them',
+    '土日祝',
+    (text) =>
+      plainDays(
+        [...text.replace(/祝.*|休.*/, '')].reduce(
+          (days, letter) => days | (1 << LETTERS.indexOf(letter)),
+          /[祝休]/.test(text) ? HOLIDAY : 0,
+        ) | (text.includes('休') ? SUNDAY : 0),
+      ),
+    '(?<!料)(?:(?:金?土日|金土)(?![曜~-])(?:祝(?:祭?日)?)?|日祝(?:祭?日)?|土休日)',
+  ),
+  phrase('as well', '土曜も', { kind: 'also' }, '(?<=[日祝曜土金末])(?:で?も(?:含[むみめ])?|[をは]?含[むみめ])'),
   phrase('a day or a run of days', '月曜から金曜', readRun, `(?!金額|(?<=料)金)${DAY}(?:${DASH}${DAY}(?:まで)?)?`),
 ];
