@@ -2,7 +2,7 @@
 import { leftOf, rightOf } from '@/domain/text/layout';
 
 import { all, find, hasAnchor, is, isAnchor, saysCap, slotOf, type Token } from '../words/tokens';
-import { isProviso, leftEdge, placesOf, rightEdge, type Row } from './rows';
+import { isProviso, leftEdge, placesOf, rightEdge, type Row, TOUCH } from './rows';
 
 export interface Header {
   /** What stands over the row labels and holds for every column. */
@@ -24,7 +24,12 @@ const OFF_CENTRE = { panels: 0.35, table: 0.2 };
 const LONGEST_UNIT = 120;
 
 const isOnePiece = (tokens: readonly Token[]): boolean => tokens.every(({ piece }) => piece === tokens[0]?.piece);
-const isOneCell = (tokens: readonly Token[]): boolean => tokens.every(({ cell }) => cell === tokens[0]?.cell);
+/** Whether the writing runs on with no gap, as a line does that the reader cut in two. */
+const isUnbroken = (tokens: readonly Token[]): boolean =>
+  placesOf(tokens).every((place, at, places) => {
+    const before = places[at - 1];
+    return !before || before === place || leftOf(place) - rightOf(before) < TOUCH;
+  });
 const countPrices = (tokens: readonly Token[]): number => tokens.filter(isAnchor).length;
 const sharesSlot = (tokens: readonly Token[], token: Token): boolean =>
   tokens.some((other) => slotOf(other) === slotOf(token));
@@ -60,8 +65,22 @@ function loneCapHeader(cell: Token[], below: Row | undefined): Header | null {
   return isOverCap ? { corner: [], cells: [[], cell], centres: [rate.x, cap.x], panels: true } : null;
 }
 
-export function toHeader({ tokens }: Row, below: readonly Row[]): Header | null {
-  if (hasAnchor(tokens)) return null;
+function cellsOf({ tokens }: Row): Token[][] {
+  return [...new Set(tokens.map(({ cell }) => cell))].map((cell) => tokens.filter((token) => token.cell === cell));
+}
+
+/** Prices side by side, with their labels under them, are columns that have no header. */
+function unheaded(row: Row, below: readonly Row[]): Header | null {
+  const cells = cellsOf(row);
+  const end = below.findIndex((other) => cellsOf(other).length !== cells.length);
+  const foot = below.slice(0, end < 0 ? undefined : end).at(-1);
+  if (cells.length < 2 || !cells.every(hasAnchor) || !foot || hasAnchor(foot.tokens) || countPrices(below[end]?.tokens ?? []) > 1) return null;
+  return { corner: [], cells: cells.map(() => []), centres: cells.map((cell) => centreOf(cell, row.tokens)), panels: true };
+}
+
+export function toHeader(row: Row, below: readonly Row[]): Header | null {
+  const { tokens } = row;
+  if (hasAnchor(tokens)) return unheaded(row, below);
   const cells = headerCells(tokens);
   const [first = [], second = []] = cells;
   if (cells.length < 2) return loneCapHeader(first, below[0]);
@@ -117,7 +136,7 @@ function standsAlone(cut: Cut, header: Header, below: readonly Row[]): boolean {
   const hasPriceBelow = (column: number): boolean =>
     below.some((row) => hasAnchor(cutByPlace(row.tokens, header).cells[column] ?? []));
   return (
-    header.panels ||
+    header.panels || (cut.stub.length === 0 && cut.cells.every(({ length }) => length > 0) && !cut.cells.some(hasAnchor)) ||
     cut.cells.every(
       (cell, column) =>
         hasAnchor(cell) ||
@@ -132,7 +151,7 @@ function standsAlone(cut: Cut, header: Header, below: readonly Row[]): boolean {
 function isUnderHeader(cut: Cut, tokens: readonly Token[], header: Header): boolean {
   const column = cut.cells.findIndex(({ length }) => length > 0);
   const cell = cut.cells[column];
-  if (!cell || (isOneCell(tokens) && cut.stub.length > 0)) return false;
+  if (!cell || (isUnbroken(tokens) && cut.stub.length > 0)) return false;
   const offset = Math.abs(centreOf(cell, tokens) - (header.centres[column] ?? 0));
   return offset < spacingOf(header) * OFF_CENTRE[header.panels ? 'panels' : 'table'];
 }
@@ -143,7 +162,7 @@ export function cutRow({ tokens }: Row, header: Header, below: readonly Row[]): 
   const cut = cutByPlace(tokens, header);
   const prices = countPrices(tokens);
   const filled = cut.cells.filter(({ length }) => length > 0).length;
-  if (prices > 1 ? isOnePiece(tokens) : isOneCell(tokens) && filled > 1) return cutByShape(tokens, header);
+  if (prices > 1 ? isOnePiece(tokens) : isUnbroken(tokens) && filled > 1) return cutByShape(tokens, header);
   if (prices > 1) return cut.cells.filter(hasAnchor).length > 1 ? cut : (cutByShape(tokens, header) ?? cut);
   return (filled > 1 ? standsAlone(cut, header, below) : isUnderHeader(cut, tokens, header)) ? cut : null;
 }

@@ -28,6 +28,9 @@ export function toRows(statements: readonly Statement[]): Row[] {
   return rows;
 }
 
+/** Boxes that merely touch may overlap, or fall short, by this much. */
+export const TOUCH = 0.01;
+
 export const placesOf = (tokens: readonly Token[]): Place[] => tokens.flatMap(({ piece }) => piece.place ?? []);
 export const leftEdge = (tokens: readonly Token[]): number => Math.min(...placesOf(tokens).map(leftOf));
 export const rightEdge = (tokens: readonly Token[]): number => Math.max(...placesOf(tokens).map(rightOf));

@@ -3,13 +3,11 @@ import { leftOf, rightOf } from '@/domain/text/layout';
 import type { Place } from '@/domain/text/tilt';
 
 import { isAnchor, type Token } from '../words/tokens';
-import { leftEdge, placesOf, rightEdge, type Row } from './rows';
+import { leftEdge, placesOf, rightEdge, type Row, TOUCH } from './rows';
 
 const DEEPEST = 3;
 /** How far a label may sit from the middle of its rows, in row spacings. */
 const OFF_CENTRE = 0.35;
-/** Boxes that merely touch may overlap by this much. */
-const TOUCH = 0.01;
 
 const heightOf = (tokens: readonly Token[]): number =>
   placesOf(tokens).reduce((sum, { y }, _, { length }) => sum + y / length, 0);

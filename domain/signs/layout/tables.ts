@@ -46,7 +46,8 @@ class Table {
     this.columns = header.cells.map(() => []);
     for (const [index, row] of below.entries()) {
       const cut = this.cut(row, below.slice(index + 1, index + LOOK_AHEAD));
-      if (cut && hasAnchor(this.seen) && !header.panels && startsAnew(cut, this.seen)) break;
+      const headsPrices = below.slice(index, index + LOOK_AHEAD).some(({ tokens }) => tokens.filter(isAnchor).length > 1);
+      if (cut && headsPrices && hasAnchor(this.seen) && !header.panels && startsAnew(cut, this.seen)) break;
       if (cut) this.take(row, cut, index);
       else if (hasAnchor(row.tokens) || isProviso(row.tokens)) this.passed.push(...this.headings.splice(0), row);
       else this.headings.push(row);
@@ -104,9 +105,10 @@ export function takeTablesApart(rows: readonly Row[], depth = 0): Row[] {
   for (let index = 0; index < rows.length; index++) {
     const row = rows[index] as Row;
     const header = depth < DEEPEST && toHeader(row, rows.slice(index + 1, index + 1 + LOOK_AHEAD));
-    const [found, taken] = (header && readTable(header, row, rows.slice(index + 1), depth)) || [[row], 0];
+    const start = hasAnchor(row.tokens) ? index : index + 1;
+    const [found, taken] = (header && readTable(header, row, rows.slice(start), depth)) || [[row], index + 1 - start];
     result.push(...found);
-    index += taken;
+    index = start + taken - 1;
   }
   return result;
 }

@@ -23,7 +23,7 @@ const SUM_YEN = { min: 100, maxPerDay: 15_000 };
 const IDLE_CAP = 2;
 /** A unit this short is more likely 15分 or 25分 with a digit lost. */
 const SHORTEST_UNIT = 5;
-const WORKING_DAY = 8 * 60;
+const SHORTEST_DAYTIME = 5 * 60;
 const ODD_UNITS = [6, 8, 12, 16, 18, 24];
 const CAP_HOURS = [3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36, 48, 72, 96, 120, 168];
 
@@ -180,7 +180,7 @@ export const ODDITIES: Rule<Figure, true>[] = [
       const takesDaytime = ({ hours, days, yen, item: { anchor } }: Term): unknown =>
         hours &&
         holdsMinute(hours, NOON) &&
-        minutesIn(hours) >= WORKING_DAY &&
+        minutesIn(hours) >= SHORTEST_DAYTIME &&
         days === term.days &&
         yen > 0 &&
         !anchor.prose &&

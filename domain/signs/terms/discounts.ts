@@ -4,7 +4,7 @@ import { type Discount, DISCOUNT_LIMITS, NO_DISCOUNT } from '@/domain/fees/stay'
 import { isCalledCap, isFree, type Item, labelOf, tokensOf, wordsOf } from '../labels/items';
 import type { Statement } from '../sentences/statements';
 import type { Option, Reading } from '../weighing/reading';
-import { all, is } from '../words/tokens';
+import { all, is, writtenAs } from '../words/tokens';
 
 /** `inAll` minutes include whatever free time everybody gets. */
 export type Benefit = Discount & { inAll: boolean };
@@ -43,14 +43,13 @@ export function chooseDiscount(
   const rest = items.filter((item) => {
     const value = benefitOf(item, items);
     if (!value) return true;
+    const words = wordsOf({ ...item, labels: item.labels.filter(({ source }) => source !== 'inherited') });
     options.push({
       id: `price-${item.anchor.order}`,
-      label: wordsOf(item)
-        .map(({ written }) => written)
-        .join(' '),
+      label: writtenAs(words),
       value,
     });
-    about.push(...wordsOf(item));
+    about.push(...words);
     return false;
   });
   options.push(
