@@ -6,9 +6,9 @@ export interface Label {
   token: Token;
   /**
    * `boxed` comes from a table, `heading` from a row above, `leading` and `trailing` from either side of the price,
-   * and `inherited` from an earlier price.
+   * `inherited` from an earlier price, and `noted` from the small print.
    */
-  source: 'boxed' | 'heading' | 'leading' | 'trailing' | 'inherited';
+  source: 'boxed' | 'heading' | 'leading' | 'trailing' | 'inherited' | 'noted';
   /** The table column in which it stands. */
   column: string;
 }

@@ -65,8 +65,11 @@ function loneCapHeader(cell: Token[], below: Row | undefined): Header | null {
   return isOverCap ? { corner: [], cells: [[], cell], centres: [rate.x, cap.x], panels: true } : null;
 }
 
+/** Large prices may stand closer than a wide gap, and then each piece is a cell. */
 function cellsOf({ tokens }: Row): Token[][] {
-  return [...new Set(tokens.map(({ cell }) => cell))].map((cell) => tokens.filter((token) => token.cell === cell));
+  const hasWideGap = tokens.some(({ cell }) => cell !== tokens[0]?.cell);
+  const keyOf = (token: Token): unknown => (hasWideGap ? token.cell : token.piece);
+  return [...new Set(tokens.map(keyOf))].map((key) => tokens.filter((token) => keyOf(token) === key));
 }
 
 /** Prices side by side, with their labels under them, are columns that have no header. */
@@ -74,8 +77,20 @@ function unheaded(row: Row, below: readonly Row[]): Header | null {
   const cells = cellsOf(row);
   const end = below.findIndex((other) => cellsOf(other).length !== cells.length);
   const foot = below.slice(0, end < 0 ? undefined : end).at(-1);
-  if (cells.length < 2 || !cells.every(hasAnchor) || !foot || hasAnchor(foot.tokens) || countPrices(below[end]?.tokens ?? []) > 1) return null;
-  return { corner: [], cells: cells.map(() => []), centres: cells.map((cell) => centreOf(cell, row.tokens)), panels: true };
+  if (
+    cells.length < 2 ||
+    !cells.every(hasAnchor) ||
+    !foot ||
+    hasAnchor(foot.tokens) ||
+    countPrices(below[end]?.tokens ?? []) > 1
+  )
+    return null;
+  return {
+    corner: [],
+    cells: cells.map(() => []),
+    centres: cells.map((cell) => centreOf(cell, row.tokens)),
+    panels: true,
+  };
 }
 
 export function toHeader(row: Row, below: readonly Row[]): Header | null {
@@ -136,7 +151,8 @@ function standsAlone(cut: Cut, header: Header, below: readonly Row[]): boolean {
   const hasPriceBelow = (column: number): boolean =>
     below.some((row) => hasAnchor(cutByPlace(row.tokens, header).cells[column] ?? []));
   return (
-    header.panels || (cut.stub.length === 0 && cut.cells.every(({ length }) => length > 0) && !cut.cells.some(hasAnchor)) ||
+    header.panels ||
+    (cut.stub.length === 0 && cut.cells.every(({ length }) => length > 0) && !cut.cells.some(hasAnchor)) ||
     cut.cells.every(
       (cell, column) =>
         hasAnchor(cell) ||

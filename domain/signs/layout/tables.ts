@@ -46,7 +46,9 @@ class Table {
     this.columns = header.cells.map(() => []);
     for (const [index, row] of below.entries()) {
       const cut = this.cut(row, below.slice(index + 1, index + LOOK_AHEAD));
-      const headsPrices = below.slice(index, index + LOOK_AHEAD).some(({ tokens }) => tokens.filter(isAnchor).length > 1);
+      const headsPrices = below
+        .slice(index, index + LOOK_AHEAD)
+        .some(({ tokens }) => tokens.filter(isAnchor).length > 1);
       if (cut && headsPrices && hasAnchor(this.seen) && !header.panels && startsAnew(cut, this.seen)) break;
       if (cut) this.take(row, cut, index);
       else if (hasAnchor(row.tokens) || isProviso(row.tokens)) this.passed.push(...this.headings.splice(0), row);

@@ -38,7 +38,8 @@ function cutRow(row: Passage, index: number): Sentence[] {
 }
 
 const UNFINISHED = /(?:[はをがにでと]|^[^は]*、|は、|[^初め]の|場合|[\d時][~-])$/;
-const HOURS_HEADING = /^[(■●]?(?:営業|入出[庫場](?:可能)?|[入出]庫(?:可能)?|利用可能|開場|受付)時間\)?:?$/;
+const HOURS_HEADING =
+  /^[(■●]?(?:営業|入出[庫場](?:可能)?|[入出]庫(?:可能)?|利用可能|開場|受付|制限|最長駐車)時間\)?:?$|^時間制限駐車区間$/;
 const isOtherCharge = (text: string): boolean => PENALTIES.test(text) || CONTRACTS.test(text);
 const count = (text: string, mark: string): number => text.split(mark).length;
 
@@ -50,7 +51,7 @@ export const WRAPS: Rule<{ text: string; next: string }, boolean>[] = [
     apply: ({ text, next }) => when(/^[※*■●◆★]/.test(next) || /。$/.test(text), false),
   },
   {
-    name: 'opening hours follow their heading',
+    name: 'opening hours, or a limit, follow their heading',
     example: '30分 200円;営業時間;7:00~23:00',
     apply: ({ text, next }) => when(HOURS_HEADING.test(text), !/[円¥]/.test(next)),
   },

@@ -112,7 +112,8 @@ function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
   const isLabel = ({ text, row, tokens }: Statement): boolean => {
     if (pricedRows.has(row) || (tariffRows.has(row) && (row > firstRow || text.length <= LONGEST_LABEL))) return true;
     if (text.length > LONGEST_LABEL) return false;
-    const isAside = tokens.every(({ bracket }) => bracket?.shape === 'round') || (/^\d{1,2}$/.test(text) && pricedRows.has(row - 1));
+    const isAside =
+      tokens.every(({ bracket }) => bracket?.shape === 'round') || (/^\d{1,2}$/.test(text) && pricedRows.has(row - 1));
     return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || DAMAGED_LABEL.test(text));
   };
   return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));

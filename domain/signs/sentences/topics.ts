@@ -4,6 +4,7 @@ import { all, find, hasAnchor, is, type Kind, saysCap, type Token } from '../wor
 import type { Clause } from './clauses';
 import {
   CAR_PARK,
+  CASH,
   CONDITIONS,
   CONTRACTS,
   DISCOUNTS,
@@ -104,11 +105,11 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     },
   },
   {
-    name: 'a penalty or a contract',
+    name: 'a penalty, a contract or the coins that are taken',
     example: '30分 200円;駐車券紛失時は3,000円',
     apply: (subject) => {
       const { text, tokens } = subject;
-      const charge = [PENALTIES, CONTRACTS].find((pattern) => pattern.test(text));
+      const charge = [PENALTIES, CONTRACTS, CASH].find((pattern) => pattern.test(text));
       if (
         !charge ||
         opensWithPrice(text, charge) ||
@@ -117,7 +118,7 @@ export const TOPICS: Rule<Subject, Topic>[] = [
         /除[くき]|以外/.test(text)
       )
         return undefined;
-      return charge === CONTRACTS && saysCap(tokens) ? undefined : 'notice';
+      return charge !== PENALTIES && saysCap(tokens) ? undefined : 'notice';
     },
   },
   {
@@ -242,7 +243,7 @@ export const TOPICS: Rule<Subject, Topic>[] = [
       return when(
         isTimely ||
           isAboutMoney ||
-          /\d,\d{3}|\d:\d\d|限定|^\W?要|プラン|コース|^[※*](?!.*(?:ください|下さい|ます|ません))/.test(text),
+          /\d,\d{3}|\d[:時]|限定|^\W?要|プラン|コース|^[※*](?!.*(?:ください|下さい|ます|ません))/.test(text),
         'unclear',
       );
     },

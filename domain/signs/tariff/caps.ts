@@ -41,7 +41,13 @@ function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
   if (said) return said.repeats;
   const next = terms[terms.indexOf(cap) + 1];
   const resumes = next?.type === 'resume' || (next?.type === 'rate' && next.over?.minutes === lengthOf(cap));
-  if (resumes || cap.stage === 'first' || cap.until?.wording === 'first') return false;
+  if (
+    resumes ||
+    labelOf(cap.item, 'span')?.text.endsWith('限り') ||
+    cap.stage === 'first' ||
+    cap.until?.wording === 'first'
+  )
+    return false;
   return cap.length?.each || startOf(cap, terms) > 0 ? true : 'unknown';
 }
 

@@ -15,6 +15,7 @@ import { decide, type Rule, when } from '../rules';
 import type { Reading } from '../weighing/reading';
 import { all, find, is, type Kind, meaningOf, saysCap, type Token } from '../words/tokens';
 import { EVERY_DAY } from '../words/week';
+import { printedHours } from './dayparts';
 
 /** What notes say of the sign as a whole. */
 export interface SignFacts {
@@ -91,7 +92,8 @@ export const NOTES: Rule<Note, Effect>[] = [
     name: 'whether caps repeat',
     example: '30分 200円;24時間最大 900円;※最大料金は1回限り',
     apply: (note) => {
-      const repeats = all(note.tokens, 'repeats');
+      const said = all(note.tokens, 'repeats');
+      const repeats = said.every(({ implied }) => implied) ? said : said.filter(({ implied }) => !implied);
       if (
         new Set(repeats.map(meaningOf)).size !== 1 ||
         !holdsOnly(note, 'repeats', 'over', 'stage', 'only', 'days', ...SELECTORS)
@@ -103,7 +105,12 @@ export const NOTES: Rule<Note, Effect>[] = [
           repeats,
           note.caps.filter((cap) => labelOf(cap, 'days')?.days === days.days),
         );
-      return giveTo([...repeats, ...all(note.tokens, 'days')], targetsOf(note, false));
+      const targets = targetsOf(note, false);
+      // Past its hours, a cap for certain hours gives way to the rate every day.
+      const meant = repeats[0]?.implied
+        ? targets.filter((cap) => !labelOf(cap, 'daypart') && !printedHours(cap))
+        : targets;
+      return when(targets.length > 0, { give: [...repeats, ...all(note.tokens, 'days')], to: meant });
     },
   },
   {
@@ -191,21 +198,25 @@ function isCapInAllButName(item: Item): boolean {
   );
 }
 
+/** What a cap says of itself beats a note, and a plain word beats a hint. Two notes that disagree are asked about. */
+function give(token: Token, item: Item, reading: Reading): void {
+  const said = item.labels.find((label) => label.token.kind === 'repeats');
+  if (!is(token, 'repeats') || !said) item.labels.push({ token, source: 'noted', column: '' });
+  else if (said.source === 'noted' && !token.implied && meaningOf(said.token) !== meaningOf(token))
+    reading.unclear(token.order, [said.token, token], 0);
+}
+
 export function applyNotes(notes: readonly (readonly Token[])[], items: readonly Item[], reading: Reading): SignFacts {
   const facts: SignFacts = { backdated: false, definitions: [] };
   const caps = items.filter((item) => item.anchor.kind === 'price' && (isCalledCap(item) || isCapInAllButName(item)));
-  for (const tokens of notes) {
+  const isImplied = (tokens: readonly Token[]): boolean => all(tokens, 'repeats').every(({ implied }) => implied);
+  for (const tokens of [...notes.filter((note) => !isImplied(note)), ...notes.filter(isImplied)]) {
     const effect = decide(NOTES, { tokens, items, caps, reading });
     if (!effect) reading.unclear(tokens[0]?.order ?? 0, tokens);
     else if ('facts' in effect) {
       facts.backdated ||= effect.facts.backdated ?? false;
       facts.definitions.push(...(effect.facts.definitions ?? []));
-    } else {
-      for (const item of effect.to) {
-        const given = effect.give.filter((token) => token.kind !== 'repeats' || !labelOf(item, 'repeats'));
-        item.labels.push(...given.map((token) => ({ token, source: 'inherited', column: '' }) as const));
-      }
-    }
+    } else for (const item of effect.to) for (const token of effect.give) give(token, item, reading);
   }
   return facts;
 }

@@ -20,7 +20,12 @@ const repeats =
   (does: boolean): Phrase['read'] =>
   (text) => {
     const length = ANY_LENGTH.exec(text)?.[0];
-    return { kind: 'repeats', repeats: does, after: length ? readLength(length) : undefined };
+    return {
+      kind: 'repeats',
+      repeats: does,
+      implied: !does && /料金$/.test(text),
+      after: length ? readLength(length) : undefined,
+    };
   };
 
 /** These hold lengths and days of their own, so they are tried before those. */
@@ -31,7 +36,7 @@ export const REPEAT_PHRASES: Phrase[] = [
     repeats(false),
     `${REPEAT}(?:て|の|での)?(?:ご?(?:適用|利用))?${NOT}`,
     '(?:(?:入庫|駐車)?1回(?:の(?:入庫|駐車|ご?利用))?(?:につき|あたり)、?)?1[回度](?:限り|かぎり|のみ|だけ|きり|限定|限|適用)|初回(?:のみ|限り|限定|だけ)|(?:初日|1日目|入庫当?日)(?:のみ|限り|だけ)',
-    `(?:${LENGTH}を?|それ|2日目|翌日)?(?:以降|以後|経過後|超過後|超過分|適用後|超えた(?:場合|分)|超えると|過ぎると|過ぎた(?:場合|分))の?(?:駐車)?は?、?${BASE_RATE}(?![:(]?[\\d¥])`,
+    `(?:(?:${LENGTH}|(?:適用|設定)時間帯?|(?:24|0)時)を?|それ|2日目|翌日)?(?:以降|以後|経過後|超過後|超過分|適用後|超えた(?:場合|分)|(?:超え|過ぎ)(?:る|ます)と|過ぎた(?:場合|分))の?(?:駐車)?は?、?${BASE_RATE}(?![:(]?[\\d¥])`,
     `(?:初回|最初|はじめ)の?(?:${LENGTH}|1日|1回)(?:のみ|限り|だけ)|(?:2日目|翌日)からは?${BASE_RATE}`,
     english('one time only|once only|only once|once|non-?repeating|no repeats?|(?:does )?not repeat(?:ed)?'),
   ),
@@ -41,7 +46,7 @@ export const REPEAT_PHRASES: Phrase[] = [
     repeats(true),
     `(?:以[降後]も?、?)?(?:${LENGTH}${EACH}に?|同(?:額|料金)を?)?${REPEAT}(?:され(?=ます))?`,
     `(?:以降|以後)も?、?${LENGTH}${EACH}に?同(?:額|料金|様)`,
-    `(?:(?:日付[をが](?:またぐ|越える|変わる)|${LENGTH}を(?:過ぎる|超える))と、?)?(?:再度?|再び|改めて)(?:最大料金[がを])?(?:適用|加算)|何[回度日]でも|連日|連続適用|継続適用|回数(?:制限なし|無制限)`,
+    `(?:(?:日付[をが](?:またぐ|越える|変わる)|${LENGTH}を(?:過ぎる|超える))と、?)?(?:再度?|再び|改めて)(?:最大料金[がを])?(?:適用|加算)|翌日も(?=最大料金)|何[回度日]でも|連日|連続適用|継続適用|回数(?:制限なし|無制限)`,
     english('repeat(?:s|ed|edly|ing|able)?'),
   ),
   phrase(
@@ -60,7 +65,7 @@ export const MONEY_PHRASES: Phrase[] = [
     'free',
     '無料',
     { kind: 'price', yen: 0, form: 'plain' },
-    '無料(?:開放|サービス)?|(?:料金|課金)は?(?:かかりません|不要|発生しません)|(?<=(?:分|時間)間?(?:まで|分)?の?(?:駐車)?)サービス(?!券)',
+    '無料(?:開放|サービス)?|(?:料金|課金)は?(?:かかりません|不要|発生しません|され?ません|しません|いただきません)|(?<=(?:分|時間)間?(?:まで|分)?の?(?:駐車)?)サービス(?!券)',
     english('free(?: of charge)?'),
   ),
   phrase(
@@ -84,7 +89,7 @@ export const MONEY_PHRASES: Phrase[] = [
     { kind: 'role', role: 'rate' },
     '(?:通常|基本|時間|普通|時間貸し?|時間制)(?:駐車|時間)?料金|通常|基本',
   ),
-  phrase('on top', '加算', { kind: 'added' }, '加算|追加|積み?上げ|増し?|プラス|さらに|更に|\\+'),
+  phrase('on top', '加算', { kind: 'added' }, '加算|加え[たる]?|追加|積み?上げ|増し?|プラス|さらに|更に|\\+'),
   phrase('all of them', 'いずれも', { kind: 'every' }, 'いずれも|どちらも|ともに?|共に|それぞれ'),
   phrase(
     'except',

@@ -34,8 +34,8 @@ export type Meaning =
   /** 当日, 1日, 1回, 1泊. */
   | { kind: 'span'; span: 'date' | 'day' | 'visit' | 'overnight' }
   | { kind: 'stage'; stage: 'first' | 'next' | 'after' }
-  /** `after` is the length that the words name, as in 「24時間以降は通常料金」. */
-  | { kind: 'repeats'; repeats: boolean; after?: number }
+  /** 「24時間以降は通常料金」 names a length, `after`, and only implies that the cap holds once. */
+  | { kind: 'repeats'; repeats: boolean; after?: number; implied: boolean }
   /** `usual` is what holds when nothing is special: 普通車, 一般, 通常期. */
   | { kind: 'case'; facet: Facet; usual: boolean }
   | { kind: 'added' | 'also' | 'backdated' | 'every' | 'except' | 'only' | 'none' }
