@@ -57,10 +57,11 @@ export interface Leaving {
 const snap = (at: number, now: number): number =>
   Math.max(Math.round(at / SNAP_MS), Math.ceil(now / SNAP_MS)) * SNAP_MS;
 
-/** The driver's own leave-by time, or else about an hour ahead, within the limit. */
+/** The driver's own leave-by time (now, once that has passed), or else about an hour ahead, within the limit. */
 function firstPick(times: readonly LeaveBy[], now: number): number {
-  const next = times.find(({ at }) => at > now);
-  return next?.kind === 'chosen' ? next.at : Math.min(snap(now + HOUR_MS, now), next?.at ?? Infinity);
+  const [first] = times;
+  const at = first?.kind === 'chosen' ? first.at : Math.min(snap(now + HOUR_MS, now), limitOf(times));
+  return Math.max(at, now);
 }
 
 export function useLeaving(record: SessionRecord): Leaving {
@@ -108,10 +109,10 @@ export function useLeaving(record: SessionRecord): Leaving {
     limit,
     leaveBy: leaveByAt(times, now),
     async choose(chosen) {
-      if (chosen !== null) pick(chosen);
       // The limit sets itself, and follows a corrected start as a copy of it would not.
       const own = chosen !== null && chosen < limit ? chosen : null;
-      await retrying(dialogs, () => setLeaveBy(runtime, session.id, own));
+      const saved = await retrying(dialogs, () => setLeaveBy(runtime, session.id, own));
+      if (saved && chosen !== null) pick(chosen);
     },
   };
 }

@@ -27,11 +27,11 @@ export function Disclaimer(): ReactElement {
 interface Props {
   label: string;
   amount: Figures;
-  /** Stands at the end of the label's row, unless the other reading of an unsettled cap does. */
+  /** Stands at the end of the label's row. */
   aside?: string;
 }
 
-/** An amount at its largest, over the disclaimer. */
+/** An amount at its largest, beside the other reading of an unsettled cap and over the disclaimer. */
 export function Amount({ label, amount, aside }: Props): ReactElement {
   const figure = describeAmount(amount);
   const { onceYen } = amount;
@@ -41,20 +41,22 @@ export function Amount({ label, amount, aside }: Props): ReactElement {
         <Txt size="caption" heavy tone="muted" className="shrink">
           {label}
         </Txt>
-        {onceYen !== null && (
-          <Txt size="caption" heavy tone="warn">
-            {`1回限りなら ${formatYen(onceYen)}`}
-          </Txt>
-        )}
-        {onceYen === null && aside ? (
+        {aside ? (
           <Txt size="caption" tone="muted" numberOfLines={1} className="flex-1 text-right">
             {aside}
           </Txt>
         ) : null}
       </View>
-      <Txt testID="amount" size={figure.length > HERO_LENGTH ? 'figure' : 'hero'} heavy className="-mt-0.5 mb-0.5">
-        {figure}
-      </Txt>
+      <View className="-mt-0.5 mb-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Txt testID="amount" size={onceYen !== null || figure.length > HERO_LENGTH ? 'figure' : 'hero'} heavy>
+          {figure}
+        </Txt>
+        {onceYen !== null && (
+          <Txt size="small" heavy tone="warn">
+            {`1回限りなら\n${formatYen(onceYen)}`}
+          </Txt>
+        )}
+      </View>
       <Disclaimer />
     </View>
   );

@@ -10,31 +10,32 @@ import { formatMoment } from '@/utils/format';
 
 import { ProspectLine } from './Prospects';
 
-/** Fee details' footer: the stay's leave-by time, and the way to make the time being tried into it. */
+/** Fee details' footer: the way to make the time being tried the leave-by time, or else the one that is set. */
 export function LeaveByBar({ leaving }: { leaving: Leaving }): ReactElement {
   const { now, tried, limit, leaveBy, choose } = leaving;
   const [lead] = useReminderLead();
-  const offered = tried && tried.at !== leaveBy?.at && tried.at > now && tried.at <= limit ? tried.at : null;
+  if (tried && tried.at !== leaveBy?.at && tried.at > now && tried.at <= limit) {
+    const label = `${formatMoment(tried.at, now)}を出庫時刻にする`;
+    return <ActionButton icon="alarm" label={label} onPress={() => choose(tried.at)} />;
+  }
+  if (!leaveBy) {
+    return (
+      <Txt size="small" tone="muted" className="min-h-13">
+        この先の時刻を選ぶと、出庫時刻にできます。
+      </Txt>
+    );
+  }
   return (
-    <>
-      {leaveBy && (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ProspectLine lead prospect={leaveByProspect(leaveBy, now)} />
-            <Txt size="caption" tone="muted">
-              {lead === null ? 'お知らせは設定でオフになっています' : `お知らせは${lead}分前です`}
-            </Txt>
-          </View>
-          {leaveBy.kind === 'chosen' && <ActionButton look="soft" label="解除" onPress={() => choose(null)} />}
-        </View>
-      )}
-      {offered !== null && (
-        <ActionButton
-          icon="alarm"
-          label={`${formatMoment(offered, now)}を出庫時刻にする`}
-          onPress={() => choose(offered)}
-        />
-      )}
-    </>
+    <View className="min-h-13 flex-row items-center gap-2">
+      <View className="flex-1">
+        <ProspectLine prospect={leaveByProspect(leaveBy, now)} />
+        {leaveBy.at > now && (
+          <Txt size="barLabel" tone="muted">
+            {lead === null ? 'お知らせは設定でオフです' : `お知らせは${lead}分前です`}
+          </Txt>
+        )}
+      </View>
+      {leaveBy.kind === 'chosen' && <ActionButton look="soft" label="解除" onPress={() => choose(null)} />}
+    </View>
   );
 }

@@ -20,7 +20,7 @@ export function NoAmountNotice({ record, why }: { record: SessionRecord; why: No
   const editorLabel = EDITOR_LABELS[why.reason];
   const detail =
     why.reason === 'gap'
-      ? `${describeDays(why.gap.dayType)}の、この時間帯の料金が必要です。`
+      ? `${describeDays(why.gap.dayType)}のこの時間帯の料金が必要です。`
       : record.plan?.unsupportedNote;
   return (
     <Notice look="warn" icon="alert-circle" title={describeNoAmount(why)}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Amount, CURRENT_FEE } from '@/components/fees/Amount';
+import { Amount, CURRENT_FEE, FeeCaveats } from '@/components/fees/Amount';
 import { Prospects } from '@/components/fees/Prospects';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
@@ -19,7 +19,7 @@ import { useRunningFee } from '@/hooks/useRunningFee';
 import { Stopwatch } from './Stopwatch';
 
 function Parked({ record }: { record: SessionRecord }): ReactElement {
-  const { amount, prospects } = useRunningFee(record);
+  const { amount, prospects, followsEntryDay } = useRunningFee(record);
   const spot = describeSpot(record.session);
   return (
     <View className="gap-2">
@@ -28,7 +28,10 @@ function Parked({ record }: { record: SessionRecord }): ReactElement {
           駐車中 <Stopwatch startedAt={record.session.startedAt} size="small" />
         </Txt>
         {'yen' in amount ? (
-          <Amount label={CURRENT_FEE} amount={amount} />
+          <>
+            <Amount label={CURRENT_FEE} amount={amount} />
+            <FeeCaveats brief note={record.plan?.unsupportedNote ?? ''} followsEntryDay={followsEntryDay} />
+          </>
         ) : (
           <Txt size="title" heavy tone="muted">
             {describeNoAmount(amount)}
