@@ -74,8 +74,14 @@ export function useLeaving(record: SessionRecord): Leaving {
   const limit = limitOf(times);
   const [range, setRange] = useState<ChartRange>(CHART_RANGES[0]);
   const [rungCount, setRungCount] = useState(FIRST_RUNGS);
-  const [picked, pick] = useState<number | null>(() => firstPick(times, now));
-  const at = leavingTime(picked, now);
+  const [{ picked, pickedAt }, setPick] = useState(() => ({
+    picked: firstPick(times, now) as number | null,
+    pickedAt: now,
+  }));
+  const pick = (time: number | null): void => setPick({ picked: time, pickedAt: now });
+  // What a pick means is settled when it is made: one that the clock then overtakes is now, and not tomorrow.
+  const meant = leavingTime(picked, pickedAt);
+  const at = meant === null ? null : Math.max(meant, now);
 
   const { outlook, ladder } = useMemo(() => {
     const ahead = feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: Infinity });

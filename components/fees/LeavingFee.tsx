@@ -11,7 +11,7 @@ import { CHART_RANGES } from '@/domain/feeChart';
 import { describeNoAmount } from '@/domain/fees/describe';
 import type { Leaving } from '@/hooks/useLeaving';
 import { formatMoment } from '@/utils/format';
-import { MINUTE_MS } from '@/utils/jst';
+import { DAY_MS, MINUTE_MS } from '@/utils/jst';
 
 import { Amount, FeeCaveats } from './Amount';
 import { StepChart } from './StepChart';
@@ -57,7 +57,7 @@ function TimeFields({ leaving: { now, picked, tried, pick, pickNear } }: { leavi
         ))}
       </View>
       <MomentField value={picked} now={now} onChange={pick} />
-      {tried && picked !== null && tried.at - picked >= MINUTE_MS && (
+      {tried && picked !== null && tried.at - picked === DAY_MS && (
         <Txt size="small" tone="muted">{`今日は過ぎたので、${formatMoment(tried.at, now)}とします。`}</Txt>
       )}
     </>

@@ -56,3 +56,13 @@ test('the ticking stopwatch never runs the engine', async () => {
   await wait(20 * SECOND_MS);
   expect(estimateFee).toHaveBeenCalled();
 });
+
+test('a time being tried that the clock overtakes stays today', async () => {
+  await parkAt('2027-01-06 14:00');
+  await quickPlan('30', '200');
+  await tap('この先の料金・内訳');
+  expect(screen.getByText('15:00に出庫すると')).toBeOnTheScreen();
+  jest.setSystemTime(jst('2027-01-06 15:20:30'));
+  await wait(SECOND_MS);
+  expect(screen.getByText('15:20に出庫すると')).toBeOnTheScreen();
+});
