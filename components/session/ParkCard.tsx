@@ -71,10 +71,10 @@ export function ParkCard({ active }: { active: SessionRecord | null }): ReactEle
           <Tappable
             once
             onPress={parkHere}
-            className="min-h-36 items-center justify-center gap-1 rounded-[24px] bg-action p-4"
+            className="min-h-36 items-center justify-center gap-1 rounded-[24px] border-2 border-action bg-ink p-4"
           >
-            <Icon name="car-sport" size={48} tone="on-action" />
-            <Txt size="headline" heavy tone="on-action">
+            <Icon name="car-sport" size={48} tone="gold" />
+            <Txt size="headline" heavy tone="gold">
               {PARK_HERE}
             </Txt>
           </Tappable>
