@@ -4,9 +4,10 @@ import type { Discount } from '@/domain/fees/stay';
 
 import { attachLabels } from './labels/attach';
 import type { LabelChunk, PriceChunk } from './labels/chunks';
-import { spreadMeasures, spreadRoles } from './labels/ellipsis';
+import { spreadMeasures } from './labels/ellipsis';
 import { isPlainlyRate, labelOf } from './labels/items';
-import { spreadScopes } from './labels/scopes';
+import { spreadScopes } from './labels/reaches';
+import { spreadRoles } from './labels/roles';
 import type { Statement } from './sentences/statements';
 import type { Topic } from './sentences/topics';
 import { assemble, type Assembled } from './tariff/assemble';

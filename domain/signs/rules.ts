@@ -6,6 +6,9 @@ export interface Rule<Subject, Verdict> {
   apply: (subject: Subject) => Verdict | undefined;
 }
 
+/** Gives each rule of a table its types. */
+export const table = <Subject, Verdict>(rules: Rule<Subject, Verdict>[]): readonly Rule<Subject, Verdict>[] => rules;
+
 /** The verdict of the first rule that has one. */
 export function decide<Subject, Verdict>(
   rules: readonly Rule<Subject, Verdict>[],

@@ -50,3 +50,6 @@ export const expandCase = ({ id, sign, tariff, mayAsk }, tilt = 0) => ({
   lines: drawGrid(sign, tilt).reverse(),
   expect: tariff === 'stop' ? { stop: 'cannot be drafted unasked' } : { plan: toPlan(tariff), mayAsk },
 });
+
+/** Lines in reading order, or drawn with boxes if the sign has cells. */
+export const toLines = (sign) => (sign.includes('|') ? drawGrid(sign) : sign.split(';').map((text) => ({ text })));

@@ -3,10 +3,8 @@ import { readSign } from '@/domain/signs/readSign';
 
 import { readCases } from '../support/cases';
 import { opening, period, plan, rollingCap } from '../support/plans';
-import { drawGrid, expandCase } from './cases';
+import { drawGrid, expandCase, toLines } from './cases';
 import { scoreDraft } from './score';
-
-const toLines = (sign) => sign.split(';').map((text) => ({ text }));
 
 test.each([
   ...['signs', 'signs-hard', 'blind-signs'].flatMap((set) => readCases(`${set}.jsonl`)),

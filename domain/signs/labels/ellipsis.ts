@@ -1,10 +1,9 @@
-/** What a price leaves unsaid because the one before has said it: that it is a cap, and for how long. */
+/** What a price leaves unsaid because the one before has said it: the stretch that it is for. */
 import { lastsAllDay } from '@/domain/fees/periods';
 
-import { decide, type Rule, when } from '../rules';
-import { COST, type Reading } from '../weighing/reading';
+import { decide, table, when } from '../rules';
 import { is, type Kind, PAUSE, type Token } from '../words/tokens';
-import { isCalledCap, isFree, isMeasured, isPlainlyRate, type Item, type Label, labelOf, quoteItem } from './items';
+import { inherit, isCalledCap, isFree, isMeasured, type Item, type Label, labelOf } from './items';
 
 interface Ellipsis {
   item: Item;
@@ -31,7 +30,7 @@ function measureSource({ model, earlier }: Ellipsis): Label | undefined {
 }
 
 /** Whether a price takes its model's measure unasked (true), only if the driver says so (false), or not at all. */
-export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
+export const ELLIPSES = table<Ellipsis, boolean | 'none'>([
   {
     name: 'a price that is set against nothing borrows nothing',
     example: '30分 200円;300円',
@@ -87,10 +86,7 @@ export const ELLIPSES: Rule<Ellipsis, boolean | 'none'>[] = [
     apply: ({ item }) => when(hasOwn(item, ...TIMES), 'none'),
   },
   { name: 'any other unit is not borrowed unasked', example: '平日 30分 200円;土日祝 300円', apply: () => false },
-];
-
-const inherit = (item: Item, labels: readonly Label[]): number =>
-  item.labels.unshift(...labels.map((label) => ({ ...label, source: 'inherited' as const })));
+]);
 
 function borrowMeasure(item: Item, earlier: readonly Item[]): void {
   const isCap = isCalledCap(item);
@@ -98,7 +94,7 @@ function borrowMeasure(item: Item, earlier: readonly Item[]): void {
     isMeasured(item) ||
     isFree(item) ||
     item.anchor.kind === 'noCap' ||
-    labelOf(item, 'over') ||
+    labelOf(item, 'over', 'added') ||
     (isCap && hasTime(item))
   )
     return;
@@ -128,57 +124,6 @@ function borrowFromNext(item: Item, next: Item | undefined): void {
         source === 'trailing' && token.bracket && (is(token, 'length', 'until', 'span', 'repeats') || isTime(token)),
     ),
   );
-}
-
-/** A price that could be a cap is one if the price before it is, as under a 最大料金 heading. */
-function borrowRole(item: Item, last: Item, reading: Reading): void {
-  if (labelOf(item, 'role') || labelOf(last, 'role')?.role !== 'cap' || isFree(item) || item.anchor.kind === 'noCap')
-    return;
-  const span = labelOf(item, 'span')?.span;
-  const isHeaded = last.labels.some(
-    ({ token, source }) =>
-      token.kind === 'role' && (source === 'heading' || source === 'inherited') && token.row !== last.anchor.row,
-  );
-  const minutes = labelOf(item, 'length', 'until')?.minutes ?? Infinity;
-  if (span === 'visit' || span === 'overnight' || (isPlainlyRate(item) && !(isHeaded && minutes > 60))) return;
-  const isSure = isHeaded || !hasOwn(item, ...TIMES);
-  const prompt = {
-    id: `role-${item.anchor.order}`,
-    about: [item.anchor],
-    text: (): string => `「${quoteItem(item)}」は最大料金ですか？`,
-  };
-  const options = [
-    { id: 'cap', label: '最大料金', value: true },
-    { id: 'flat', label: '一律の料金', value: false, cost: COST.unlikely },
-  ];
-  if (!isSure && !reading.weigh(prompt, options)) return;
-  inherit(
-    item,
-    last.labels.filter(({ token }) => token.kind === 'role'),
-  );
-}
-
-/** Which prices are caps. This comes before the scopes, which reach caps and rates differently. */
-export function spreadRoles(items: readonly Item[], reading: Reading): void {
-  items.forEach((item, at) => {
-    const last = items[at - 1];
-    if (
-      !last ||
-      (last.row.column !== item.row.column &&
-        last.labels.some(({ token, source }) => token.kind === 'role' && source === 'boxed'))
-    )
-      return;
-    borrowRole(item, last, reading);
-    const heading = last.labels.filter(
-      ({ token, source }) => token.kind === 'repeats' && token.row !== last.anchor.row && source !== 'trailing',
-    );
-    if (
-      isCalledCap(item) &&
-      !labelOf(item, 'repeats') &&
-      !item.labels.some(({ token, source }) => token.kind === 'role' && source === 'heading')
-    )
-      inherit(item, heading);
-  });
 }
 
 export function spreadMeasures(items: readonly Item[]): void {

@@ -1,6 +1,6 @@
 /** A price, with the labels that have been found for it. */
 import type { Row } from '../layout/rows';
-import { type Anchor, find, is, type Kind, type Pause, saysCap, slotOf, type Token } from '../words/tokens';
+import { type Anchor, is, type Kind, type Pause, saysCap, slotOf, type Token, writtenAs } from '../words/tokens';
 
 export interface Label {
   token: Token;
@@ -38,20 +38,30 @@ export function labelOf<K extends Kind>({ labels }: Item, ...kinds: K[]): Token<
   return undefined;
 }
 
+/** The length that its price is for; infinite if it names none. */
+export const lengthOf = (item: Item): number => labelOf(item, 'length', 'until')?.minutes ?? Infinity;
+
+/** Whether its price is for a date, or for 1日. */
+export const isDaily = (item: Item): boolean => ['date', 'day'].includes(labelOf(item, 'span')?.span ?? '');
+
+export function inherit(item: Item, labels: readonly Label[]): void {
+  item.labels.unshift(...labels.map((label) => ({ ...label, source: 'inherited' as const })));
+}
+
 export const inSlot = ({ labels }: Item, token: Token): Label | undefined =>
   labels.find((label) => slotOf(label.token) === slotOf(token));
 
 export const isCalledCap = (item: Item): boolean =>
   item.anchor.kind === 'noCap' || labelOf(item, 'role')?.role === 'cap';
 
+export const yenOf = ({ anchor }: Item): number => (anchor.kind === 'price' ? anchor.yen : 0);
+
 export const isFree = ({ anchor }: Item): boolean => anchor.kind === 'price' && anchor.yen === 0;
 
 /** Whether its own words make it a rate or free time, which no 最大料金 nearby can turn into a cap. */
 export function isPlainlyRate(item: Item): boolean {
-  const tokens = tokensOf(item);
-  if (saysCap(tokens)) return false;
-  const minutes = find(tokens, 'length', 'until')?.minutes ?? Infinity;
-  return isFree(item) || minutes <= LONGEST_UNIT || labelOf(item, 'role')?.role === 'rate';
+  if (saysCap(tokensOf(item))) return false;
+  return isFree(item) || lengthOf(item) <= LONGEST_UNIT || labelOf(item, 'role')?.role === 'rate';
 }
 
 /** Whether it says what stretch of the stay its price is for. */
@@ -62,7 +72,4 @@ export const wordsOf = (item: Item): Token[] => [item.anchor, ...tokensOf(item)]
 
 /** The price with the words that stand beside it, as the driver sees them. */
 export const quoteItem = (item: Item): string =>
-  [item.anchor, ...item.labels.filter(({ source }) => source === 'leading').map(({ token }) => token)]
-    .sort((a, b) => a.order - b.order)
-    .map(({ written }) => written)
-    .join(' ');
+  writtenAs(wordsOf({ ...item, labels: item.labels.filter(({ source }) => source === 'leading') }));

@@ -3,7 +3,7 @@ import type { Piece } from '@/domain/text/layout';
 import { normaliseRow } from '@/domain/text/normalise';
 import { concat, type Passage, slice } from '@/domain/text/passage';
 
-import { decide, type Rule, when } from '../rules';
+import { decide, table, when } from '../rules';
 import { CONTRACTS, PENALTIES } from './subjects';
 
 export interface Sentence {
@@ -44,7 +44,7 @@ const isOtherCharge = (text: string): boolean => PENALTIES.test(text) || CONTRAC
 const count = (text: string, mark: string): number => text.split(mark).length;
 
 /** Whether `next` carries on the sentence `text`. */
-export const WRAPS: Rule<{ text: string; next: string }, boolean>[] = [
+export const WRAPS = table<{ text: string; next: string }, boolean>([
   {
     name: 'a full stop or a bullet parts them',
     example: '30分 200円;※領収書は出ません',
@@ -77,7 +77,7 @@ export const WRAPS: Rule<{ text: string; next: string }, boolean>[] = [
     example: '30分 200円;土日祝は;30分 300円',
     apply: ({ text }) => when(UNFINISHED.test(text) && !/(?:ごと|毎)に$|ごと$|まで$/.test(text), true),
   },
-];
+]);
 
 export function toSentences(rows: readonly Piece[][]): Sentence[] {
   const sentences: Sentence[] = [];

@@ -36,7 +36,7 @@ export const SMALL_PRINT = [
 /** Subjects that may name a time, a day or a vehicle without changing the fee, with the phrases that each accounts for. */
 export const NOTICES: [subject: RegExp, accountsFor: Kind[]][] = [
   [
-    /営業|開場|閉場|閉鎖|閉門|開門|休業|休館|休場|休園|休み|定休|受付|利用(?:可能)?時間|供用時間|入出[庫場]|[入出][庫場](?:可能|時間|は?でき|不可|のみ)|\d.*利用(?:は?でき|いただけ)ません|\d.*利用不可|問い?合|コールセンター|管理人|係員|open|closed/,
+    /営業|開場|閉場|閉鎖|閉門|開門|休業|休館|休場|休園|休み|定休|受付|利用(?:可能)?時間|供用時間|入出[庫場]|[入出][庫場](?:可能|時間|は?でき|不可|のみ)|\d.{0,20}利用(?:は?でき|いただけ)ません|\d.{0,20}利用不可|問い?合|コールセンター|管理人|係員|open|closed/,
     ['hours', 'days', 'daypart', 'length', 'stage', 'case', 'span'],
   ],
   [/(?:ロック|フラップ)板?|精算後|出庫して|ゲート/, ['length', 'until', 'over']],

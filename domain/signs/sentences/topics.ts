@@ -1,5 +1,5 @@
 /** What a sentence or a clause is about. */
-import { type Rule, when } from '../rules';
+import { table, when } from '../rules';
 import { all, find, hasAnchor, is, type Kind, saysCap, type Token } from '../words/tokens';
 import type { Clause } from './clauses';
 import {
@@ -95,7 +95,7 @@ function isNote({ text, tokens, besidePrice }: Subject): boolean {
   return Boolean(find(tokens, 'repeats')) && !saysCap(tokens) && tokens.every(({ bracket }) => !bracket);
 }
 
-export const TOPICS: Rule<Subject, Topic>[] = [
+export const TOPICS = table<Subject, Topic>([
   {
     name: 'a worked example, or other standard small print',
     example: '30分 200円;料金は予告なく変更する場合があります',
@@ -214,7 +214,7 @@ export const TOPICS: Rule<Subject, Topic>[] = [
   { name: 'labels', example: '平日;30分 200円', apply: (subject) => when(isUnderstood(subject), 'tariff') },
   {
     name: "the car park's name",
-    example: 'さくら町第2パーキング;30分 200円',
+    example: 'さくら町パーキング;30分 200円',
     apply: ({ text, tokens, besidePrice }) => {
       const isPlain = tokens.every(
         (token) => is(token, 'unknown') || (is(token, 'case') && token.facet === 'place') || token.text.length === 1,
@@ -258,4 +258,4 @@ export const TOPICS: Rule<Subject, Topic>[] = [
     example: '30分 200円;謎の 夜間;60分 100円',
     apply: ({ tokens }) => when(find(tokens, 'case', 'daypart'), 'tariff'),
   },
-];
+]);

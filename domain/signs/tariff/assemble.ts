@@ -4,15 +4,15 @@ import { BLANK_RULES, type DayType, type FeeRules, PLAN_LIMITS } from '@/domain/
 import { linesOf } from '@/domain/text/passage';
 
 import type { RowSource, SignDraft } from '../draft';
-import { wordsOf } from '../labels/items';
+import { tokensOf, wordsOf } from '../labels/items';
 import type { Price, Term } from '../terms/terms';
 import type { Reading } from '../weighing/reading';
-import type { Hours } from '../words/tokens';
+import { all, type Hours } from '../words/tokens';
 import { readCaps } from './caps';
 import { fillGaps } from './gaps';
 import { type Rate, readLadder } from './ladder';
 import { type PeriodRow, readPeriods } from './periods';
-import { checkFigures, isWithinLimits } from './plausibility';
+import { checkFigures } from './plausibility';
 import { daySets, type Drafted, joinDays } from './rivals';
 
 export interface Assembled {
@@ -40,6 +40,19 @@ function sourceNamer(): (row: Drafted<unknown>) => RowSource {
     counts.set(name, (counts.get(name) ?? 0) + 1);
     return { id: `${name}-${counts.get(name)}`, lines: linesOf(prices.flatMap(({ item }) => wordsOf(item))) };
   };
+}
+
+/** Whether a plan can hold the term at all. */
+function isWithinLimits(term: Term): boolean {
+  const longest = Math.max(0, ...all(tokensOf(term.item), 'length', 'until', 'over').map(({ minutes }) => minutes));
+  if (term.type === 'free') return term.minutes <= PLAN_LIMITS.freeMinutes.max;
+  if (
+    term.type === 'rate' &&
+    typeof term.unit === 'number' &&
+    (term.unit < 1 || term.unit > PLAN_LIMITS.unitMinutes.max)
+  )
+    return false;
+  return term.yen <= PLAN_LIMITS.unitYen.max && longest <= PLAN_LIMITS.tierMinutes.max;
 }
 
 /** A meter's one unit is a flat fee, since paying again buys no time. */

@@ -32,6 +32,15 @@ function startOf(cap: CapTerm, terms: readonly Term[]): number {
   return cap.capSpan.kind === 'calendarDay' ? laterCapFrom('calendarDay', Math.floor(from / DAY_MINUTES) + 1) : from;
 }
 
+/** 「最初の24時間 最大…」, 「当日限り」. */
+const isWordedOnce = ({ item, stage, until }: CapTerm): boolean =>
+  stage === 'first' || until?.wording === 'first' || Boolean(labelOf(item, 'span')?.text.endsWith('限り'));
+
+function isFollowedByRate(cap: CapTerm, terms: readonly Term[]): boolean {
+  const next = terms[terms.indexOf(cap) + 1];
+  return next?.type === 'resume' || (next?.type === 'rate' && next.over?.minutes === lengthOf(cap));
+}
+
 function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
   const isFollowed = termsOf(terms, 'cap').some(
     (other) => other.days & cap.days && spanKey(other.capSpan) === spanKey(cap.capSpan) && startOf(other, terms) > 0,
@@ -39,15 +48,7 @@ function repeatsOf(cap: CapTerm, terms: readonly Term[]): Cap['repeats'] {
   if (isFollowed) return true;
   const said = labelOf(cap.item, 'repeats');
   if (said) return said.repeats;
-  const next = terms[terms.indexOf(cap) + 1];
-  const resumes = next?.type === 'resume' || (next?.type === 'rate' && next.over?.minutes === lengthOf(cap));
-  if (
-    resumes ||
-    labelOf(cap.item, 'span')?.text.endsWith('限り') ||
-    cap.stage === 'first' ||
-    cap.until?.wording === 'first'
-  )
-    return false;
+  if (isWordedOnce(cap) || isFollowedByRate(cap, terms)) return false;
   return cap.length?.each || startOf(cap, terms) > 0 ? true : 'unknown';
 }
 

@@ -2,7 +2,7 @@
 import type { Opening } from '@/domain/fees/rules';
 
 import { wordsOf } from '../labels/items';
-import { decide, type Rule, when } from '../rules';
+import { decide, table, when } from '../rules';
 import { type Term, termsOf } from '../terms/terms';
 import type { Reading } from '../weighing/reading';
 import { settle, unbeaten } from './rivals';
@@ -18,7 +18,7 @@ interface FreeTime {
 
 const paid = ({ terms }: FreeTime): Term<'rate'>[] => termsOf(terms, 'rate').filter(({ yen }) => yen > 0);
 
-export const FREE_KINDS: Rule<FreeTime, FreeKind>[] = [
+export const FREE_KINDS = table<FreeTime, FreeKind>([
   {
     name: 'the sign charges from entry',
     example: '30分以内無料;30分を超えると入庫時から課金;60分 200円',
@@ -61,7 +61,7 @@ export const FREE_KINDS: Rule<FreeTime, FreeKind>[] = [
     example: '30分以内無料;2時間まで 300円;以降 60分 200円',
     apply: ({ terms }) => when(termsOf(terms, 'tier').length > 0, 'grace'),
   },
-];
+]);
 
 export function readFreeTime(
   terms: readonly Term[],

@@ -48,9 +48,10 @@ class Climb {
 
   private object(price: Price): void {
     const text = (): string => `「${quoteItem(price.item)}」が、その前の料金とつながりません。看板と合っていますか？`;
-    this.reading.doubt({ id: `ladder-${price.item.anchor.order}`, about: wordsOf(price.item), text }, [
-      { id: 'yes', label: '合っている', value: true },
-    ]);
+    this.reading.confirm(
+      { id: `ladder-${price.item.anchor.order}`, about: wordsOf(price.item), text },
+      COST.impossible,
+    );
   }
 
   /** A rate that a tier follows is written out as tiers itself. */
@@ -81,19 +82,19 @@ class Climb {
     this.reached = untilMinutes;
   }
 
+  /** Whether a rate from that length on starts where the ladder has got to, and takes nothing off what is owed by then. */
+  private joinsOn(rate: Term<'rate'>, from: number): boolean {
+    const before = this.rates.at(-1);
+    if (rate.over && from !== (before ? this.rateEnd || from : this.reached)) return false;
+    if (rate.stage === 'after' && !before && this.reached === 0) return false;
+    const units = before?.length ? costAt(before, from - Math.max(this.reached, before.fromMinutes)) : 0;
+    return rate.unit !== 'stay' || rate.yen >= this.total + units;
+  }
+
   private addRate(rate: Term<'rate'>): void {
     const from = rate.over?.minutes ?? (rate.stage === 'after' ? this.rateEnd : 0);
-    const before = this.rates.at(-1);
-    const expected = before ? this.rateEnd || from : this.reached;
-    const owed = this.total + (before?.length ? costAt(before, from - Math.max(this.reached, before.fromMinutes)) : 0);
-    const leadsOn = before !== undefined || this.reached > 0;
-    if (
-      (rate.over && from !== expected) ||
-      (rate.unit === 'stay' && rate.yen < owed) ||
-      (rate.stage === 'after' && !leadsOn)
-    )
-      this.object(rate);
-    this.rates.push({ ...rate, fromMinutes: from > this.reached && before ? from : 0 });
+    if (!this.joinsOn(rate, from)) this.object(rate);
+    this.rates.push({ ...rate, fromMinutes: from > this.reached && this.rates.length > 0 ? from : 0 });
     this.rateEnd = rate.until && rate.length ? rate.until.minutes : 0;
   }
 

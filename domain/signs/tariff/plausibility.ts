@@ -1,12 +1,11 @@
 /** A figure that no car park would print is more likely misread than real, so the driver confirms it. */
-import { PLAN_LIMITS } from '@/domain/fees/rules';
 import { DAY_MINUTES } from '@/utils/jst';
 
 import { labelOf, tokensOf, wordsOf } from '../labels/items';
-import { decide, type Rule, when } from '../rules';
+import { decide, table, when } from '../rules';
 import { minutesIn, spanKey } from '../terms/capSpans';
 import { hoursKey, NOON } from '../terms/dayparts';
-import { costAt, type Term, termsOf } from '../terms/terms';
+import { costAt, isPlainRate, type Term, termsOf } from '../terms/terms';
 import { COST, type Reading } from '../weighing/reading';
 import { all, holdsMinute, type Hours } from '../words/tokens';
 import { EVERY_DAY, MON_TO_FRI } from '../words/week';
@@ -61,7 +60,7 @@ const ofCap =
   (figure: Figure): true | undefined =>
     when(figure.term.type === 'cap' && isOdd(figure.term, figure), true);
 
-export const ODDITIES: Rule<Figure, true>[] = [
+export const ODDITIES = table<Figure, true>([
   {
     name: 'a price that has lost its 円, or is not round',
     example: '30分 208円',
@@ -96,6 +95,18 @@ export const ODDITIES: Rule<Figure, true>[] = [
     example: '当日 30分 200円',
     apply: ({ term }) =>
       when(term.type === 'rate' && term.length && term.length.minutes < DAY_MINUTES && term.span === 'date', true),
+  },
+  {
+    name: 'a rate that may come on top of another',
+    example: '30分 200円;土日祝は30分 100円増し',
+    apply: ({ term, peers }) => {
+      const isOnTop =
+        isPlainRate(term) && /^(?:増|追加|プラス|さらに|更に|\+)/.test(labelOf(term.item, 'added')?.text ?? '');
+      return when(
+        isOnTop && peers.some((other) => other !== term && isPlainRate(other) && overlap(other.hours, term.hours)),
+        true,
+      );
+    },
   },
   {
     name: 'a flat fee that is no more than a unit',
@@ -205,20 +216,7 @@ export const ODDITIES: Rule<Figure, true>[] = [
         ),
     ),
   },
-];
-
-/** Whether a plan can hold the term at all. */
-export function isWithinLimits(term: Term): boolean {
-  const longest = Math.max(0, ...all(tokensOf(term.item), 'length', 'until', 'over').map(({ minutes }) => minutes));
-  if (term.type === 'free') return term.minutes <= PLAN_LIMITS.freeMinutes.max;
-  if (
-    term.type === 'rate' &&
-    typeof term.unit === 'number' &&
-    (term.unit < 1 || term.unit > PLAN_LIMITS.unitMinutes.max)
-  )
-    return false;
-  return term.yen <= PLAN_LIMITS.unitYen.max && longest <= PLAN_LIMITS.tierMinutes.max;
-}
+]);
 
 export function checkFigures(terms: readonly Term[], reading: Reading): void {
   for (const term of terms) {

@@ -4,10 +4,10 @@ import { type CapSpan, PLAN_LIMITS } from '@/domain/fees/rules';
 import { DAY_MINUTES, modulo } from '@/utils/jst';
 
 import { labelOf, quoteItem, wordsOf } from '../labels/items';
-import { decide, type Rule } from '../rules';
+import { decide, table } from '../rules';
 import { COST, type Option } from '../weighing/reading';
 import type { Hours } from '../words/tokens';
-import type { Price, Purpose, Setting } from './terms';
+import { type Price, type Purpose, type Setting, UNSETTLED } from './terms';
 
 const DATE: CapSpan = { kind: 'calendarDay' };
 const rolling = (hours: number): CapSpan => ({ kind: 'rolling', hours });
@@ -23,7 +23,7 @@ const wordingOf = (price: Price): string => `${price.span ?? 'none'}-${lengthOf(
 export const minutesIn = ({ startMin, endMin }: Hours): number => modulo(endMin - startMin, DAY_MINUTES) || DAY_MINUTES;
 
 /** One span settles it, several are put to the driver, and none means that a plan cannot hold the cap. */
-export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
+export const CAP_SPANS = table<Setting, CapSpan[]>([
   {
     name: 'so many hours within certain hours',
     example: '30分 200円;8:00~20:00 3時間最大 600円',
@@ -69,7 +69,7 @@ export const CAP_SPANS: Rule<Setting, CapSpan[]>[] = [
     example: '30分 200円;最大 900円',
     apply: ({ bands }) => [rolling(24), DATE, rolling(12), ...bands.map(window)],
   },
-];
+]);
 
 export function asCap(setting: Setting): Purpose {
   const { price, reading, prices } = setting;
@@ -78,7 +78,7 @@ export function asCap(setting: Setting): Purpose {
   const options = [...spans].map(([id, value]): Option<CapSpan> => ({ id, label: id, value }));
   if (options.length === 0) {
     reading.refuse(wordsOf(item), COST.odd);
-    return { type: 'unsettled' };
+    return UNSETTLED;
   }
   // Caps that are worded alike have one span, and share the question.
   const alike = prices.filter(
@@ -92,5 +92,5 @@ export function asCap(setting: Setting): Purpose {
     blank: alike.length === 1 ? { cap: { amountYen: yen, dayType: setting.dayType } } : undefined,
   };
   const capSpan = options.length === 1 ? options[0]?.value : reading.doubt(prompt, options, 0);
-  return capSpan ? { type: 'cap', capSpan } : { type: 'unsettled' };
+  return capSpan ? { type: 'cap', capSpan } : UNSETTLED;
 }

@@ -13,6 +13,8 @@ interface Case {
   unpriced?: Sourced;
 }
 
+type NamedCase = Case & { token: Token<'case'> };
+
 const MOST_CHOICES = 12;
 
 const keyOf = ({ usual, facet, text }: Token<'case'>): string => (usual && !/[・、]/.test(text) ? facet : text);
@@ -22,24 +24,28 @@ const casesOf = (item: Item): Token<'case'>[] => [
   ...new Map(all(tokensOf(item), 'case').map((token) => [token.facet, token])).values(),
 ];
 
-function choicesIn(facet: Facet, items: readonly Item[], exceptions: readonly Statement[]): Case[] {
-  const labels = items.map((item) => casesOf(item).find((token) => token.facet === facet));
-  const named = new Map<string, Case>(labels.flatMap((token) => (token ? [[keyOf(token), { facet, token }]] : [])));
+/** The cases of a facet that the sign names, the usual one first. */
+function namedCases(facet: Facet, labels: readonly Token<'case'>[], exceptions: readonly Statement[]): NamedCase[] {
+  const named = new Map(labels.map((token): [string, NamedCase] => [keyOf(token), { facet, token }]));
   for (const exception of exceptions) {
-    const token = all(exception.tokens, 'case').find(({ usual }) => !usual) ?? all(exception.tokens, 'case')[0];
+    const tokens = all(exception.tokens, 'case');
+    const token = tokens.find(({ usual }) => !usual) ?? tokens[0];
     if (token?.facet === facet) named.set(keyOf(token), { facet, token, unpriced: exception });
   }
-  const cases = [...named.values()].sort((a, b) => Number(b.token?.usual) - Number(a.token?.usual));
-  const [{ token, unpriced } = { token: null, unpriced: undefined }] = cases;
-  if (!token) return [];
-  const hasOwnPrices = labels.includes(undefined);
-  if (cases.length > 1) return token.usual || !hasOwnPrices ? cases : [{ facet, token: null }, ...cases];
+  return [...named.values()].sort((a, b) => Number(b.token.usual) - Number(a.token.usual));
+}
+
+function choicesIn(facet: Facet, items: readonly Item[], exceptions: readonly Statement[]): Case[] {
+  const labels = items.flatMap((item) => casesOf(item).filter((token) => token.facet === facet));
+  const cases = namedCases(facet, labels, exceptions);
+  const [first, second] = cases;
+  if (!first) return [];
+  const { token, unpriced } = first;
   // A lone 普通車, or a lone lot that heads the sign, sets nothing apart.
   const isTitle = facet === 'place' && token.order < (items[0]?.anchor.order ?? 0);
-  if (!unpriced && (isTitle || (token.usual && facet !== 'occasion'))) return [];
-  return hasOwnPrices && !token.usual
-    ? [{ facet, token: null }, ...cases]
-    : [...cases, { facet, token: null, unpriced: token }];
+  if (!second && !unpriced && (isTitle || (token.usual && facet !== 'occasion'))) return [];
+  if (labels.length < items.length && !token.usual) return [{ facet, token: null }, ...cases];
+  return second ? cases : [first, { facet, token: null, unpriced: token }];
 }
 
 function toOption(cases: Case[]): Option<Case[]> {

@@ -3,8 +3,8 @@ import { lastsAllDay } from '@/domain/fees/periods';
 import { formatTimeRange } from '@/utils/format';
 import { DAY_MINUTES } from '@/utils/jst';
 
-import { isCalledCap, type Item, labelOf, quoteItem, tokensOf, wordsOf } from '../labels/items';
-import type { Option, Reading } from '../weighing/reading';
+import { isCalledCap, type Item, labelOf, quoteItem, tokensOf, wordsOf, yenOf } from '../labels/items';
+import { COST, type Option, type Reading } from '../weighing/reading';
 import { all, type Daypart, find, holdsMinute, type Hours, type Token } from '../words/tokens';
 
 export const NOON = DAY_MINUTES / 2;
@@ -25,7 +25,7 @@ export const printedHours = (item: Item): Hours | undefined =>
     .filter((hours) => !lastsAllDay(hours))
     .at(-1);
 
-export const hoursOptions = (bands: readonly Hours[]): Option<Hours>[] =>
+const hoursOptions = (bands: readonly Hours[]): Option<Hours>[] =>
   [...new Map(bands.map((hours) => [hoursKey(hours), hours]))].map(([id, { startMin, endMin }]) => ({
     id,
     label: formatTimeRange(startMin, endMin),
@@ -59,31 +59,38 @@ export class Dayparts {
     const [part, printed] = [labelOf(item, 'daypart')?.part, printedHours(item)];
     if (part && printed && !fits(part, printed)) {
       const text = (quoted: string): string => `${quoted}の時間帯は、看板と合っていますか？`;
-      this.reading.doubt({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, [
-        { id: 'yes', label: '合っている', value: true },
-      ]);
+      this.reading.confirm({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, COST.impossible);
     }
-    if (printed || !part || part === 'rest') return printed;
+    return printed || !part || part === 'rest' ? printed : (this.hoursAround(part, item) ?? this.askHours(part, item));
+  }
+
+  /** A cap in brackets after a rate has that rate's hours, if they fit its name. */
+  private hoursAround(part: Daypart, item: Item): Hours | undefined {
+    if (!isCalledCap(item) || !item.anchor.bracket) return undefined;
+    const before = this.timedRates.filter((rate) => rate.row === item.row && rate.anchor.order < item.anchor.order);
+    return before
+      .slice(-1)
+      .map(printedHours)
+      .find((hours) => hours && fits(part, hours));
+  }
+
+  private askHours(part: Daypart, item: Item): Hours | null {
+    const isCap = isCalledCap(item);
     const prompt = {
-      id: `daypart-${part}-${isCalledCap(item)}`,
+      id: `daypart-${part}-${isCap}`,
       about: wordsOf(item),
       text: (): string => `「${quoteItem(item)}」は、何時から何時までですか？`,
     };
-    const beside = this.timedRates
-      .filter((rate) => rate.row === item.row && rate.anchor.order < item.anchor.order)
-      .at(-1);
-    const own = beside && isCalledCap(item) && item.anchor.bracket && printedHours(beside);
-    if (own && fits(part, own)) return own;
-    const known = this.meaningsOf(part, item);
-    if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
-    const candidates = hoursOptions([...this.bands, ...this.bands.map(restOfDay)].filter((hours) => fits(part, hours)));
+    const fitting = (bands: readonly Hours[]): Hours[] => bands.filter((hours) => fits(part, hours));
+    const defined = this.meaningsOf(part, item);
     // A rate for 夜間 beside one for 8:00~20:00 takes the hours that are left.
-    const left = this.bands.map(restOfDay).filter((hours) => fits(part, hours));
-    if (!isCalledCap(item) && left.length > 0 && OPPOSITES[part]) return this.reading.ask(prompt, hoursOptions(left));
-    const yen = item.anchor.kind === 'price' ? item.anchor.yen : 0;
-    const blank = isCalledCap(item)
+    const known = defined.length === 0 && !isCap && OPPOSITES[part] ? fitting(this.bands.map(restOfDay)) : defined;
+    if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
+    const yen = yenOf(item);
+    const blank = isCap
       ? { cap: { kind: 'window' as const, amountYen: yen } }
       : { period: { unitMinutes: labelOf(item, 'length')?.minutes, unitYen: yen } };
+    const candidates = hoursOptions(fitting([...this.bands, ...this.bands.map(restOfDay)]));
     return this.reading.doubt({ ...prompt, id: `${prompt.id}-${item.anchor.order}`, blank }, candidates, 0) ?? null;
   }
 

@@ -1,21 +1,11 @@
 /** Small print about prices that stand elsewhere. A note adds labels to those prices, or a fact to the sign. */
-import { DAY_MINUTES } from '@/utils/jst';
-
-import {
-  isCalledCap,
-  isFree,
-  isMeasured,
-  isPlainlyRate,
-  LONGEST_UNIT,
-  type Item,
-  labelOf,
-  quoteItem,
-} from '../labels/items';
-import { decide, type Rule, when } from '../rules';
+import { isDaily, type Item, labelOf } from '../labels/items';
+import { decide, table, when } from '../rules';
 import type { Reading } from '../weighing/reading';
-import { all, find, is, type Kind, meaningOf, saysCap, type Token } from '../words/tokens';
+import { all, find, holdsEverywhere, is, type Kind, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
 import { EVERY_DAY } from '../words/week';
 import { printedHours } from './dayparts';
+import { isCapLike, named, type Note, SELECTORS, targetsOf } from './noteTargets';
 
 /** What notes say of the sign as a whole. */
 export interface SignFacts {
@@ -25,68 +15,26 @@ export interface SignFacts {
   definitions: Token[][];
 }
 
-interface Note {
-  tokens: readonly Token[];
-  items: readonly Item[];
-  caps: readonly Item[];
-  reading: Reading;
-}
-
 type Effect = { facts: Partial<SignFacts> } | { give: Token[]; to: readonly Item[] };
 
 const NO_EFFECT: Effect = { facts: {} };
 const ALWAYS_WELCOME: Kind[] = ['role', 'added', 'every'];
-const SELECTORS: Kind[] = ['length', 'until', 'hours', 'daypart', 'span', 'case'];
 
 const holdsOnly = ({ tokens }: Note, ...kinds: Kind[]): boolean =>
   tokens.every(({ kind }) => kinds.includes(kind) || ALWAYS_WELCOME.includes(kind));
 
-const minutesOf = (token: Token): number | undefined => {
-  if (is(token, 'span')) return when(token.span === 'date' || token.span === 'day', DAY_MINUTES);
-  return is(token, 'repeats') ? token.after : is(token, 'length', 'until', 'over') ? token.minutes : undefined;
-};
-
-/** The caps that the note names, by their span or their time. */
-function named({ tokens, caps }: Note): Item[] {
-  const selectors = tokens.filter(
-    (token) => (is(token, ...SELECTORS) || minutesOf(token)) && !(is(token, 'span') && token.span === 'visit'),
-  );
-  const matches = (selector: Token, { token }: Item['labels'][number]): boolean =>
-    (selector.kind !== 'repeats' && meaningOf(token) === meaningOf(selector)) ||
-    (token.kind !== 'repeats' && (minutesOf(token) ?? NaN) === minutesOf(selector));
-  if (selectors.length === 0) return [...caps];
-  return caps.filter(({ labels }) => selectors.some((selector) => labels.some((label) => matches(selector, label))));
-}
-
-const itemAbove = ({ tokens, items }: Note): Item | undefined =>
-  items.filter(({ anchor }) => anchor.order < (tokens[0]?.order ?? 0)).at(-1);
-
-/** A note that does not say 最大料金 may be about the price just above it, or about every cap. */
-function targetsOf(note: Note, isDays: boolean): readonly Item[] {
-  const { tokens, reading } = note;
-  const [above, caps] = [itemAbove(note), named(note)];
-  if (saysCap(tokens) || find(tokens, 'every', ...SELECTORS) || tokens.some(minutesOf) || !above) return caps;
-  if (isDays && isFree(above) && isMeasured(above)) return [above];
-  if (!caps.includes(above) || caps.length === 1) return caps;
-  const isFollowed = caps.some(({ anchor }) => anchor.order > above.anchor.order);
-  if (above.anchor.row === tokens[0]?.row || isFollowed) return [above];
-  if (!isDays) return caps;
-  return reading.ask(
-    { id: `note-${tokens[0]?.order}`, about: tokens, text: (quoted) => `${quoted}は、どの料金のことですか？` },
-    [
-      { id: 'all', label: 'すべての最大料金', value: caps },
-      { id: 'last', label: quoteItem(above), value: [above] },
-    ],
-  );
-}
-
+const isUsual = (token: Token): boolean => is(token, 'case') && token.usual;
+const definition = ({ tokens }: Note): Effect => ({ facts: { definitions: [[...tokens]] } });
 const giveTo = (give: Token[], to: readonly Item[]): Effect | undefined => when(to.length > 0, { give, to });
 
-export const NOTES: Rule<Note, Effect>[] = [
+export const NOTES = table<Note, Effect>([
   {
     name: 'charging goes back to entry',
     example: '30分以内無料;30分を超えると入庫時から課金;60分 200円',
-    apply: ({ tokens }) => when(find(tokens, 'backdated'), { facts: { backdated: true } }),
+    apply: (note) =>
+      when(find(note.tokens, 'backdated') && holdsOnly(note, 'backdated', 'over', 'until', 'length', 'stage'), {
+        facts: { backdated: true },
+      }),
   },
   {
     name: 'whether caps repeat',
@@ -118,14 +66,8 @@ export const NOTES: Rule<Note, Effect>[] = [
     example: '30分 200円;24時間最大 900円;※最大料金は平日のみ',
     apply: (note) => {
       const [days, more] = all(note.tokens, 'days');
-      if (
-        !days ||
-        more ||
-        (days.sense === 'plain' && !days.prose) ||
-        !holdsOnly(note, 'days', ...SELECTORS) ||
-        (days.sense === 'plain' && !saysCap(note.tokens))
-      )
-        return undefined;
+      if (!days || more || !holdsOnly(note, 'days', ...SELECTORS)) return undefined;
+      if (days.sense === 'plain' && !(days.prose && saysCap(note.tokens))) return undefined;
       if (days.days === EVERY_DAY) return NO_EFFECT;
       const targets = targetsOf(note, true);
       // A cap that names its own days keeps them, unless no other cap could be meant.
@@ -134,23 +76,21 @@ export const NOTES: Rule<Note, Effect>[] = [
     },
   },
   {
-    name: 'what a part of the day, or a day, means',
+    name: 'what a part of the day means',
     example: '昼 30分 200円;夜 60分 100円;※昼は8:00~20:00、夜は20:00~8:00',
     apply: (note) => {
       const { tokens } = note;
-      const isDaypart =
+      const isPair =
         all(tokens, 'daypart').length === 1 && all(tokens, 'hours').length === 1 && holdsOnly(note, 'daypart', 'hours');
-      const isDay =
-        find(tokens, 'span') &&
-        note.items.some((item) => ['day', 'date'].includes(labelOf(item, 'span')?.span ?? '')) &&
-        holdsOnly(note, 'span', 'length', 'until', 'hours', 'stage');
-      return when(
-        (isDaypart && (!saysCap(tokens) || (tokens[0]?.prose && named(note).length > 0))) ||
-          (isDay && !saysCap(tokens)),
-        {
-          facts: { definitions: [[...tokens]] },
-        },
-      );
+      return when(isPair && (!saysCap(tokens) || (tokens[0]?.prose && named(note).length > 0)), definition(note));
+    },
+  },
+  {
+    name: 'what a day means',
+    example: '30分 200円;1日最大 900円;※1日は入庫から24時間です',
+    apply: (note) => {
+      const isAboutDay = find(note.tokens, 'span') && holdsOnly(note, 'span', 'length', 'until', 'hours', 'stage');
+      return when(isAboutDay && !saysCap(note.tokens) && note.items.some(isDaily), definition(note));
     },
   },
   {
@@ -174,29 +114,13 @@ export const NOTES: Rule<Note, Effect>[] = [
   {
     name: 'a heading with nothing more to say',
     example: '24時間最大 900円;30分 200円;最大料金あり',
-    apply: (note) => {
-      const isIdle = note.tokens.every(
-        (token) =>
-          is(token, 'role', 'added', 'every') ||
-          (is(token, 'case') && (token.usual || token.facet === 'place')) ||
-          (is(token, 'days') && token.days === EVERY_DAY) ||
-          (is(token, 'hours') && token.spelt),
-      );
-      return when(isIdle && (note.caps.length > 0 || !saysCap(note.tokens)), NO_EFFECT);
+    apply: ({ tokens, caps }) => {
+      const isIdle = (token: Token): boolean =>
+        ALWAYS_WELCOME.includes(token.kind) || holdsEverywhere(token) || slotOf(token) === 'place' || isUsual(token);
+      return when(tokens.every(isIdle) && (caps.length > 0 || !saysCap(tokens)), NO_EFFECT);
     },
   },
-];
-
-/** As 「24時間 900円」 is. */
-function isCapInAllButName(item: Item): boolean {
-  const isLong =
-    (labelOf(item, 'length')?.minutes ?? 0) > LONGEST_UNIT || (labelOf(item, 'until')?.minutes ?? 0) >= DAY_MINUTES / 2;
-  return (
-    !isPlainlyRate(item) &&
-    !labelOf(item, 'stage') &&
-    (isLong || ['date', 'day'].includes(labelOf(item, 'span')?.span ?? ''))
-  );
-}
+]);
 
 /** What a cap says of itself beats a note, and a plain word beats a hint. Two notes that disagree are asked about. */
 function give(token: Token, item: Item, reading: Reading): void {
@@ -208,7 +132,7 @@ function give(token: Token, item: Item, reading: Reading): void {
 
 export function applyNotes(notes: readonly (readonly Token[])[], items: readonly Item[], reading: Reading): SignFacts {
   const facts: SignFacts = { backdated: false, definitions: [] };
-  const caps = items.filter((item) => item.anchor.kind === 'price' && (isCalledCap(item) || isCapInAllButName(item)));
+  const caps = items.filter(isCapLike);
   const isImplied = (tokens: readonly Token[]): boolean => all(tokens, 'repeats').every(({ implied }) => implied);
   for (const tokens of [...notes.filter((note) => !isImplied(note)), ...notes.filter(isImplied)]) {
     const effect = decide(NOTES, { tokens, items, caps, reading });

@@ -1,139 +1,12 @@
 /** What each price is for: free time, a tier, a rate, a flat fee or a cap. */
-import { DAY_MINUTES } from '@/utils/jst';
-
-import { labelOf, LONGEST_UNIT, quoteItem, wordsOf } from '../labels/items';
-import { type Rule, when } from '../rules';
-import { COST, type Option, type Prompt } from '../weighing/reading';
-import { holdsMinute } from '../words/tokens';
+import { isDaily, labelOf, LONGEST_UNIT } from '../labels/items';
+import { table, when } from '../rules';
 import { asCap } from './capSpans';
-import { hoursKey } from './dayparts';
-import { costAt, isPlainRate, type Price, type Purpose, type Setting } from './terms';
+import { endsRate, follows, ladder, minutesOf, opensLadder, runningRate, TIER_GROWTH } from './neighbours';
+import { askPurpose, flatForDay, flatOrCap, promptFor, tierOrCap } from './purposeForks';
+import { isPlainRate, type Price, type Purpose, rate, type Setting, tier } from './terms';
 
-const UNSETTLED: Purpose = { type: 'unsettled' };
-const rate = (unit: Extract<Purpose, { type: 'rate' }>['unit']): Purpose => ({ type: 'rate', unit });
-const tier = (minutes: number, relative = false): Purpose => ({ type: 'tier', minutes, relative });
-
-/** A tier this long is never a first block. */
-const LONG_TIER = 360;
-/** In a table of plain lengths, the most that one may be times the one before. */
-const TIER_GROWTH = 3;
-
-const promptFor = ({ price: { item } }: Setting, question: string): Prompt => ({
-  id: `purpose-${item.anchor.order}`,
-  about: wordsOf(item),
-  text: () => `「${quoteItem(item)}」は、${question}`,
-});
-
-const sharesHours = (a: Price, b: Price): boolean => !a.hours || !b.hours || hoursKey(a.hours) === hoursKey(b.hours);
-
-/** The other prices of its ladder, caps aside, on either side of it. */
-function ladder({ price, peers }: Setting): { earlier: Price[]; later: Price[] } {
-  const at = peers.indexOf(price);
-  const isRung = (other: Price): boolean =>
-    !other.isCap && other.item.anchor.kind === 'price' && sharesHours(price, other);
-  return { earlier: peers.slice(0, at).filter(isRung), later: peers.slice(at + 1).filter(isRung) };
-}
-
-const follows = ({ stage, over, until }: Price): boolean =>
-  stage === 'after' || stage === 'next' || over !== undefined || until?.wording === 'next';
-const minutesOf = ({ length, until }: Price): number => (until ?? length)?.minutes ?? 0;
-
-/** The rate that runs from entry beside this price, which is therefore a limit on it. */
-const runningRate = ({ price, peers }: Setting): Price | undefined =>
-  peers.find(
-    (other, at) =>
-      other !== price &&
-      isPlainRate(other) &&
-      !opensLadder(
-        other,
-        peers.slice(at + 1).filter(({ isCap }) => !isCap),
-      ),
-  );
-
-/** Whether a plain 「1時間 300円」 is a first block, as it is where 以降 comes after it or after more of its kind. */
-function opensLadder(price: Price, later: readonly Price[]): boolean {
-  const [next] = later;
-  if (!next || price.length?.each || follows(price) || !sharesHours(price, next)) return false;
-  if (follows(next)) return next.yen > 0 && (!next.over || next.over.minutes === minutesOf(price));
-  const growth = minutesOf(next) / minutesOf(price);
-  const isTable = growth > 1 && growth <= TIER_GROWTH && next.yen > price.yen;
-  return isTable && (next.until !== undefined || opensLadder(next, later.slice(1)));
-}
-
-function tierOrCap(setting: Setting, minutes: number, running: Price): Purpose {
-  const { price, peers, reading } = setting;
-  const isDearer = price.yen >= costAt(running, minutes);
-  const leads = peers.indexOf(price) < peers.indexOf(running);
-  if (minutes <= LONGEST_UNIT && (leads || price.until?.wording === 'first')) return tier(minutes);
-  const capLike = !isDearer && price.until?.wording !== 'first' && (!leads || minutes >= LONG_TIER);
-  const isCap = reading.weigh(promptFor(setting, 'どちらの料金ですか？'), [
-    {
-      id: 'cap',
-      label: '最大料金',
-      value: true,
-      cost: isDearer || price.until?.wording === 'first' ? COST.unlikely : 0,
-    },
-    { id: 'tier', label: '最初にかかる一律の料金', value: false, cost: capLike ? COST.impossible : 0 },
-  ]);
-  return isCap ? asCap(setting) : tier(minutes);
-}
-
-/** Whether a sum from some length on is just where the rate before it arrives by then, and so is its cap. */
-function endsRate(setting: Setting): boolean {
-  const { over, yen } = setting.price;
-  const { earlier, later } = ladder(setting);
-  const [running, ...others] = earlier.filter((other) => other.yen > 0);
-  if (!over || !running?.length || others.length > 0 || later.some(follows)) return false;
-  const free = Math.max(0, ...earlier.filter((other) => other.yen === 0).map(minutesOf));
-  return costAt(running, over.minutes - free + 1) >= yen && costAt(running, over.minutes - free) <= yen + running.yen;
-}
-
-function flatForDay(setting: Setting): Purpose {
-  const { price, day, reading } = setting;
-  if (price.span === 'date' || day === 'date') return rate('window');
-  if (day === '24h') return rate(DAY_MINUTES);
-  return reading.ask({ ...promptFor(setting, 'いつ次の1日分がかかりますか？'), id: 'day' }, [
-    { id: 'date', label: '0時を過ぎたとき', value: rate('window') },
-    { id: '24h', label: '入庫から24時間ごと', value: rate(DAY_MINUTES) },
-  ]);
-}
-
-function flatOrCap(setting: Setting): Purpose {
-  const { price, peers, reading } = setting;
-  const middle = price.hours ? (price.hours.startMin + 1) % DAY_MINUTES : 0;
-  const isCharged = peers.some(
-    (other) => other !== price && other.length && !other.isCap && (!other.hours || holdsMinute(other.hours, middle)),
-  );
-  const saysFlat = price.span === 'visit' || price.span === 'overnight';
-  if (!isCharged || saysFlat) return rate('window');
-  const isCap = reading.ask(promptFor(setting, 'どちらの料金ですか？'), [
-    { id: 'cap', label: 'この時間帯の最大料金', value: true },
-    { id: 'flat', label: 'この時間帯の一律の料金', value: false },
-  ]);
-  return isCap ? asCap(setting) : rate('window');
-}
-
-function askPurpose(setting: Setting): Purpose {
-  const { price, reading } = setting;
-  const options: Option<Purpose | 'cap'>[] = [
-    runningRate(setting)
-      ? { id: 'cap', label: '最大料金', value: 'cap' }
-      : { id: 'stay', label: '1回の料金', value: rate('stay') },
-    { id: 'not', label: '今回は関係ない', value: UNSETTLED },
-  ];
-  const blank = {
-    period: {
-      dayType: setting.dayType,
-      unitYen: price.yen,
-      startMin: price.hours?.startMin,
-      endMin: price.hours?.endMin,
-    },
-  };
-  const answer = reading.doubt({ ...promptFor(setting, '何の料金ですか？'), blank }, options) ?? UNSETTLED;
-  return answer === 'cap' ? asCap(setting) : answer;
-}
-
-export const PURPOSES: Rule<Setting, Purpose>[] = [
+export const PURPOSES = table<Setting, Purpose>([
   {
     name: 'no cap',
     example: '30分 200円;最大料金なし',
@@ -179,10 +52,8 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     name: 'a sum at which the rate stops',
     example: '30分 100円;5時間を超え24時間まで 1,000円',
     apply: (setting) => {
-      const { until, span, length } = setting.price;
-      return (until ?? (span === 'date' || span === 'day')) && !length && endsRate(setting)
-        ? asCap(setting)
-        : undefined;
+      const { until, item, length } = setting.price;
+      return (until ?? isDaily(item)) && !length && endsRate(setting) ? asCap(setting) : undefined;
     },
   },
   {
@@ -261,8 +132,7 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     example: '30分 200円;24時間 900円',
     apply: (setting) => {
       const { price } = setting;
-      const isLong =
-        minutesOf(price) > LONGEST_UNIT || (!price.length && (price.span === 'date' || price.span === 'day'));
+      const isLong = minutesOf(price) > LONGEST_UNIT || (!price.length && isDaily(price.item));
       const running = runningRate(setting);
       if (!isLong || price.hours || follows(price) || !running || price.yen <= running.yen) return undefined;
       // 「1時間 200円」 over 「3時間 500円」 may as well be a table of tiers.
@@ -306,10 +176,9 @@ export const PURPOSES: Rule<Setting, Purpose>[] = [
     name: 'one sum for a day',
     example: '1日 700円(0時で加算)',
     apply: (setting) => {
-      const { span } = setting.price;
       const isAlone = ladder(setting).earlier.every((other) => other.yen === 0 || other.span);
-      return (span === 'date' || span === 'day') && isAlone ? flatForDay(setting) : undefined;
+      return isDaily(setting.price.item) && isAlone ? flatForDay(setting) : undefined;
     },
   },
   { name: 'a price with nothing to go by', example: '30分 200円;500円', apply: askPurpose },
-];
+]);

@@ -2,14 +2,14 @@
 import { dayTypeOfMask } from '@/domain/fees/days';
 import { DAY_MINUTES } from '@/utils/jst';
 
-import { isCalledCap, type Item, labelOf, tokensOf } from '../labels/items';
+import { isCalledCap, type Item, labelOf, tokensOf, yenOf } from '../labels/items';
 import { decide } from '../rules';
 import type { Reading } from '../weighing/reading';
 import { all, find, type Hours, type Token } from '../words/tokens';
 import type { Calendar } from './calendar';
 import { Dayparts } from './dayparts';
 import { PURPOSES } from './purposes';
-import type { Price, Setting, Term } from './terms';
+import { type Price, type Setting, type Term, UNSETTLED } from './terms';
 
 const SPANS_BY_PRECISION = ['date', 'day', 'overnight', 'visit'] as const;
 
@@ -19,7 +19,7 @@ function toPrice(item: Item, rank: number, days: number, hours: Hours | undefine
   const isCap = isCalledCap(item);
   return {
     ...{ item, rank, days, hours, isCap, until },
-    yen: item.anchor.kind === 'price' ? item.anchor.yen : 0,
+    yen: yenOf(item),
     added: labelOf(item, 'added') !== undefined,
     length,
     over: labelOf(item, 'over'),
@@ -75,6 +75,6 @@ export function readTerms({ items, ranks, calendar, definitions, openingHours }:
       bands: dayparts.bands,
       reading,
     });
-    return { ...price, ...(purpose ?? { type: 'unsettled' }) };
+    return { ...price, ...(purpose ?? UNSETTLED) };
   });
 }

@@ -34,6 +34,10 @@ export type Purpose =
   /** Asked about, and no part of the draft until it is answered. */
   | { type: 'unsettled' };
 
+export const UNSETTLED: Purpose = { type: 'unsettled' };
+export const rate = (unit: Extract<Purpose, { type: 'rate' }>['unit']): Purpose => ({ type: 'rate', unit });
+export const tier = (minutes: number, relative = false): Purpose => ({ type: 'tier', minutes, relative });
+
 export type Term<Type extends Purpose['type'] = Purpose['type']> = Price & Purpose & { type: Type };
 
 export const termsOf = <Type extends Purpose['type']>(terms: readonly Term[], type: Type): Term<Type>[] =>

@@ -55,11 +55,11 @@ export const LENGTH_PHRASES: Phrase[] = [
   ),
   phrase(
     'the start of a range that has its unit at the end',
-    '2~',
+    '2~4時間',
     (text) => ({ kind: 'over', minutes: firstFigure(text) * 60, excess: false }),
     '(?<![\\d:])\\d\\d?[~-](?=\\d\\d?時間)',
   ),
-  phrase('the same in minutes', '31~', (text) => readOver(`${text}分`), '(?<![\\d:])\\d{1,3}[~-](?=\\d{1,3}分)'),
+  phrase('the same in minutes', '31~60分', (text) => readOver(`${text}分`), '(?<![\\d:])\\d{1,3}[~-](?=\\d{1,3}分)'),
   phrase(
     'a unit',
     '30分までごと',

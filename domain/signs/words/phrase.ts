@@ -3,7 +3,7 @@ import type { Meaning } from './tokens';
 /** A way to say one thing. The pattern has no capturing group, and no unbounded repeat but that of one character. */
 export interface Phrase {
   name: string;
-  /** Words that are this phrase and nothing else. */
+  /** Words that hold this phrase. */
   example: string;
   pattern: string;
   /** Null if the words cannot be what they look like, such as 45:00. */

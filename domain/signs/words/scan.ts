@@ -16,7 +16,7 @@ const PUNCTUATION: Phrase[] = [
   phrase('an opening bracket', '(', { kind: 'open' }, '\\('),
   phrase('a closing bracket', ')', { kind: 'close' }, '\\)'),
   phrase('a comma', '、', { kind: 'comma' }, '[、,・&]'),
-  phrase('a slash', '/', { kind: 'slash' }, '/'),
+  phrase('a slash', '200円/30分', { kind: 'slash' }, '/'),
 ];
 
 const LEFTOVERS: Phrase[] = [

@@ -1,3 +1,5 @@
+import { everyDayMask } from '@/domain/fees/days';
+import { lastsAllDay } from '@/domain/fees/periods';
 import type { Piece } from '@/domain/text/layout';
 import { linesOf } from '@/domain/text/passage';
 
@@ -91,6 +93,10 @@ export const isPunctuation = (token: Token): boolean => is(token, 'open', 'close
 export const isSilent = (token: Token): boolean => token.kind === 'harmless' || isPunctuation(token);
 
 export const saysCap = (tokens: readonly Token[]): boolean => all(tokens, 'role').some(({ role }) => role === 'cap');
+
+/** 全日 and 終日, which rule nothing out. */
+export const holdsEverywhere = (token: Token): boolean =>
+  is(token, 'days') ? token.days === everyDayMask(true) : is(token, 'hours') && lastsAllDay(token);
 
 export const holdsMinute = ({ startMin, endMin }: Hours, minute: number): boolean =>
   startMin < endMin ? minute >= startMin && minute < endMin : minute >= startMin || minute < endMin;
