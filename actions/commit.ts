@@ -6,6 +6,9 @@ import { getActiveRecord, getLastEnded } from '@/storage/sessions';
 import { refreshGlances } from './glances';
 import type { Runtime } from './runtime';
 
+/** A list that a write changes, and that must load again. */
+type Version = 'historyVersion' | 'plansVersion';
+
 /** Keeps the old object when nothing in it changed, so that screens showing it are not drawn again. */
 const keepIfSame = <Value>(old: Value, next: Value): Value => (dequal(old, next) ? old : next);
 
@@ -13,12 +16,12 @@ const keepIfSame = <Value>(old: Value, next: Value): Value => (dequal(old, next)
 export async function commit<Result>(
   runtime: Runtime,
   work: (sql: Sql) => Promise<Result>,
-  changes?: 'historyVersion' | 'plansVersion',
+  ...changes: Version[]
 ): Promise<Result> {
   const { result, active, lastEnded } = await runtime.db.transaction(async (sql) => ({
     result: await work(sql),
     active: await getActiveRecord(sql),
-    lastEnded: changes === 'historyVersion' ? await getLastEnded(sql) : undefined,
+    lastEnded: changes.includes('historyVersion') ? await getLastEnded(sql) : undefined,
   }));
   const before = runtime.state.get();
   const sameSession = active && active.session.id === before.active?.session.id ? before.active : null;
@@ -26,7 +29,7 @@ export async function commit<Result>(
     active: active && keepIfSame(sameSession, { ...active, plan: keepIfSame(sameSession?.plan ?? null, active.plan) }),
     ...(lastEnded !== undefined && { lastEnded: keepIfSame(before.lastEnded, lastEnded) }),
     ...(!sameSession && { placeToRestore: null }),
-    ...(changes && { [changes]: before[changes] + 1 }),
+    ...Object.fromEntries(changes.map((version) => [version, before[version] + 1])),
   });
   if (runtime.state.get().active !== before.active) refreshGlances(runtime);
   return result;
@@ -37,5 +40,8 @@ export const commitToSession = <Result>(
   runtime: Runtime,
   id: string,
   work: (sql: Sql) => Promise<Result>,
+  ...changes: Version[]
 ): Promise<Result> =>
-  commit(runtime, work, runtime.state.get().active?.session.id === id ? undefined : 'historyVersion');
+  runtime.state.get().active?.session.id === id
+    ? commit(runtime, work, ...changes)
+    : commit(runtime, work, 'historyVersion', ...changes);

@@ -52,7 +52,7 @@ async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<
       await insertSession(sql, session);
       return 'started';
     },
-    answer === 'replace' ? 'historyVersion' : undefined,
+    ...(answer === 'replace' ? (['historyVersion'] as const) : []),
   );
   const toLocate = outcome === 'started' ? session.id : unplacedSessionOf(runtime, press);
   if (toLocate && lookFurther) inBackground(locate(runtime, toLocate, press.pressedAt));

@@ -17,7 +17,7 @@ const LISTED_MS = 32 * DAY_MS;
 export type Crossing = 'rate' | 'dayType' | 'capBlock';
 
 /** A stretch of the stay under one price. */
-export type Charge = {
+export type ChargedLine = {
   from: number;
   to: number;
   yen: number;
@@ -33,7 +33,7 @@ export type Charge = {
 
 /** The lines add up to the amount. */
 export type FeeLine =
-  | Charge
+  | ChargedLine
   | { kind: 'freeTime'; opening: Opening; yen: 0 }
   | { kind: 'discountTime'; minutes: number; yen: 0 }
   | { kind: 'subtotal'; to: number; yen: number }
@@ -75,7 +75,7 @@ function crossingsOf(stay: Stay, caps: CapBlocks[], run: Run, now: number): Cros
   return crossesBlock ? [...found, 'capBlock'] : found;
 }
 
-function chargeOf({ startedAt }: Stay, run: Run, crossings: Crossing[], now: number): Charge {
+function chargeOf({ startedAt }: Stay, run: Run, crossings: Crossing[], now: number): ChargedLine {
   const { source, units, unitYen, yen } = run;
   const from = startedAt + run.offset * MINUTE_MS;
   const to = startedAt + run.endOffset * MINUTE_MS;
@@ -85,14 +85,14 @@ function chargeOf({ startedAt }: Stay, run: Run, crossings: Crossing[], now: num
   return { ...charge, to: source.unitMinutes === 'stay' ? Math.min(to, now) : to, kind: 'flat', period: source };
 }
 
-/** A tier, or a flat fee for the stay, is the whole fee so far, so its line takes in everything before it. */
-const isWholeFee = ({ source, unitYen }: Run): boolean =>
-  isTier(source) || (source.unitMinutes === 'stay' && unitYen > 0);
+/** A tier is the whole fee so far, as a flat fee for the stay may be, so its line takes in everything before it. */
+const isWholeFee = ({ source, before, unitYen }: Run): boolean =>
+  isTier(source) || (source.unitMinutes === 'stay' && unitYen > 0 && before + unitYen === source.unitYen);
 
 /** The last charges, grouped for as long as the rate and the cap blocks stay the same. */
-function lastCharges(stay: Stay, runs: Run[], now: number): Charge[] {
+function lastCharges(stay: Stay, runs: Run[], now: number): ChargedLine[] {
   const caps = capBlocksOf(tariffOf(stay.rules), jstMinute(stay.startedAt));
-  const charges: Charge[] = [];
+  const charges: ChargedLine[] = [];
   for (let index = runs.length - 1; index >= 0 && charges.length <= MOST_CHARGES; index--) {
     const run = runs[index]!;
     const charge = chargeOf(stay, run, crossingsOf(stay, caps, run, now), now);

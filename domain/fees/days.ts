@@ -39,14 +39,11 @@ export const everyDayMask = (holidaysApart: boolean): number =>
   NAMED_MASKS.all - (holidaysApart ? 0 : DAY_KIND.holiday);
 
 /** The plainest day type for a mask. A named one sets holidays apart, so it is used only where they are already. */
-export function dayTypeOfMask(mask: number, holidaysApart: boolean): DayType {
+export function dayTypeOfMask(days: number, holidaysApart: boolean): DayType {
+  const mask = days & everyDayMask(holidaysApart);
   if (mask === everyDayMask(holidaysApart)) return 'all';
   return NAMED_DAY_TYPES.find((named) => holidaysApart && NAMED_MASKS[named] === mask) ?? namesIn(mask);
 }
-
-/** The day type for days picked one by one. 月〜金 stays a list, which unlike `weekday` says nothing of holidays. */
-export const dayTypeOf = (names: readonly DayName[]): DayType =>
-  dayTypeOfMask(maskOfNames(names), names.includes('holiday'));
 
 export interface DayRow {
   dayType: DayType;
@@ -73,7 +70,8 @@ const LAST_LISTED_DAY = dayOf(`${holidays.at(-1)?.date.slice(0, 4)}-12-31`);
 export const dayKindOf = (day: number, holidaysApart: boolean): DayKind =>
   holidaysApart && HOLIDAYS.has(day) ? DAY_KIND.holiday : 1 << weekdayOf(day - 1);
 
-export const holdsOnKind = (dayType: DayType, kind: DayKind): boolean => dayType === 'all' || (maskOf(dayType) & kind) !== 0;
+export const holdsOnKind = (dayType: DayType, kind: DayKind): boolean =>
+  dayType === 'all' || (maskOf(dayType) & kind) !== 0;
 
 /** Whether some row's holding on `day` turns on a holiday that the bundled list cannot tell us about. */
 export const isUndecidable = (rows: readonly DayRow[], day: number, holidaysApart: boolean): boolean =>

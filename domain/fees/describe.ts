@@ -1,5 +1,5 @@
 /** A plan's parts in the words of a sign. */
-import { formatMinutes, formatTimeRange, formatYen } from '@/utils/format';
+import { formatMinutes, formatTimeOfDay, formatTimeRange, formatYen } from '@/utils/format';
 import { DAY_MINUTES } from '@/utils/jst';
 
 import { dayNamesOf } from './days';
@@ -80,12 +80,19 @@ export function describeRate(period: Pick<RatePeriod, 'unitMinutes' | 'unitYen' 
   return `${unitMinutes < 180 ? `${unitMinutes}分` : formatMinutes(unitMinutes)} ${formatYen(unitYen)}`;
 }
 
-/** `終日 30分 ¥200`. A day's flat fee says when the next day's is added. */
-export function describePeriod(period: RatePeriod): string {
-  const daily = period.unitMinutes === 'window' && period.unitYen > 0 && lastsAllDay(period);
-  const turnsAt = formatTimeRange(period.startMin, period.endMin).split('〜')[0];
-  return `${describeHours(period)} ${describeRate(period)}${daily ? `（${turnsAt}で加算）` : ''}`;
-}
+/** When a flat fee for the day is added again: `0:00で加算`. Empty for any other price. */
+export const describeDailyTurn = (
+  period: Pick<RatePeriod, 'unitMinutes' | 'unitYen' | 'startMin' | 'endMin'>,
+): string =>
+  period.unitMinutes === 'window' && period.unitYen !== 0 && lastsAllDay(period)
+    ? `${formatTimeOfDay(period.startMin)}で加算`
+    : '';
+
+const inBrackets = (note: string): string => note && `（${note}）`;
+
+/** `終日 30分 ¥200`. */
+export const describePeriod = (period: RatePeriod): string =>
+  `${describeHours(period)} ${describeRate(period)}${inBrackets(describeDailyTurn(period))}`;
 
 /** `3時間まで ¥500`. */
 export const describeTier = ({ untilMinutes, yen }: Tier): string =>
@@ -110,7 +117,7 @@ export function describeLaterCap({ kind, fromMinutes }: Pick<Cap, 'kind' | 'from
   return laterCapFrom(kind, nthDay) === fromMinutes ? `${nthDay}日目以降` : `${formatMinutes(fromMinutes)}後から`;
 }
 
-const REPEAT_NOTES = { true: '', false: '（1回限り）', unknown: '（繰り返しは未確認）' } as const;
+export const REPEAT_NOTES = { true: '', false: '1回限り', unknown: '繰り返しは未確認' } as const;
 
 /** `平日 入庫後24時間 最大¥1,200`. */
 export const describeCap = (cap: Cap): string =>
@@ -118,7 +125,7 @@ export const describeCap = (cap: Cap): string =>
     daysUnlessAll(cap.dayType),
     cap.fromMinutes > 0 && describeLaterCap(cap),
     describeCapSpan(cap),
-    `最大${formatYen(cap.amountYen)}${REPEAT_NOTES[`${cap.repeats}`]}`,
+    `最大${formatYen(cap.amountYen)}${inBrackets(REPEAT_NOTES[`${cap.repeats}`])}`,
   );
 
 export const describeLimit = (limitMinutes: number): string => `制限時間 ${formatMinutes(limitMinutes)}`;
@@ -167,6 +174,8 @@ export function describeNoAmount(noAmount: NoAmount): string {
       return `${describeHours(noAmount.gap)}の料金が未設定です`;
     case 'beyondHolidays':
       return '祝日データのない日付のため計算できません';
+    case 'clockBehind':
+      return '端末の時計が、開始時刻より前になっています';
     case 'tooLong':
       return '駐車時間が長すぎて計算できません';
   }

@@ -1,7 +1,7 @@
 import { formatClock, formatDayClock, formatMinutes, formatYen } from '@/utils/format';
 import { jstDay } from '@/utils/jst';
 
-import type { Charge, Crossing, FeeLine } from './breakdown';
+import type { ChargedLine, Crossing, FeeLine } from './breakdown';
 import { describeCap, describeFreeTime, describeLaterRate, describeRate, describeTier } from './describe';
 
 const CROSSINGS: Record<Crossing, string> = {
@@ -17,10 +17,10 @@ export interface LineWording {
   notes: string[];
 }
 
-const spanOf = ({ from, to }: Charge): string =>
+const spanOf = ({ from, to }: ChargedLine): string =>
   `${formatDayClock(from)}〜${jstDay(from) === jstDay(to) ? formatClock(to) : formatDayClock(to)}`;
 
-function priceOf(charge: Charge): string {
+function priceOf(charge: ChargedLine): string {
   if (charge.kind === 'tier') return describeTier(charge.tier);
   const { period } = charge;
   if (charge.kind === 'flat') return describeRate(period);

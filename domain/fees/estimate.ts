@@ -14,7 +14,7 @@ const LONGEST_STAY_MS = 100 * 366 * DAY_MS;
 
 /** Why there is no amount. `gapMin` is the earliest time of day with no period, and `gap` the whole of that gap. */
 export type NoAmount =
-  | { reason: 'noPlan' | 'unsupported' | 'beyondHolidays' | 'tooLong' }
+  | { reason: 'noPlan' | 'unsupported' | 'beyondHolidays' | 'tooLong' | 'clockBehind' }
   | { reason: 'gap'; gapMin: number; gap: PeriodHours };
 
 export interface Amount {

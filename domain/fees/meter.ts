@@ -69,6 +69,7 @@ export class Meter {
   private capsUndecidable = false;
   private capChanges = 0;
   private tiersTaken = 0;
+  private stayFeeTaken = false;
 
   constructor({ rules, startedAt, discount }: Stay) {
     this.tariff = tariffOf(rules);
@@ -165,8 +166,7 @@ export class Meter {
     const { period, until } = tariff.periodFrom(minute, run.offset - this.delay);
     const { unitMinutes, unitYen } = period;
     run.source = period;
-    // A flat fee for the stay is its whole fee, so it adds only what is still missing.
-    run.unitYen = unitMinutes === 'stay' ? Math.max(0, unitYen - run.before) : unitYen;
+    run.unitYen = unitMinutes === 'stay' ? this.takeStayFee(period, run.before) : unitYen;
     if (typeof unitMinutes === 'number') {
       run.unitMinutes = unitMinutes;
       run.units = Math.ceil((Math.min(until, this.capsUntil) - minute) / unitMinutes);
@@ -179,17 +179,32 @@ export class Meter {
     run.undecidable ||= isUndecidable(tariff.rules.periods, Math.floor(minute / DAY_MINUTES), tariff.holidaysApart);
   }
 
-  /** Where a unit that would last until `end` really ends. Only a later rate, or a flat fee's window, cuts it short. */
+  /** A flat fee for the stay is owed once. After tiers, or as a later rate, it is the whole fee and adds only what is missing. */
+  private takeStayFee({ unitYen, fromMinutes }: RatePeriod, total: number): number {
+    const taken = this.stayFeeTaken;
+    this.stayFeeTaken = true;
+    const afterTiers = this.tiersTaken > 0 && isTier(this.run.source);
+    if (afterTiers || fromMinutes > 0) return Math.max(0, unitYen - total);
+    return taken ? 0 : unitYen;
+  }
+
+  /**
+   * Where a unit that would last until `end` really ends. A later rate, or a flat fee's window, cuts any unit short,
+   * and a flat fee for the stay ends where a price of another kind comes into force.
+   */
   private cutShort(own: RatePeriod, from: number, end: number): number {
     const { tariff } = this;
     const { thresholds } = tariff;
     const lastThreshold = thresholds.length > 0 ? thresholds[thresholds.length - 1]! : 0;
-    if (!tariff.hasFlatWindow && own.fromMinutes === lastThreshold) return end;
+    const forStay = own.unitMinutes === 'stay';
+    if (!forStay && !tariff.hasFlatWindow && own.fromMinutes === lastThreshold) return end;
+    if (forStay && tariff.rules.periods.length === 1) return end;
     const searchEnd = Math.min(end, from + lastThreshold + CUT_SEARCH_MINUTES);
     for (let minute = from; minute < searchEnd;) {
       const { period, until } = tariff.periodFrom(minute, minute - this.start - this.delay);
       const opensFlat = period.unitMinutes === 'window' && period.startMin === modulo(minute, DAY_MINUTES);
-      if (opensFlat || period.fromMinutes > own.fromMinutes) return minute;
+      if (opensFlat || period.fromMinutes > own.fromMinutes || (forStay && period.unitMinutes !== 'stay'))
+        return minute;
       minute = until;
     }
     return end;

@@ -81,34 +81,21 @@ export function findClashes<Row>(rows: readonly Row[], clash: (a: Row, b: Row) =
 /** The periods that claim the same moment with neither beating the other. */
 export const findOverlaps = (periods: readonly PeriodHours[]): [number, number][] => findClashes(periods, overlap);
 
-export interface Stretch<P> {
-  startMin: number;
-  endMin: number;
-  /** Undefined in a gap. */
-  period: P | undefined;
-  overlap: boolean;
-}
+type Hours = Pick<RatePeriod, 'startMin' | 'endMin'>;
 
-/** One kind of day from midnight to midnight, as a stay first meets it, cut where the period in force changes. */
-export function dayStretches<P extends PeriodHours>(periods: readonly P[], kind: DayKind): Stretch<P>[] {
-  const stretches: Stretch<P>[] = [];
+/** The stretches of one kind of day that have no period from the moment of entry. */
+function gapsOn(periods: readonly PeriodHours[], kind: DayKind): Hours[] {
+  const gaps: Hours[] = [];
   for (let startMin = 0; startMin < DAY_MINUTES; startMin = nextEdge(periods, startMin)) {
-    const claims = periods.filter((period) => periodAt([period], kind, startMin));
-    const period = periodAt(claims, kind, startMin);
-    const overlaps = findOverlaps(claims).length > 0;
+    if (periodAt(periods, kind, startMin)) continue;
     const endMin = nextEdge(periods, startMin);
-    const last = stretches.at(-1);
-    if (last && last.period === period && last.overlap === overlaps) last.endMin = endMin;
-    else stretches.push({ startMin, endMin, period, overlap: overlaps });
+    const last = gaps.at(-1);
+    if (last?.endMin === startMin) last.endMin = endMin;
+    else gaps.push({ startMin, endMin });
   }
-  return stretches;
-}
-
-function gapsOn(periods: readonly PeriodHours[], kind: DayKind): Stretch<PeriodHours>[] {
-  const open = dayStretches(periods, kind).filter(({ period }) => !period);
-  const [first, ...rest] = open;
+  const [first, ...rest] = gaps;
   const last = rest.at(-1);
-  if (!first || !last || first.startMin !== 0 || last.endMin !== DAY_MINUTES) return open;
+  if (first?.startMin !== 0 || last?.endMin !== DAY_MINUTES) return gaps;
   last.endMin = first.endMin;
   return rest;
 }
@@ -117,10 +104,9 @@ function gapsOn(periods: readonly PeriodHours[], kind: DayKind): Stretch<PeriodH
 export function findGaps(periods: readonly PeriodHours[], holidaysApart = setsHolidaysApart(periods)): PeriodHours[] {
   const gaps = new Map<string, { startMin: number; endMin: number; mask: number }>();
   for (const { kind, dayType } of dayGroups(periods, holidaysApart)) {
-    const days = maskOf(dayType) & everyDayMask(holidaysApart);
     for (const { startMin, endMin } of gapsOn(periods, kind)) {
       const key = `${startMin}-${endMin}`;
-      gaps.set(key, { startMin, endMin, mask: (gaps.get(key)?.mask ?? 0) | days });
+      gaps.set(key, { startMin, endMin, mask: (gaps.get(key)?.mask ?? 0) | maskOf(dayType) });
     }
   }
   return [...gaps.values()].map(({ startMin, endMin, mask }) => ({

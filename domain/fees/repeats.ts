@@ -1,9 +1,7 @@
 import type { Cap, FeeRules } from './rules';
 
+/** Whether a cap's sign does not say that it repeats, or that it does not. */
 export const isUnsettled = (cap: Cap): boolean => cap.repeats === 'unknown';
-
-/** The caps whose sign does not say whether they repeat. */
-export const unsettledCaps = ({ caps }: FeeRules): Cap[] => caps.filter(isUnsettled);
 
 export const settleCaps = <Rules extends FeeRules>(rules: Rules, repeats: boolean): Rules => ({
   ...rules,

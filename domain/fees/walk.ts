@@ -6,21 +6,37 @@ import type { Stay } from './stay';
 
 const WEEK_MS = 7 * DAY_MS;
 
-/** The meter at each whole week of the last long stay priced under some rules. */
-const bookmarks = new WeakMap<FeeRules, { startedAt: number; delay: number; weeks: Meter[] }>();
+/** A time's editor prices the stay as it was beside the stay as it would be. */
+const STAYS_KEPT = 2;
+
+interface Bookmarks {
+  startedAt: number;
+  delay: number;
+  /** The meter at each whole week. */
+  weeks: Meter[];
+}
+
+/** The long stays last priced under some rules, the latest first. */
+const bookmarks = new WeakMap<FeeRules, Bookmarks[]>();
+
+function weeksOf(stay: Stay): Meter[] {
+  const { rules, startedAt, discount } = stay;
+  const kept = bookmarks.get(rules) ?? [];
+  const own = kept.find((each) => each.startedAt === startedAt && each.delay === discount.minutes) ?? {
+    startedAt,
+    delay: discount.minutes,
+    weeks: [new Meter(stay)],
+  };
+  bookmarks.set(rules, [own, ...kept.filter((each) => each !== own)].slice(0, STAYS_KEPT));
+  return own.weeks;
+}
 
 /** A meter at the first run that is not wholly owed after `elapsedMs`. A screen asks often, so a long stay is walked once. */
 export function meterAt(stay: Stay, elapsedMs: number): Meter {
   const week = Math.floor(elapsedMs / WEEK_MS);
   if (week < 2) return new Meter(stay).advanceTo(elapsedMs);
 
-  const { rules, startedAt, discount } = stay;
-  let kept = bookmarks.get(rules);
-  if (kept?.startedAt !== startedAt || kept.delay !== discount.minutes) {
-    kept = { startedAt, delay: discount.minutes, weeks: [new Meter(stay)] };
-    bookmarks.set(rules, kept);
-  }
-  const { weeks } = kept;
+  const weeks = weeksOf(stay);
   while (weeks.length <= week) weeks.push(weeks[weeks.length - 1]!.copy().advanceTo(weeks.length * WEEK_MS));
   return weeks[week]!.copy().advanceTo(elapsedMs);
 }

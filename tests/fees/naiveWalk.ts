@@ -74,24 +74,31 @@ export function naiveWalk({ rules, startedAt: start, discount }, end) {
     const latest = Math.max(...holding.map(({ fromMinutes }) => fromMinutes));
     return mostSpecific(holding.filter(({ fromMinutes }) => fromMinutes === latest));
   };
-  const interruptible = rules.periods.some((each) => each.fromMinutes > 0 || each.unitMinutes === 'window');
+  const interruptible = rules.periods.some((each) => each.fromMinutes > 0 || typeof each.unitMinutes === 'string');
   const endsAt = (own, from, ms) => {
     if (ms - from === own.unitMinutes * MINUTE || ms > end + 2 * DAY) return true;
     if (own.unitMinutes === 'window' && minuteOfDay(ms) === own.endMin % 1440) return true;
     if (!interruptible) return false;
     const { fromMinutes, unitMinutes, startMin } = periodInForce(ms);
+    if (own.unitMinutes === 'stay' && unitMinutes !== 'stay') return true;
     return fromMinutes > own.fromMinutes || (unitMinutes === 'window' && startMin === minuteOfDay(ms));
   };
 
   const units = [];
   let total = 0;
+  let paidForStay = false;
   const nextUnit = (from) => {
     const tier = tiers[units.length];
     if (tier) return { to: origin + tier.untilMinutes * MINUTE, price: tier.yen - (tiers[units.length - 1]?.yen ?? 0) };
     const own = periodInForce(from);
     let to = from + MINUTE;
     while (!endsAt(own, from, to)) to += MINUTE;
-    const price = own.unitMinutes === 'stay' ? Math.max(0, own.unitYen - total) : own.unitYen;
+    let price = own.unitYen;
+    if (own.unitMinutes === 'stay') {
+      const isWholeFee = own.fromMinutes > 0 || (tiers.length > 0 && units.length === tiers.length);
+      price = isWholeFee ? Math.max(0, price - total) : paidForStay ? 0 : price;
+      paidForStay = true;
+    }
     return { to, price, flat: typeof own.unitMinutes === 'string' };
   };
   for (let from = origin + (freeKind === 'deduct' ? freeMinutes * MINUTE : 0); from <= end;) {

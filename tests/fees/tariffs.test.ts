@@ -18,6 +18,10 @@ const HOSPITAL = plan({
 });
 const NIGHT = plan({ periods: [period(20, 100, 420, 1260), period('window', 900, 1260, 420)] });
 
+const FLAT_WEEKEND = plan({
+  periods: [period(60, 100, 0, 1440, 'weekday'), period('stay', 600, 0, 1440, 'weekendHoliday')],
+});
+
 // 7 June 2027 is a Monday.
 test.each([
   ['a tier holds to its very end', HOSPITAL, '07 10:00', '07 15:00', 500],
@@ -37,6 +41,8 @@ test.each([
     '07 20:01',
     600,
   ],
+  ['a flat fee for the stay that is met on the way adds to it', FLAT_WEEKEND, '11 20:00', '13 12:00', 1000],
+  ['units resume after the days of a flat fee, which is not owed twice', FLAT_WEEKEND, '13 20:00', '19 12:00', 12_600],
   ['a flat window is owed once it is touched', NIGHT, '07 20:50', '07 21:05', 1000],
   ['units resume as a flat window ends', NIGHT, '07 20:00', '08 07:50', 1500],
   [

@@ -18,7 +18,9 @@ beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
 const contentsOf = (phone) => ({
   // The position is left out: it is saved after, and apart from, the write under test.
-  sessions: phone.query('SELECT id, startedAt, endedAt, feePlanId, discountYen, frozenPlan, finalEstimateYen FROM sessions'),
+  sessions: phone.query(
+    'SELECT id, startedAt, endedAt, feePlanId, discountYen, frozenPlan, finalEstimateYen FROM sessions',
+  ),
   rows: ['feePlans', 'photos'].map((table) => phone.query(`SELECT * FROM ${table}`)),
   files: [...phone.files.keys()],
   integrity: phone.query('PRAGMA integrity_check'),
@@ -40,7 +42,8 @@ const WRITES = {
   'Park again': (runtime) => parkAgain(runtime, Date.now()),
   End: (runtime) => endParking(runtime, Date.now()),
   'a new plan': (runtime) => savePlan(runtime, { ...content, name: '新' }, { sessionId: activeSession(runtime).id }),
-  'an edited plan': (runtime) => savePlan(runtime, { ...content, caps: [] }, { planId: activeSession(runtime).feePlanId }),
+  'an edited plan': (runtime) =>
+    savePlan(runtime, { ...content, caps: [] }, { planId: activeSession(runtime).feePlanId }),
   'a deleted plan': (runtime) => deletePlan(runtime, activeSession(runtime).feePlanId),
   'a discount': (runtime) => setDiscount(runtime, activeSession(runtime).id, { minutes: 0, yen: 200 }),
   'a photo': (runtime) => addPhoto(runtime, activeSession(runtime).id, 'capture'),
@@ -127,7 +130,10 @@ test.each(['{"name":"駅', '{"name":"駅前","periods":7}', 'null'])(
     phone.query(`UPDATE sessions SET frozenPlan = '${damaged}' WHERE endedAt IS NOT NULL`);
     const next = await phone.launch();
     expect(next.state.get()).toMatchObject({ mishap: null, active: { session: { endedAt: null } }, lastEnded: { id } });
-    expect(await loadRecord(next, id)).toMatchObject({ plan: null, session: { planDamaged: true, finalEstimateYen: 400 } });
+    expect(await loadRecord(next, id)).toMatchObject({
+      plan: null,
+      session: { planDamaged: true, finalEstimateYen: 400 },
+    });
   },
 );
 

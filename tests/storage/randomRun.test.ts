@@ -84,7 +84,9 @@ test('10,000 random actions keep one active session, frozen estimates, and no or
       const [id, startedAt, endedAt, rules, minutes, yen, finalYen] = row;
       if (frozen.has(id)) return frozen.get(id) !== row.join();
       frozen.set(id, row.join());
-      return finalYen !== (feeAt(rules && newStay(JSON.parse(rules), startedAt, { minutes, yen }), endedAt).yen ?? null);
+      return (
+        finalYen !== (feeAt(rules && newStay(JSON.parse(rules), startedAt, { minutes, yen }), endedAt).yen ?? null)
+      );
     });
     expect(changed).toEqual([]);
   }
