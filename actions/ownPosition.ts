@@ -1,6 +1,6 @@
 /** The driver's own position, for the way back. It is only shown, and never asks for the permission. */
 import { type Fix, isValidFix } from '@/domain/fixes';
-import type { Whereabouts } from '@/domain/direction';
+import { AWAITING_FIX, type Whereabouts } from '@/domain/direction';
 import { isAllowed, type LocationAccess } from '@/services/location/contract';
 import { SECOND_MS } from '@/utils/jst';
 import { oncePerSecond } from '@/utils/oncePerSecond';
@@ -9,6 +9,14 @@ import type { Runtime } from './runtime';
 
 /** A receiver reports every second or so. After this long without a fix, the last one is no longer where the driver is. */
 const SIGNAL_LOST_MS = 7 * SECOND_MS;
+
+const isPresent = (fix: Fix): boolean => isValidFix(fix) && Date.now() - fix.takenAt < SIGNAL_LOST_MS;
+
+/** What a screen opened from Home can show in its first frame, before its own watch has answered. */
+export function whereaboutsInHand({ fixesInHand }: Runtime): Whereabouts {
+  const fix = fixesInHand.at(-1);
+  return fix && isPresent(fix) ? { signal: 'live', fix } : AWAITING_FIX;
+}
 
 /** Reports at most once a second. Returns the way to stop. */
 export function followDriver({ device: { location } }: Runtime, show: (whereabouts: Whereabouts) => void): () => void {
@@ -19,7 +27,6 @@ export function followDriver({ device: { location } }: Runtime, show: (whereabou
     clearTimeout(silence);
     silence = setTimeout(() => show({ signal: 'lost', fix }), SIGNAL_LOST_MS);
   };
-  const isPresent = (fix: Fix): boolean => isValidFix(fix) && Date.now() - fix.takenAt < SIGNAL_LOST_MS;
   const begin = (access: LocationAccess): void => {
     if (stopped) return;
     if (!isAllowed(access)) return show({ signal: access, fix: null });

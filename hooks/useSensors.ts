@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { followDriver } from '@/actions/ownPosition';
+import { followDriver, whereaboutsInHand } from '@/actions/ownPosition';
 import { inBackground } from '@/actions/runtime';
 import { useRuntime } from '@/context/runtime';
 import { AWAITING_FIX, type Whereabouts } from '@/domain/direction';
@@ -19,7 +19,7 @@ const looksSame = ({ signal, fix }: Whereabouts, next: Whereabouts): boolean =>
 export function useWhereabouts(wanted = true): [Whereabouts, requestAccess: () => void] {
   const runtime = useRuntime();
   const watching = useVisible() && wanted;
-  const [whereabouts, setWhereabouts] = useState(AWAITING_FIX);
+  const [whereabouts, setWhereabouts] = useState(() => (watching ? whereaboutsInHand(runtime) : AWAITING_FIX));
   const [prompts, setPrompts] = useState(0);
   useEffect(() => {
     if (!watching) return;
