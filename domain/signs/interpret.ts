@@ -29,8 +29,6 @@ export interface Sign {
 
 export interface Interpretation extends Assembled {
   discount: Discount;
-  /** The vehicle, visitor, lot or season that the prices are for. */
-  caseNames: string[];
 }
 
 export const about = ({ statements }: Pick<Sign, 'statements'>, topic: Topic): Statement[] =>
@@ -74,7 +72,7 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
     ...[...astray, ...items.flatMap((item) => labelOf(item, 'backdated') ?? [])].map((token) => [token]),
   ];
   const { backdated, definitions } = applyNotes(notes, items, reading);
-  const { ranks, names } = chooseCases(items, about(sign, 'exception'), reading);
+  const ranks = chooseCases(items, about(sign, 'exception'), reading);
   const held = askLeftovers([...ranks.keys()], reading);
   const calendar = readCalendar(held, reading);
   const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));
@@ -84,6 +82,8 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
     reading,
   );
 
+  if (terms.every(({ hours, isCap }) => isCap || !hours))
+    reading.remark('営業時間の外も、同じ料金がかかるものとして計算します。', openingHours);
   askHoles(sign, reading);
   for (const statement of about(sign, 'unclear')) reading.unclear(statement.order, [statement], 0);
   for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);
@@ -92,5 +92,5 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
     ...assembled.rules.openings.map(({ freeKind, freeMinutes }) => (freeKind === 'deduct' ? freeMinutes : 0)),
   );
   const minutes = Math.max(0, benefit.minutes - (benefit.inAll ? alreadyFree : 0));
-  return { ...assembled, discount: { minutes, yen: benefit.yen }, caseNames: names };
+  return { ...assembled, discount: { minutes, yen: benefit.yen } };
 }

@@ -38,17 +38,17 @@ const noPlan = (lines: readonly TextLine[], id: string, text: string): SignDraft
   unusedLines: lines.map((_, line) => line),
 });
 
+/** A price that is still asked about is not in the rules yet, so the questions count too. */
 const feesOf = ({ reading, result }: Weighed<Interpretation>): string =>
-  reading.unsupported.length > 0
-    ? 'unsupported'
-    : `${feeSignature(result.rules)} ${[...reading.doubts.keys()].filter((id) => /^(gap|purpose|daypart)/.test(id))}`;
+  reading.unsupported.length > 0 ? 'unsupported' : [feeSignature(result.rules), ...reading.doubts.keys()].join();
 
 function toPlan(
   { reading, result }: Weighed<Interpretation>,
   name: Statement | undefined,
   lines: readonly TextLine[],
 ): PlanContent {
-  const { rules, caseNames } = result;
+  const { rules } = result;
+  const caseNames = [...reading.chosen];
   const chosen = caseNames.length > 0 ? `（${caseNames.join('・')}）`.slice(0, PLAN_LIMITS.name.max / 2) : '';
   const notes = new Set(reading.unsupported.map((words) => wordsOn(lines, words.lines)));
   return {
@@ -85,7 +85,7 @@ export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}):
     plan: toPlan(weighed, name, lines),
     discount: result.discount,
     questions: toQuestions([...open, ...reading.doubts.values()], lines),
-    remarks: [],
+    remarks: reading.remarks,
     sources: {
       ...result.sources,
       name: name?.lines ?? [],

@@ -44,6 +44,94 @@ test('a draft names the car park, points at its words and lists the rest', () =>
   expect(draft.unusedLines).toEqual([3]);
 });
 
+/** Answers each question in turn by the label of its choice. */
+function settle(sign, ...labels) {
+  const answers = {};
+  for (const label of labels) {
+    const [{ id, choices }] = readSign(toLines(sign), answers).questions;
+    answers[id] = choices.find((choice) => choice.label.includes(label)).id;
+  }
+  const draft = readSign(toLines(sign), answers);
+  expect(draft.questions).toEqual([]);
+  return draft;
+}
+
+test('vehicle and season are one question, and the answer goes in the name', () => {
+  const sign = '空港パーキング;|通常期|多客期;普通車|60分 100円|60分 200円;大型車|60分 300円|60分 600円';
+  expect(readSign(toLines(sign)).questions).toMatchObject([{ text: 'どれにあてはまりますか？' }]);
+  expect(settle(sign, '多客期・大型車').plan).toMatchObject({
+    name: '空港パーキング（多客期・大型車）',
+    autoNamed: false,
+    periods: [period(60, 600)],
+  });
+});
+
+test('free time for certain hours only turns on when the car came', () => {
+  const sign = '8:00~18:00 最初の60分無料 以降30分 100円;18:00~8:00 60分 100円';
+  expect(settle(sign, '8:00〜18:00').plan).toMatchObject({
+    openings: [opening(60)],
+    name: expect.stringContaining('8:00〜18:00に入庫'),
+  });
+  expect(settle(sign, '18:00〜8:00').plan.openings).toEqual([]);
+});
+
+test('a case whose price the sign does not give has no amount, in the words of the sign', () => {
+  const sign = '30分 200円;※イベント開催日は特別料金となります';
+  expect(settle(sign, 'どれでもない').plan.hasUnsupported).toBe(false);
+  expect(settle(sign, 'イベント').plan).toMatchObject({
+    hasUnsupported: true,
+    unsupportedNote: '※イベント開催日は特別料金となります',
+  });
+});
+
+test.each([
+  ['30分 200円;2,000円以上お買上げで60分無料;5,000円以上お買上げで120分無料', '5,000円', { minutes: 120, yen: 0 }],
+  ['30分 200円;2,000円以上お買上げで60分無料', '使わない', { minutes: 0, yen: 0 }],
+  ['30分 300円;店内で1,000円以上ご利用の方は600円引き', '600円', { minutes: 0, yen: 600 }],
+  ['最初の30分無料;30分 200円;図書館ご利用の方は2時間無料', '図書館', { minutes: 90, yen: 0 }],
+  ['最初の30分無料;30分 200円;お買上げでさらに2時間無料', 'さらに', { minutes: 120, yen: 0 }],
+])('in %s, the answer %s sets the discount and leaves the plan alone', (sign, label, discount) => {
+  const draft = settle(sign, label);
+  expect(draft.discount).toEqual(discount);
+  expect(draft.plan).toEqual(readSign(toLines(sign)).plan);
+});
+
+test('readings that fit equally are asked about only if they differ in fee', () => {
+  const sign = (weekend) => `30分 200円;24時間最大 900円;平日限定;24時間最大 ${weekend}円`;
+  expect(readSign(toLines(sign(900))).questions).toEqual([]);
+  expect(readSign(toLines(sign(600))).questions).toMatchObject([
+    { text: '「平日限定」は、どちらの料金のことですか？' },
+  ]);
+});
+
+test('a gap between the boxes settles whose label is whose', () => {
+  const at = (text, y) => ({ text, box: { x: 0.2, y, width: 0.6, height: 0.08 } });
+  const capOf = (y) => {
+    const draft = readSign([
+      at('30分 200円', 0),
+      at('24時間最大 900円', 0.2),
+      at('平日限定', y),
+      at('12時間最大 600円', 0.5),
+    ]);
+    expect(draft.questions).toEqual([]);
+    return draft.plan.caps.find(({ dayType }) => dayType === 'weekday').hours;
+  };
+  expect([capOf(0.29), capOf(0.41)]).toEqual([24, 12]);
+});
+
+test("a row's id stays with its price whatever is answered", () => {
+  const sign = '30分 200円;夜間 22:00~8:00 500円';
+  const [asCap, asFlat] = [settle(sign, '最大料金'), settle(sign, '一律')];
+  expect(asFlat.sources.periods.map(({ id }) => id)).toEqual(
+    [...asCap.sources.periods, ...asCap.sources.caps].map(({ id }) => id),
+  );
+});
+
+test('what is taken for granted is said', () => {
+  const { remarks } = readSign(toLines('平日 30分 200円;休日 30分 300円;営業時間 8:00~22:00'));
+  expect(remarks.map(({ lines }) => lines)).toEqual([[1], [2]]);
+});
+
 test('a doubtful price is confirmed, and a doubtful notice is not', () => {
   const lines = toLines('30分 200円;前向き駐車にご協力ください').map((line) => ({ ...line, doubtful: true }));
   const { questions } = readSign(lines);

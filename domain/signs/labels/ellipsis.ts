@@ -25,7 +25,7 @@ const isBeside = ({ item, model }: Ellipsis): boolean =>
 
 /** Where the model's measure was first written. */
 function measureSource({ model, earlier }: Ellipsis): Label | undefined {
-  const measure = labelOf(model, ...MEASURES);
+  const measure = labelOf(model, ...MEASURES) ?? labelOf(model, ...TIMES);
   return earlier.flatMap(({ labels }) => labels).find((label) => label.token === measure && isOwn(label));
 }
 
@@ -63,8 +63,13 @@ export const ELLIPSES = table<Ellipsis, boolean | 'none'>([
       if (!isCalledCap(model)) return undefined;
       const isOnlyCap = earlier.filter(isCalledCap).length === 1;
       const isSibling = hasOwn(model, 'days', 'case');
+      // Hours are seldom left unsaid on a row of its own, unless it is small print.
+      if (!isMeasured(model) && !isBeside(ellipsis) && !item.anchor.prose) return false;
       return (
-        model === earlier.at(-1) && (isOnlyCap || isSibling || (isBeside(ellipsis) && item.anchor.bracket !== null))
+        model === earlier.at(-1) &&
+        (isOnlyCap ||
+          isSibling ||
+          (isBeside(ellipsis) && item.anchor.bracket !== null && item.anchor.bracket !== model.anchor.bracket))
       );
     },
   },

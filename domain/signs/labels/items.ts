@@ -1,6 +1,6 @@
 /** A price, with the labels that have been found for it. */
 import type { Row } from '../layout/rows';
-import { type Anchor, is, type Kind, type Pause, saysCap, slotOf, type Token, writtenAs } from '../words/tokens';
+import { all, type Anchor, is, type Kind, type Pause, saysCap, slotOf, type Token, writtenAs } from '../words/tokens';
 
 export interface Label {
   token: Token;
@@ -42,7 +42,8 @@ export function labelOf<K extends Kind>({ labels }: Item, ...kinds: K[]): Token<
 export const lengthOf = (item: Item): number => labelOf(item, 'length', 'until')?.minutes ?? Infinity;
 
 /** Whether its price is for a date, or for 1日. */
-export const isDaily = (item: Item): boolean => ['date', 'day'].includes(labelOf(item, 'span')?.span ?? '');
+export const isDaily = (item: Item): boolean =>
+  all(tokensOf(item), 'span').some(({ span }) => span === 'date' || span === 'day');
 
 export function inherit(item: Item, labels: readonly Label[]): void {
   item.labels.unshift(...labels.map((label) => ({ ...label, source: 'inherited' as const })));

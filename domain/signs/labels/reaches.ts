@@ -3,7 +3,7 @@ import { DAY_MINUTES } from '@/utils/jst';
 
 import { decide, table, when } from '../rules';
 import { COST, type Reading } from '../weighing/reading';
-import { all, holdsEverywhere, PAUSE, saysCap, type Token, writtenAs } from '../words/tokens';
+import { all, holdsEverywhere, type Kind, meaningOf, PAUSE, saysCap, type Token, writtenAs } from '../words/tokens';
 import {
   inherit,
   isCalledCap,
@@ -11,10 +11,12 @@ import {
   isMeasured,
   isPlainlyRate,
   type Item,
+  type Label,
   labelOf,
   lengthOf,
   quoteItem,
   tokensOf,
+  wordsOf,
 } from './items';
 import { columnOf, findScopes, overlap, type Scope, tokensIn } from './scopes';
 
@@ -192,7 +194,8 @@ export const REACHES = table<Reach, Verdict>([
       if (!sharesSentence(reach)) return undefined;
       const isRunOn = item.pause < PAUSE.comma;
       const hasOwnRow = scope.round.every((other) => other === scope || other.head.row !== item.row);
-      if (hasOwnRow) return scope.family === 'days' && isCalledCap(item) && isRunOn ? 'open' : 'likely';
+      if (hasOwnRow)
+        return scope.family === 'days' && isCalledCap(item) && isRunOn && !wordsOf(item)[0]?.spaced ? 'open' : 'likely';
       return item.anchor.bracket || isRunOn ? 'open' : 'unlikely';
     },
   },
@@ -219,8 +222,32 @@ function holds(reach: Reach, reading: Reading): boolean {
   ]);
 }
 
+/** Labels that each close a like run of prices hold for their whole run, as in 「30分200円 最大900円（平日）」 twice over. */
+function spreadBackwards(items: readonly Item[], kinds: Kind[]): void {
+  const runs: Item[][] = [[]];
+  for (const item of items) {
+    runs.at(-1)?.push(item);
+    if (labelOf(item, ...kinds)) runs.push([]);
+  }
+  const closing = (run: Item[]): Label[] =>
+    run.at(-1)?.labels.filter(({ token, source }) => source === 'trailing' && kinds.includes(token.kind)) ?? [];
+  const closed = runs.filter((run) => closing(run).length > 0);
+  const shapes = new Set(closed.map((run) => run.map(isRung).join()));
+  const meanings = new Set(
+    closed.map((run) =>
+      closing(run)
+        .map(({ token }) => meaningOf(token))
+        .join(),
+    ),
+  );
+  if (closed.length < 2 || shapes.size > 1 || meanings.size < closed.length) return;
+  for (const run of closed) for (const item of run.slice(0, -1)) inherit(item, closing(run));
+}
+
 /** Gives each price the labels of the scopes that reach it. */
 export function spreadScopes(items: readonly Item[], reading: Reading): void {
   const reaches = findScopes(items).flatMap((scope) => scope.followers.map((item) => ({ scope, item })));
   for (const { scope, item } of reaches.filter((reach) => holds(reach, reading))) inherit(item, scope.labels);
+  spreadBackwards(items, ['days']);
+  spreadBackwards(items, ['hours', 'daypart']);
 }

@@ -10,6 +10,7 @@ import {
   labelOf,
   lengthOf,
   quoteItem,
+  yenOf,
 } from './items';
 
 /** Under a 最大料金 heading, anything longer than this is a cap's span. */
@@ -29,15 +30,16 @@ function couldBeCap(item: Item, isHeaded: boolean): boolean {
   return !isPlainlyRate(item) || (isHeaded && lengthOf(item) > LONGEST_HEADED_UNIT);
 }
 
-/** A price that could be a cap is one if the price before it is. With hours and no heading, it may be a flat fee. */
+/** A price that could be a cap is one if the price before it is. With hours or 以降, and no heading, it may be a flat fee. */
 function followsCap(item: Item, last: Item, reading: Reading): boolean {
   const isHeaded = fromHeading(last, 'role').length > 0;
   if (labelOf(last, 'role')?.role !== 'cap' || !couldBeCap(item, isHeaded)) return false;
-  if (isHeaded || !labelOf(item, 'hours', 'daypart')) return true;
+  const goesOn = labelOf(item, 'stage', 'over') !== undefined && yenOf(item) !== yenOf(last);
+  if (isHeaded || !(goesOn || labelOf(item, 'hours', 'daypart'))) return true;
   const text = (): string => `「${quoteItem(item)}」は、どちらの料金ですか？`;
   return reading.weigh({ id: `role-${item.anchor.order}`, about: [item.anchor], text }, [
     { id: 'cap', label: '最大料金', value: true },
-    { id: 'flat', label: '一律の料金', value: false, cost: COST.unlikely },
+    { id: 'flat', label: '一律の料金', value: false, cost: goesOn ? 0 : COST.unlikely },
   ]);
 }
 

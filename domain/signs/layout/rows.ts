@@ -2,7 +2,7 @@ import { leftOf, rightOf } from '@/domain/text/layout';
 import type { Place } from '@/domain/text/tilt';
 
 import type { Statement } from '../sentences/statements';
-import { is, type Token } from '../words/tokens';
+import { all, hasAnchor, is, PAUSE, type Token } from '../words/tokens';
 
 export interface Row {
   tokens: Token[];
@@ -16,6 +16,28 @@ export interface Row {
   holes: Token[];
 }
 
+/** 「無料時間 120分 60分」 has one 無料 for several lengths, and each is given its own. */
+function spreadFree(tokens: Token[]): Token[] {
+  const [free, ...rest] = tokens;
+  if (!is(free, 'price') || free.yen > 0 || hasAnchor(rest) || all(rest, 'length', 'until').length < 2) return tokens;
+  return rest.flatMap((token): Token[] =>
+    is(token, 'length', 'until')
+      ? [
+          token,
+          {
+            ...token,
+            kind: 'price',
+            yen: 0,
+            form: 'plain',
+            written: free.written,
+            order: token.order + 1,
+            pause: PAUSE.slash,
+          },
+        ]
+      : [token],
+  );
+}
+
 /** The tariff's phrases, row by row. */
 export function toRows(statements: readonly Statement[]): Row[] {
   const rows: Row[] = [];
@@ -25,7 +47,7 @@ export function toRows(statements: readonly Statement[]): Row[] {
     if (last?.tokens[0]?.row === token.row) last.tokens.push(token);
     else rows.push({ tokens: [token], labels: [], column: '', apart: false, holes: [] });
   }
-  return rows;
+  return rows.map((row) => ({ ...row, tokens: spreadFree(row.tokens) }));
 }
 
 /** Boxes that merely touch may overlap, or fall short, by this much. */

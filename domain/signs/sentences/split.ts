@@ -73,6 +73,16 @@ export const WRAPS = table<{ text: string; next: string }, boolean>([
       when(/^(?:ま?せん|ん|ます|され|れま|りま|[をがにでの]|は(?!じめ)|[くき]$|きます)/.test(next), true),
   },
   {
+    name: 'a figure runs on',
+    example: '30分 20;0円',
+    apply: ({ text, next }) =>
+      when(
+        (/(?<![\d:])\d{1,3},?$/.test(text) && /^(?:0\d{0,2}|,\d{3})円/.test(next)) ||
+          (text === '24時間' && next.startsWith('営業')),
+        true,
+      ),
+  },
+  {
     name: 'a particle leaves it open',
     example: '30分 200円;土日祝は;30分 300円',
     apply: ({ text }) => when(UNFINISHED.test(text) && !/(?:ごと|毎)に$|ごと$|まで$/.test(text), true),

@@ -101,7 +101,7 @@ function setGlossesAside(statements: readonly Statement[]): Statement[] {
 
 const LONGEST_LABEL = 8;
 /** What is left of a figure, a range or a day's name. */
-const DAMAGED_LABEL = /^[\d,:]+$|~|^(?=.{1,4}$).*[月金土日祝平昼夜]/;
+const DAMAGED_LABEL = /^[\d,:]+$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
 
 /** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
 function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
@@ -117,6 +117,15 @@ function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
     return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || DAMAGED_LABEL.test(text));
   };
   return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
+}
+
+/** A 「24h」 beside the name says that the car park never shuts. */
+function setBadgesAside(statements: readonly Statement[]): Statement[] {
+  const nameRows = new Set(statements.filter(({ topic }) => topic === 'name').map(({ row }) => row));
+  for (const { row, tokens } of statements) if (hasAnchor(tokens)) nameRows.delete(row);
+  return statements.map((one) =>
+    nameRows.has(one.row) && /^24(?:h|時間)$/.test(one.text) ? { ...one, topic: 'notice' } : one,
+  );
 }
 
 /** A lone lot at the head of the sign is only the car park's name. */
@@ -153,7 +162,7 @@ function namesAsLots(statements: readonly Statement[]): Statement[] {
 }
 
 export const toStatements = (rows: readonly Piece[][]): Statement[] =>
-  [setGlossesAside, lotAsName, namesAsLots, keepPossibleLabels].reduce(
+  [setGlossesAside, lotAsName, setBadgesAside, namesAsLots, keepPossibleLabels].reduce(
     (statements, pass) => pass(statements),
     toSentences(rows).flatMap(sortSentence),
   );

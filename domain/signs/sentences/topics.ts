@@ -3,6 +3,7 @@ import { table, when } from '../rules';
 import { all, find, hasAnchor, is, type Kind, saysCap, type Token } from '../words/tokens';
 import type { Clause } from './clauses';
 import {
+  ALWAYS_CONDITIONS,
   CAR_PARK,
   CASH,
   CONDITIONS,
@@ -82,12 +83,12 @@ function isLimit({ text, tokens }: Clause): boolean {
     all(tokens, 'length', 'until', 'over').length > 0 &&
     LIMIT.test(text) &&
     !/料金|無料|ロック|フラップ|精算|(?:ごと|毎)/.test(text) &&
-    (tokens.some((token) => token.kind === 'unknown') || /は|ます|ください/.test(text))
+    (tokens.some((token) => token.kind === 'unknown') || /は|ます|ください|連続|駐車時間/.test(text))
   );
 }
 
 function isNote({ text, tokens, besidePrice }: Subject): boolean {
-  if (find(tokens, 'backdated')) return true;
+  if (find(tokens, 'backdated') || (!besidePrice && /[昼夜間]=/.test(text))) return true;
   const isSentence = /は|ます|です/.test(text);
   if (besidePrice)
     return tokens.some(isRestriction) && Boolean(find(tokens, 'every') ?? (saysCap(tokens) && isSentence));
@@ -135,11 +136,12 @@ export const TOPICS = table<Subject, Topic>([
       const isOnly =
         find(tokens, 'only') && !/のみ(?:ご?[使利]用|使え|対応|可|営業|駐車|入庫|出庫|です|とな)|専用/.test(text);
       const isUnread = find(tokens, 'unknown') !== undefined || tokens.length === 0;
-      const isCondition = (CONDITIONS.test(text) && !/対象車[両種]|一時駐車の/.test(text)) || isOnly;
+      const isCondition =
+        (CONDITIONS.test(text) && !/対象車[両種]|一時駐車の/.test(text)) || ALWAYS_CONDITIONS.test(text) || isOnly;
       if (
         !isUnread ||
         !isCondition ||
-        (REQUEST.test(text) && !/裏面|別紙/.test(text)) ||
+        (REQUEST.test(text) && !ALWAYS_CONDITIONS.test(text)) ||
         DISCOUNTS.test(text) ||
         (find(tokens, 'case') && FEE_CHANGE.test(text))
       )
@@ -154,7 +156,7 @@ export const TOPICS = table<Subject, Topic>([
       when(
         OPENING_HOURS.test(text) &&
           !find(tokens, 'repeats') &&
-          /\d(?::\d|時)/.test(text) &&
+          /\d(?::\d|時)|のみ営業/.test(text) &&
           !FEE_CHANGE.test(text) &&
           !/場合|限[りる定]|料金/.test(text),
         'notice',

@@ -10,7 +10,7 @@ import { printedHours } from '../terms/dayparts';
 import { type Term, termsOf } from '../terms/terms';
 import { COST, type Reading } from '../weighing/reading';
 import { meaningOf } from '../words/tokens';
-import { EVERY_DAY } from '../words/week';
+import { EVERY_DAY, MON_TO_FRI } from '../words/week';
 import { beats, daySets, type Drafted, settle, unbeaten } from './rivals';
 
 export type CapRow = CapSpan & Pick<Cap, 'amountYen' | 'fromMinutes' | 'repeats'>;
@@ -81,7 +81,10 @@ function checkNones(nones: readonly Term<'noCap'>[], caps: readonly Term[], ever
     const isScoped =
       days !== everyDay || rank > 0 || labelOf(item, 'daypart', 'length', 'until', 'span') || printedHours(item);
     const isAboutLostCap = caps.length === 0 && days !== everyDay && item.anchor.prose && nones.length === 1;
-    if (isAboutLostCap || (!isScoped && caps.length > 0)) reading.unclear(item.anchor.order, wordsOf(item), COST.odd);
+    const hasHours = labelOf(item, 'daypart') ?? printedHours(item);
+    const cutsIntoCap = hasHours && caps.some((cap) => !cap.hours && cap.days & days && !labelOf(cap.item, 'daypart'));
+    if (isAboutLostCap || cutsIntoCap || (!isScoped && caps.length > 0))
+      reading.unclear(item.anchor.order, wordsOf(item), COST.odd);
   }
 }
 
@@ -98,10 +101,10 @@ function checkRepeats(terms: readonly Term[], reading: Reading): void {
   }
 }
 
-/** A table has no holes: where two sets of days have a cap for one span, the days left over should too. */
+/** A table has no holes: where two sets of days have a cap for one span, the days left over should too. A sign may well have none for weekdays. */
 function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: number, reading: Reading): void {
   const hole = [...caps, ...nones].reduce((left, { days }) => left & ~days, everyDay);
-  if (hole === 0 || new Set(caps.map(({ days }) => days)).size < 2) return;
+  if (hole === 0 || (hole & MON_TO_FRI) === MON_TO_FRI || new Set(caps.map(({ days }) => days)).size < 2) return;
   const text = (): string =>
     `${describeDays(dayTypeOfMask(hole, everyDay === EVERY_DAY))}の最大料金を読み取れませんでした。`;
   const blank = { cap: { ...caps[0]?.capSpan, dayType: dayTypeOfMask(hole, everyDay === EVERY_DAY) } };

@@ -1,11 +1,12 @@
 /** How the price goes with the length of the stay: free time, then tiers, then rates that take over from one another. */
 import { type Opening, PLAN_LIMITS, type Tier } from '@/domain/fees/rules';
-import { formatMinutes } from '@/utils/format';
+import { formatMinutes, formatTimeRange } from '@/utils/format';
 
 import { quoteItem, wordsOf } from '../labels/items';
 import { hoursKey } from '../terms/dayparts';
 import { costAt, type Price, type Term, termsOf } from '../terms/terms';
 import { COST, type Reading } from '../weighing/reading';
+import type { Hours } from '../words/tokens';
 import { readFreeTime } from './freeTime';
 import { beats, unbeaten } from './rivals';
 
@@ -159,26 +160,43 @@ function climbBand(terms: readonly Term[], backdated: boolean, reading: Reading)
   };
 }
 
-/** The ladder of one kind of day. A plan has one opening a day, so bands of hours must agree on theirs. */
+/** A plan has one opening a day. Where bands of hours differ in theirs, it is that of the band in which the car came. */
+function chooseOpening(
+  bands: readonly (Ladder & { hours: Hours | undefined })[],
+  reading: Reading,
+): Ladder | undefined {
+  const charged = bands.filter(({ rates, prices }) => prices.length > 0 || rates.some(({ yen }) => yen > 0));
+  if (new Set(charged.map(({ opening }) => JSON.stringify(opening))).size < 2) return charged[0];
+  const options = charged.map((band) => {
+    const label = band.hours ? formatTimeRange(band.hours.startMin, band.hours.endMin) : 'それ以外の時間';
+    return { id: label, label, value: { band, label } };
+  });
+  const about = charged.flatMap(({ prices }) => prices.flatMap(({ item }) => wordsOf(item)));
+  const { band, label } = reading.ask(
+    { id: `entry-${options.map(({ id }) => id).join()}`, about, text: () => '入庫したのは、どの時間帯ですか？' },
+    options,
+  );
+  reading.chosen.add(`${label}に入庫`);
+  return band;
+}
+
+/** The ladder of one kind of day. */
 export function readLadder(all: readonly Term[], backdated: boolean, reading: Reading): Ladder {
   const terms = inForce(all, reading);
-  const keyOf = ({ hours }: Term): string => (hours ? hoursKey(hours) : '');
+  const keyOf = ({ hours }: Pick<Term, 'hours'>): string => (hours ? hoursKey(hours) : '');
   const isTimed = terms.some(
     (term) => term.hours && (isOpening(term) || (term.type === 'rate' && (term.until ?? term.over))),
   );
   if (!isTimed) return climbBand(terms, backdated, reading);
-  const keys = [...new Set(terms.filter((term) => isOpening(term) || term.type === 'rate').map(keyOf))];
-  const bands = keys
-    .map((key) => terms.filter((term) => keyOf(term) === key || (!term.hours && isOpening(term))))
-    .filter((band) => band.some((term) => term.type === 'rate' || term.hours))
-    .map((band) => climbBand(band, backdated, reading));
-  const charged = bands.filter(({ rates, prices }) => prices.length > 0 || rates.some(({ yen }) => yen > 0));
-  const lead = charged.find(({ prices }) => prices.length > 0) ?? (bands[0] as Ladder);
-  if (charged.some(({ opening }) => JSON.stringify(opening) !== JSON.stringify(lead.opening))) {
-    reading.refuse(
-      lead.prices.flatMap(({ item }) => wordsOf(item)),
-      COST.odd,
-    );
-  }
-  return { ...lead, rates: bands.flatMap(({ rates }) => rates) };
+  const rungs = terms.filter((term) => term.type === 'rate' || (term.hours && isOpening(term)));
+  const bands = [...new Map(rungs.map(({ hours }) => [keyOf({ hours }), hours]))].map(([key, hours]) => ({
+    hours,
+    ...climbBand(
+      terms.filter((term) => keyOf(term) === key || (!term.hours && isOpening(term))),
+      backdated,
+      reading,
+    ),
+  }));
+  const { opening, prices } = chooseOpening(bands, reading) ?? (bands[0] as Ladder);
+  return { opening, prices, rates: bands.flatMap(({ rates }) => rates) };
 }

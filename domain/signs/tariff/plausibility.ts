@@ -135,7 +135,9 @@ export const ODDITIES = table<Figure, true>([
     apply: ofCap((cap, figure) => {
       // A night cap may well be less than one unit of an all-day rate.
       const isNight = cap.hours && !holdsMinute(cap.hours, NOON);
-      const units = ratesUnder(figure).flatMap(({ yen, hours }) => (isNight && !hours ? [] : [yen]));
+      const units = ratesUnder(figure).flatMap(({ yen, hours, length }) =>
+        (isNight && !hours) || length?.minutes === minutesOf(cap) ? [] : [yen],
+      );
       return cap.hours ? units.length > 0 && cap.yen < Math.min(...units) : units.some((yen) => cap.yen <= yen);
     }),
   },

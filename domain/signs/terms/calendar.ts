@@ -70,6 +70,10 @@ export function readCalendar(items: readonly Item[], reading: Reading): Calendar
       text: (quoted) => `${quoted}の曜日は、看板と合っていますか？`,
     });
   }
+  reading.remark(
+    '「休日」は、土曜日も含むものとして読みました。',
+    labels.filter(({ loose }) => loose && !listsSaturday),
+  );
   placeSaturday(labels, masks, reading);
   const holidaysApart = placeHolidays(labels, masks, reading);
   const narrow = (days: number, token: Days): number => {

@@ -78,18 +78,21 @@ const isWholeRate = (item: Item): boolean =>
   !isCalledCap(item) && !isScoped(item) && !labelOf(item, 'until') && !(isFree(item) && isMeasured(item));
 const isWholeCap = (item: Item): boolean => isCalledCap(item) && !isScoped(item);
 
-/** The prices that hold for the driver, each with how many of its cases were chosen, and the names of those cases. */
+/** The prices that hold for the driver, each with how many of its cases were chosen. */
 export function chooseCases(
   items: readonly Item[],
   exceptions: readonly Statement[],
   reading: Reading,
-): { ranks: Map<Item, number>; names: string[] } {
+): Map<Item, number> {
   const named = new Set(
     [...items.flatMap(casesOf), ...exceptions.flatMap(({ tokens }) => all(tokens, 'case'))].map(({ facet }) => facet),
   );
   const facets = [...named].map((facet) => choicesIn(facet, items, exceptions)).filter(({ length }) => length > 0);
   const chosen = facets.length > 0 ? askCases(facets, reading) : [];
-  for (const { unpriced } of chosen) if (unpriced) reading.refuse([unpriced]);
+  for (const { token, unpriced } of chosen) {
+    if (token) reading.chosen.add(token.written);
+    if (unpriced) reading.refuse([unpriced]);
+  }
 
   const rankOf = (item: Item): number =>
     casesOf(item).reduce((rank, token) => {
@@ -105,8 +108,5 @@ export function chooseCases(
     (isCalledCap(item)
       ? special.some(isWholeCap) && !labelOf(item, 'hours', 'daypart')
       : special.some(isWholeRate) && !(isFree(item) && isMeasured(item)));
-  return {
-    ranks: new Map(held.filter((item) => !isReplaced(item)).map((item) => [item, rankOf(item)])),
-    names: chosen.flatMap(({ token }) => token?.written ?? []),
-  };
+  return new Map(held.filter((item) => !isReplaced(item)).map((item) => [item, rankOf(item)]));
 }

@@ -5,7 +5,7 @@ import { DAY_MINUTES } from '@/utils/jst';
 
 import { isCalledCap, type Item, labelOf, quoteItem, tokensOf, wordsOf, yenOf } from '../labels/items';
 import { COST, type Option, type Reading } from '../weighing/reading';
-import { all, type Daypart, find, holdsMinute, type Hours, type Token } from '../words/tokens';
+import { all, type Daypart, holdsMinute, type Hours, type Token } from '../words/tokens';
 
 export const NOON = DAY_MINUTES / 2;
 
@@ -48,8 +48,10 @@ export class Dayparts {
       if (part && hours) this.defined.push({ part, hours, item });
     }
     for (const tokens of definitions) {
-      const [part, hours] = [find(tokens, 'daypart')?.part, find(tokens, 'hours')];
-      if (part && hours) this.defined.push({ part, hours });
+      const parts = all(tokens, 'daypart');
+      this.defined.push(
+        ...all(tokens, 'hours').flatMap((hours, at) => (parts[at] ? [{ part: parts[at].part, hours }] : [])),
+      );
     }
     this.defined.push(...opening.map((hours) => ({ part: 'open' as const, hours })));
   }

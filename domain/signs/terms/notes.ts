@@ -81,7 +81,8 @@ export const NOTES = table<Note, Effect>([
     apply: (note) => {
       const { tokens } = note;
       const isPair =
-        all(tokens, 'daypart').length === 1 && all(tokens, 'hours').length === 1 && holdsOnly(note, 'daypart', 'hours');
+        /^(?:daypart,hours,|hours,daypart,)+$/.test(`${all(tokens, 'daypart', 'hours').map(({ kind }) => kind)},`) &&
+        holdsOnly(note, 'daypart', 'hours');
       return when(isPair && (!saysCap(tokens) || (tokens[0]?.prose && named(note).length > 0)), definition(note));
     },
   },
@@ -122,12 +123,30 @@ export const NOTES = table<Note, Effect>([
   },
 ]);
 
-/** What a cap says of itself beats a note, and a plain word beats a hint. Two notes that disagree are asked about. */
-function give(token: Token, item: Item, reading: Reading): void {
-  const said = item.labels.find((label) => label.token.kind === 'repeats');
-  if (!is(token, 'repeats') || !said) item.labels.push({ token, source: 'noted', column: '' });
-  else if (said.source === 'noted' && !token.implied && meaningOf(said.token) !== meaningOf(token))
-    reading.unclear(token.order, [said.token, token], 0);
+/** A plain word on repeating beats a hint, and a cap's own beats a note's. Where two others disagree, the driver is asked. */
+function give(token: Token, items: readonly Item[], reading: Reading): void {
+  const takers = items.filter((item) => {
+    const said = labelOf(item, 'repeats');
+    return !is(token, 'repeats') || !said || (said.implied && !token.implied);
+  });
+  const denials = items
+    .flatMap(({ labels }) => labels)
+    .filter(
+      (label) =>
+        is(token, 'repeats') &&
+        is(label.token, 'repeats') &&
+        !label.token.implied &&
+        !token.implied &&
+        label.token.repeats !== token.repeats,
+    );
+  if (denials.length > 0 && (denials.length === items.length || denials.some(({ source }) => source === 'noted'))) {
+    reading.unclear(token.order, [token, ...denials.map((label) => label.token)], 0);
+  }
+  for (const item of takers)
+    item.labels = [
+      ...item.labels.filter((label) => label.token.kind !== 'repeats' || token.kind !== 'repeats'),
+      { token, source: 'noted', column: '' },
+    ];
 }
 
 export function applyNotes(notes: readonly (readonly Token[])[], items: readonly Item[], reading: Reading): SignFacts {
@@ -140,7 +159,7 @@ export function applyNotes(notes: readonly (readonly Token[])[], items: readonly
     else if ('facts' in effect) {
       facts.backdated ||= effect.facts.backdated ?? false;
       facts.definitions.push(...(effect.facts.definitions ?? []));
-    } else for (const item of effect.to) for (const token of effect.give) give(token, item, reading);
+    } else for (const token of effect.give) give(token, effect.to, reading);
   }
   return facts;
 }

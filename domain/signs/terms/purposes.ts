@@ -1,4 +1,6 @@
 /** What each price is for: free time, a tier, a rate, a flat fee or a cap. */
+import { DAY_MINUTES } from '@/utils/jst';
+
 import { isDaily, labelOf, LONGEST_UNIT } from '../labels/items';
 import { table, when } from '../rules';
 import { asCap } from './capSpans';
@@ -170,6 +172,17 @@ export const PURPOSES = table<Setting, Purpose>([
       );
       setting.reading.confirm({ ...prompt, id: `open-${over.order}` });
       return rate('stay');
+    },
+  },
+  {
+    name: 'each day after a first price is as long as that one',
+    example: '当日24時まで 500円;以降1日ごと 500円',
+    apply: (setting) => {
+      const { price } = setting;
+      const last = ladder(setting).earlier.at(-1);
+      if (!last || !follows(price) || price.span !== 'day') return undefined;
+      if (last.span === 'date' && last.yen === price.yen) return rate('window');
+      return when(last.until && minutesOf(last) % DAY_MINUTES === 0, rate(DAY_MINUTES));
     },
   },
   {

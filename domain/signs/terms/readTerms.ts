@@ -1,15 +1,16 @@
 /** From prices with labels to the terms of one tariff. */
 import { dayTypeOfMask } from '@/domain/fees/days';
+import { formatMinutes } from '@/utils/format';
 import { DAY_MINUTES } from '@/utils/jst';
 
-import { isCalledCap, type Item, labelOf, tokensOf, yenOf } from '../labels/items';
+import { isCalledCap, type Item, labelOf, lengthOf, quoteItem, tokensOf, wordsOf, yenOf } from '../labels/items';
 import { decide } from '../rules';
 import type { Reading } from '../weighing/reading';
 import { all, find, type Hours, type Token } from '../words/tokens';
 import type { Calendar } from './calendar';
 import { Dayparts } from './dayparts';
 import { PURPOSES } from './purposes';
-import { type Price, type Setting, type Term, UNSETTLED } from './terms';
+import { isPlainRate, type Price, type Setting, type Term, UNSETTLED } from './terms';
 
 const SPANS_BY_PRECISION = ['date', 'day', 'overnight', 'visit'] as const;
 
@@ -26,6 +27,23 @@ function toPrice(item: Item, rank: number, days: number, hours: Hours | undefine
     span: SPANS_BY_PRECISION.find((span) => spans.includes(span)),
     stage: labelOf(item, 'stage')?.stage,
   };
+}
+
+/** In 「30分200円、12時間最大900円、以降60分100円」, 以降 may follow the cap or the first half hour. */
+function placeAfterCap(price: Price, earlier: readonly Price[], reading: Reading): void {
+  const [rate, cap] = earlier.slice(-2);
+  const span = cap?.isCap && !cap.item.anchor.bracket && labelOf(cap.item, 'length', 'until');
+  if (price.stage !== 'after' || price.over || price.isCap || !span || !rate || !isPlainRate(rate)) return;
+  const isSameRate = price.yen === rate.yen && lengthOf(price.item) === lengthOf(rate.item);
+  const text = (): string => `「${quoteItem(price.item)}」は、いつからの料金ですか？`;
+  const options = [
+    { id: 'cap', label: `${formatMinutes(span.minutes)}のあと`, value: true },
+    { id: 'rate', label: `${formatMinutes(lengthOf(rate.item))}のあと`, value: false },
+  ];
+  const isSettled = isSameRate || lengthOf(price.item) >= span.minutes;
+  if (isSettled || reading.ask({ id: `after-${price.item.anchor.order}`, about: wordsOf(price.item), text }, options)) {
+    price.over = { ...span, kind: 'over', excess: true };
+  }
 }
 
 /** What 1日 is, from a note, or from a price that gives both wordings. */
@@ -61,6 +79,7 @@ export function readTerms({ items, ranks, calendar, definitions, openingHours }:
     const hours = item.anchor.kind === 'noCap' ? undefined : dayparts.hoursOf(item);
     return hours === null ? [] : [toPrice(item, ranks.get(item) ?? 0, calendar.daysOf(item), hours)];
   });
+  prices.forEach((price, at) => placeAfterCap(price, prices.slice(0, at), reading));
   const day = meaningOfDay([...definitions, ...items.map(tokensOf)], (tokens) =>
     definitions.some((note) => note === tokens),
   );

@@ -1,7 +1,7 @@
 /** One way to read a sign: the turn that it took at each fork, how well it fits, and what it has to ask. */
 import { linesOf } from '@/domain/text/passage';
 
-import type { SignAnswers, SignQuestion } from '../draft';
+import type { SignAnswers, SignDraft, SignQuestion } from '../draft';
 
 /** Anything that came from the sign. */
 export interface Sourced {
@@ -50,6 +50,10 @@ export class Reading {
   readonly doubts = new Map<string, Doubt>();
   /** Words whose price a plan cannot hold. */
   readonly unsupported: Sourced[] = [];
+  /** What was taken for granted, and is worth knowing. */
+  readonly remarks: SignDraft['remarks'] = [];
+  /** The vehicle, visitor, lot, season or hours of entry that the prices are for. */
+  readonly chosen = new Set<string>();
   readonly answers: SignAnswers;
   /** The options to try in place of the cheapest. */
   readonly turns: SignAnswers;
@@ -102,6 +106,10 @@ export class Reading {
       ],
       cost,
     );
+  }
+
+  remark(text: string, about: readonly Sourced[]): void {
+    if (about.length > 0) this.remarks.push({ text, lines: linesOf(about) });
   }
 
   refuse(about: readonly Sourced[], cost = 0): void {

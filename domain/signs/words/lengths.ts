@@ -6,14 +6,14 @@ import type { Meaning } from './tokens';
 
 /** `30分`, `1時間30分`, `1.5時間`, `24h`, `2日間`. In 「1時間30分ごと150円」 the minutes may be a unit of their own. */
 export const LENGTH =
-  '(?:\\d\\d?時間(?:半|[0-5]?\\d分(?!ごと|毎))|\\d{1,3}(?:\\.5)?(?:時間| ?h(?:ours?|rs?)?(?![a-z]))|半時間|' +
+  '(?:\\d\\d?時間(?:半|[0-5]?\\d分(?!ごと|毎))|\\d{1,3}(?:\\.5)?(?:時間|[ -]?h(?:ours?|rs?)?(?![a-z]))|半時間|' +
   '\\d{1,4}(?:分間?| ?min(?:ute)?s?\\.?(?![a-z]))|\\d\\d?日間|[2-9]日(?=まで|以[内上]|を?[超越])|[1-4]週間)';
 
 export function readLength(text: string): number {
   const [first = 0, second = 0] = (text.match(/\d+(\.5)?/g) ?? []).map(Number);
   if (text.includes('週間')) return first * 7 * DAY_MINUTES;
   if (/\d日/.test(text)) return first * DAY_MINUTES;
-  return /時間|\d ?h/.test(text) ? first * 60 + (text.includes('半') ? 30 : second) : first;
+  return /時間|\d[ -]?h/.test(text) ? first * 60 + (text.includes('半') ? 30 : second) : first;
 }
 
 const FIRST = '(?:最初|はじめ|初め|始め|初回|当初)の?';
@@ -109,7 +109,7 @@ export const LENGTH_PHRASES: Phrase[] = [
   phrase(
     'an hour, with no figure',
     '毎時',
-    { kind: 'length', minutes: 60, each: true },
+    (text) => ({ kind: 'length', minutes: 60, each: text.startsWith('毎') }),
     '毎時間?|(?<=[円\\d]/)(?:時間|時|h(?:our|r)?(?![a-z]))',
     english('per hour|hourly(?= ?[¥\\d])'),
   ),
@@ -139,7 +139,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'afterwards',
     'それ以降',
     { kind: 'stage', stage: 'after' },
-    '(?:それ|これ)?(?:以降|以後)|その後|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分)|超過(?:後|分|時間?|料金)?|(?:その)?[超越]え[るた](?:時間|部?分)|追加料金|延長(?:料金)?',
+    '(?:それ|これ)?(?:以降|以後)|その後|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分?)|超過(?:後|分|時間?|料金)?|(?:その)?[超越]え[るた](?:時間|部?分)|追加料金|延長(?:料金)?',
     english('thereafter|(?:each )?additional|after that|then'),
   ),
 ];

@@ -24,7 +24,7 @@ const listed = ({ days, loose }: Token<'days'>): number => (loose ? days & ~SATU
 
 /** Whether two day words are one list (土・日・祝), and not the headers of two columns (平日 土日祝). */
 function isOneList(left: Token<'days'>, right: Token<'days'>, between: string): boolean {
-  if (left.days & listed(right) || left.cell !== right.cell) return false;
+  if ((left.days & listed(right) && right.days !== HOLIDAY) || left.cell !== right.cell) return false;
   if (LISTING.test(between) && !/^[/ ]$/.test(between)) return true;
   if (!/^[/ ]?$/.test(between)) return false;
   if ((left.days & MON_TO_FRI) === MON_TO_FRI) return !right.spaced && right.days === SATURDAY;
@@ -106,8 +106,11 @@ export const PAIRS = table<Pair, Meaning>([
   {
     name: 'days that are no different from the rest',
     example: '30分 200円;24時間最大 900円;土日祝もOK',
-    apply: onDays((left, { right }) =>
-      when(right.kind === 'also', left.text.includes('(') ? left : plainDays(EVERY_DAY)),
+    apply: onDays((left, { right, next }) =>
+      when(
+        right.kind === 'also',
+        left.text.includes('(') || is(next, 'except', 'none', 'noCap') ? left : plainDays(EVERY_DAY),
+      ),
     ),
   },
   {
@@ -163,6 +166,16 @@ export const PAIRS = table<Pair, Meaning>([
       when(is(pair.right, 'except', 'none') && isInOneClause(pair) && left.sense === 'plain', {
         ...left,
         sense: 'except',
+      }),
+    ),
+  },
+  {
+    name: 'all but some days are left out',
+    example: '30分 200円;24時間最大 900円;平日以外は適用外',
+    apply: onDays((left, pair) =>
+      when(left.sense === 'except' && left.text.endsWith('以外') && is(pair.right, 'none') && isInOneClause(pair), {
+        ...left,
+        sense: 'only',
       }),
     ),
   },

@@ -32,8 +32,13 @@ const LEFTOVERS: Phrase[] = [
 /** Where several phrases match at one place, the earliest in this list wins. */
 export const PHRASES: Phrase[] = [
   // Whatever follows the comma of 「,500円」 has lost its first digit.
-  phrase('the tail of a figure', ',500円', UNKNOWN, '(?<![円料).])[,.]\\d{3}円|¥[,.]\\d{3}'),
-  phrase('a list that breaks off', '土・日・', UNKNOWN, '土・日・(?=$|[)¥\\d])|(?<![月火水木金土日曜\\d円)])・日・祝'),
+  phrase('the tail of a figure', ',500円', UNKNOWN, '(?<![円.])[,.]\\d{3}円|¥[,.]\\d{3}'),
+  phrase(
+    'a list that breaks off',
+    '土・日・',
+    UNKNOWN,
+    '土・日・(?=$|[)¥\\d])|(?<![月火水木金土日曜\\d円)])・(?:日・祝|[火水木金](?=・))',
+  ),
   phrase('a denial', 'ません', UNKNOWN, 'ませ[んぬ]|ない'),
   ...ASIDES,
   ...REPEAT_PHRASES,
