@@ -1,5 +1,6 @@
 /** What a price leaves unsaid because the one before has said it: the stretch that it is for. */
 import { lastsAllDay } from '@/domain/fees/periods';
+import { DAY_MINUTES } from '@/utils/jst';
 
 import { decide, table, when } from '../rules';
 import { is, type Kind, PAUSE, type Token } from '../words/tokens';
@@ -117,6 +118,16 @@ function borrowMeasure(item: Item, earlier: readonly Item[]): void {
   if (!verdict) item.borrowed = lent.map(({ token }) => token);
 }
 
+/** In 「24時間最大700円、3日目以降は500円」 the later cap has the span of the first. */
+function borrowSpan(item: Item, last: Item | undefined): void {
+  const isLater = (labelOf(item, 'over')?.minutes ?? 0) >= DAY_MINUTES;
+  if (!last || !isLater || !isCalledCap(item) || !isCalledCap(last) || isMeasured(item) || hasTime(item)) return;
+  inherit(
+    item,
+    last.labels.filter(({ token }) => is(token, 'length', 'span')),
+  );
+}
+
 /** In 「平日最大600円・休日最大800円（24時間）」 the bracket is for both. */
 function borrowFromNext(item: Item, next: Item | undefined): void {
   if (!next || next.row !== item.row || !isCalledCap(item) || !isCalledCap(next) || isMeasured(item) || hasTime(item))
@@ -134,6 +145,7 @@ function borrowFromNext(item: Item, next: Item | undefined): void {
 export function spreadMeasures(items: readonly Item[]): void {
   items.forEach((item, at) => {
     borrowMeasure(item, items.slice(0, at));
+    borrowSpan(item, items[at - 1]);
     borrowFromNext(item, items[at + 1]);
   });
 }

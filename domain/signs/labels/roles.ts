@@ -34,7 +34,10 @@ function couldBeCap(item: Item, isHeaded: boolean): boolean {
 function followsCap(item: Item, last: Item, reading: Reading): boolean {
   const isHeaded = fromHeading(last, 'role').length > 0;
   if (labelOf(last, 'role')?.role !== 'cap' || !couldBeCap(item, isHeaded)) return false;
-  const goesOn = labelOf(item, 'stage', 'over') !== undefined && yenOf(item) !== yenOf(last);
+  const goesOn =
+    labelOf(item, 'stage', 'over') !== undefined &&
+    yenOf(item) !== yenOf(last) &&
+    !(item.anchor.bracket && item.anchor.bracket === last.anchor.bracket);
   if (isHeaded || !(goesOn || labelOf(item, 'hours', 'daypart'))) return true;
   const text = (): string => `「${quoteItem(item)}」は、どちらの料金ですか？`;
   return reading.weigh({ id: `role-${item.anchor.order}`, about: [item.anchor], text }, [

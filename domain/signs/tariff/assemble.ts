@@ -106,7 +106,7 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
   const lastTier = openings.at(-1)?.row.tiers.at(-1);
   let periods = [
     ...asMeter(read, limitMinutes),
-    ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart }, reading),
+    ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart, limitMinutes }, reading),
   ];
   const caps = inSignOrder(readCaps(terms, everyDay, reading));
 

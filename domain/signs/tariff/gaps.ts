@@ -17,6 +17,7 @@ interface Sign {
   lastTier: Tier | undefined;
   openingHours: readonly Hours[];
   holidaysApart: boolean;
+  limitMinutes: number | null;
 }
 
 type Unit = Pick<PeriodRow, 'unitMinutes' | 'unitYen'>;
@@ -56,6 +57,10 @@ export function fillGaps(sign: Sign, reading: Reading): Drafted<PeriodRow>[] {
     const [only] = sameDays;
     if (isClosed && only && sameDays.length === 1 && typeof only.row.unitMinutes === 'number')
       return [{ ...only, days, row: { ...only.row, startMin, endMin } }];
+    // Where the tiers run to the limit, paying more buys no time.
+    if (periods.length === 0 && lastTier && lastTier.untilMinutes === sign.limitMinutes) {
+      return [{ row: { startMin, endMin, fromMinutes: 0, unitMinutes: 1, unitYen: 0 }, days, prices: [] }];
+    }
     const when =
       lastTier && lastsAllDay(gap) ? `${formatMinutes(lastTier.untilMinutes)}を超えたあと` : describeHours(gap);
     const prompt = {

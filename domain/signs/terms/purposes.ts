@@ -83,12 +83,9 @@ export const PURPOSES = table<Setting, Purpose>([
     example: '30分無料;その後 1時間まで 200円;以降 30分 100円',
     apply: (setting) => {
       const { price, reading } = setting;
-      if (
-        !price.until ||
-        !labelOf(price.item, 'stage')?.text.startsWith('その') ||
-        !ladder(setting).later.some(follows)
-      )
-        return undefined;
+      const next = ladder(setting).later.find(follows);
+      if (!price.until || !labelOf(price.item, 'stage')?.text.startsWith('その') || !next) return undefined;
+      if (next.over?.minutes === minutesOf(price)) return tier(minutesOf(price));
       return reading.ask(promptFor(setting, 'いつから数えた時間ですか？'), [
         { id: 'entry', label: '入庫した時から', value: tier(minutesOf(price)) },
         { id: 'there', label: 'その前の時間が終わってから', value: tier(minutesOf(price), true) },

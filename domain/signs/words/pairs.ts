@@ -180,10 +180,10 @@ export const PAIRS = table<Pair, Meaning>([
     ),
   },
   {
-    name: 'the same in English',
+    name: 'the same with 除く in front, or in English',
     example: '30分 200円;24時間最大 900円;Except weekends and holidays',
     apply: ({ left, right }) =>
-      left.kind === 'except' && /^[a-z]/.test(left.text) && is(right, 'days')
+      left.kind === 'except' && /^[a-z除]/.test(left.text) && is(right, 'days')
         ? { ...right, sense: 'except' }
         : undefined,
   },
