@@ -9,6 +9,7 @@ import type { StackRoutes, TabRoutes } from '@/constants/routes';
 import { APP_NAME } from '@/constants/wording';
 import { useOpenedParked } from '@/hooks/useOpenedParked';
 import { useOutsideEvents } from '@/hooks/useOutsideEvents';
+import { useListsReadAhead } from '@/hooks/usePagedList';
 import { usePalette } from '@/hooks/usePalette';
 
 import { ActiveSession } from './screens/ActiveSession';
@@ -48,6 +49,12 @@ function Tabs(): ReactElement {
   );
 }
 
+/** Apart from the navigator, which a change to a list need not redraw. */
+function ReadAhead(): null {
+  useListsReadAhead();
+  return null;
+}
+
 export function Navigation(): ReactElement {
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackRoutes>();
@@ -60,6 +67,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => APP_NAME }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
     >
+      <ReadAhead />
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation: own }) => (

@@ -1,11 +1,7 @@
-import { loadHistoryPage } from '@/actions/queries';
-import { useSnapshot } from '@/context/runtime';
+import { HISTORY } from '@/actions/lists';
 import type { HistoryEntry } from '@/domain/sessions';
 
 import { type PagedItems, usePagedList } from './usePagedList';
 
 /** Ended sessions, newest first. */
-export function useHistory(): PagedItems<HistoryEntry> {
-  const version = useSnapshot(({ historyVersion }) => historyVersion);
-  return usePagedList(loadHistoryPage, version);
-}
+export const useHistory = (): PagedItems<HistoryEntry> => usePagedList(HISTORY);

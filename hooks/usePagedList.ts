@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import type { PageLoader } from '@/actions/queries';
-import { useRuntime } from '@/context/runtime';
+import { FIRST_PAGE, HISTORY, PLANS, type StoredList } from '@/actions/lists';
+import { inBackground } from '@/actions/runtime';
+import { useRuntime, useSnapshot } from '@/context/runtime';
 
-const FIRST_PAGE = 20;
 const LATER_PAGE = 60;
 
 interface Pages<Item> {
@@ -20,12 +20,25 @@ export interface PagedItems<Item> {
   loadMore: () => void;
 }
 
-/** A list loaded by pages. After a change it loads again when next in view, as far as it had been scrolled. */
-export function usePagedList<Item>(loadPage: PageLoader<Item>, version: number): PagedItems<Item> {
+/** Keeps each list's first page ready, so that the list opens whole. */
+export function useListsReadAhead(): void {
   const runtime = useRuntime();
+  const historyVersion = useSnapshot(HISTORY.versionOf);
+  const plansVersion = useSnapshot(PLANS.versionOf);
+  useEffect(() => inBackground(HISTORY.readAhead(runtime)), [runtime, historyVersion]);
+  useEffect(() => inBackground(PLANS.readAhead(runtime)), [runtime, plansVersion]);
+}
+
+/** A list loaded by pages. After a change it loads again when next in view, as far as it had been scrolled. */
+export function usePagedList<Item>({ loadPage, versionOf, firstPage }: StoredList<Item>): PagedItems<Item> {
+  const runtime = useRuntime();
+  const version = useSnapshot(versionOf);
   const focused = useIsFocused();
   const { showBoundary } = useErrorBoundary();
-  const [pages, setPages] = useState<Pages<Item>>();
+  const [pages, setPages] = useState((): Pages<Item> | undefined => {
+    const items = firstPage(runtime);
+    return items && { items, version, complete: items.length < FIRST_PAGE };
+  });
   const extending = useRef<Pages<Item>>(undefined);
 
   const reloadCount = focused && pages?.version !== version ? Math.max(FIRST_PAGE, pages?.items.length ?? 0) : 0;

@@ -1,9 +1,9 @@
 /** Saved plans: reading them, and writing them with a failed write offered again. */
 import { useCallback, useRef, useState } from 'react';
 
+import { PLANS } from '@/actions/lists';
 import { deletePlan, savePlan, type SaveTarget } from '@/actions/plans';
-import { loadPlan, loadPlansPage, type PageLoader } from '@/actions/queries';
-import type { Runtime } from '@/actions/runtime';
+import { loadPlan } from '@/actions/queries';
 import { setSessionPlan } from '@/actions/stay';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime, useSnapshot } from '@/context/runtime';
@@ -14,34 +14,19 @@ import { useLoaded } from './useLoaded';
 import { type PagedItems, usePagedList } from './usePagedList';
 import { useRoutes } from './useRoutes';
 
-export const usePlansVersion = (): number => useSnapshot(({ plansVersion }) => plansVersion);
+export const usePlansVersion = (): number => useSnapshot(PLANS.versionOf);
 
-/** The plans that lists have loaded since plans last changed. */
-const listed = new WeakMap<Runtime, { version: number; plans: FeePlan[] }>();
-
-const listedNow = (runtime: Runtime): FeePlan[] => {
-  const known = listed.get(runtime);
-  return known?.version === runtime.state.get().plansVersion ? known.plans : [];
-};
-
-const loadAndRemember: PageLoader<FeePlan> = async (runtime, after, limit) => {
-  const version = runtime.state.get().plansVersion;
-  const page = await loadPlansPage(runtime, after, limit);
-  listed.set(runtime, { version, plans: after ? [...listedNow(runtime), ...page] : page });
-  return page;
-};
-
-export const usePlanList = (): PagedItems<FeePlan> => usePagedList(loadAndRemember, usePlansVersion());
+export const usePlanList = (): PagedItems<FeePlan> => usePagedList(PLANS);
 
 export const useActivePlanId = (): string | null => useSnapshot(({ active }) => active?.session.feePlanId ?? null);
 
 /**
  * A plan as it was when the screen opened: undefined while it loads, null with no id or no such plan.
- * One that a list has shown is there at once.
+ * One on the list's first page is there at once.
  */
 export function useStoredPlan(id: string | undefined): FeePlan | null | undefined {
   const runtime = useRuntime();
-  const [known] = useState(() => (id ? listedNow(runtime).find((plan) => plan.id === id) : null));
+  const [known] = useState(() => (id ? PLANS.firstPage(runtime)?.find((plan) => plan.id === id) : null));
   const load = useCallback(() => loadPlan(runtime, id ?? ''), [runtime, id]);
   const loaded = useLoaded(known === undefined ? load : null);
   return known === undefined ? loaded : known;

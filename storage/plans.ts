@@ -59,6 +59,18 @@ export async function planLastUsedNear(sql: Sql, place: LatLng, metres: number):
   return plan ?? null;
 }
 
+/** The last plan saved in that time that no session uses. */
+export async function unusedPlanSavedBetween(sql: Sql, from: number, to: number): Promise<FeePlan | null> {
+  const [plan] = await selectPlans(
+    sql,
+    `WHERE updatedAt BETWEEN ? AND ? AND madeFor IS NULL
+       AND NOT EXISTS (SELECT 1 FROM sessions WHERE feePlanId = feePlans.id)
+     ORDER BY updatedAt DESC LIMIT 1`,
+    [from, to],
+  );
+  return plan ?? null;
+}
+
 /** Creates or replaces a plan. */
 export async function putPlan(sql: Sql, plan: FeePlan): Promise<void> {
   const { id, name, autoNamed, unsupportedNote, createdAt, updatedAt, isDraft } = plan;

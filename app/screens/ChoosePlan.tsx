@@ -14,6 +14,8 @@ import { useQuickPlan } from '@/hooks/useQuickPlan';
 import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
 
+const HEIGHTS = { card: 150, others: 580 };
+
 interface WaysProps {
   sessionId: string;
   /** Null while a past stay loads. */
@@ -69,6 +71,7 @@ export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
     <PageFrame title="料金を設定">
       <PagedList
         list={plans}
+        heights={HEIGHTS}
         header={<Ways sessionId={sessionId} record={record} onDetach={() => choose(null)} />}
         renderItem={(plan) => (
           <PlanCard

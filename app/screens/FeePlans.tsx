@@ -9,6 +9,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { useActivePlanId, usePlanList } from '@/hooks/usePlans';
 import { useRoutes } from '@/hooks/useRoutes';
 
+const HEIGHTS = { card: 150, others: 210 };
+
 export function FeePlans(): ReactElement {
   const routes = useRoutes();
   const inUse = useActivePlanId();
@@ -34,6 +36,7 @@ export function FeePlans(): ReactElement {
     <PageFrame tab title="料金プラン">
       <PagedList
         list={plans}
+        heights={HEIGHTS}
         header={plans.items?.length ? ways : undefined}
         renderItem={(plan) => (
           <PlanCard

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,8 +17,11 @@ export function ParkHere(): ReactElement {
   useFixInHand();
   const routes = useRoutes();
   const { top } = useSafeAreaInsets();
-  const active = useActiveRecord();
-  const attach = active?.plan === null;
+  const latest = useActiveRecord();
+  // Active session covers Home at Park, so Home's card is redrawn behind it. End uncovers Home, so that cannot wait.
+  const deferred = useDeferredValue(latest);
+  const active = latest && deferred;
+  const attach = latest?.plan === null;
   return (
     <View className="flex-1 bg-page">
       <View style={{ height: top }} className="bg-header" />

@@ -9,6 +9,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { useHistory } from '@/hooks/useHistory';
 import { useRoutes } from '@/hooks/useRoutes';
 
+const HEIGHTS = { card: 180, others: 190 };
+
 export function PastSessions(): ReactElement {
   const routes = useRoutes();
   const entries = useHistory();
@@ -16,6 +18,7 @@ export function PastSessions(): ReactElement {
     <PageFrame tab title="履歴">
       <PagedList
         list={entries}
+        heights={HEIGHTS}
         renderItem={(entry) => <EntryCard entry={entry} />}
         empty={
           <EmptyState icon="time" title="履歴はまだありません" text="駐車を終了すると、ここに残ります。">

@@ -4,18 +4,19 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import { describeNoAmount, describeRules } from '@/domain/fees/describe';
-import type { FeePlan } from '@/domain/fees/rules';
 import type { Session } from '@/domain/sessions';
-import { useNearbyPlan } from '@/hooks/useNearbyPlan';
+import { type OfferedPlan, usePlanOffer } from '@/hooks/usePlanOffer';
 import { useAttachPlan } from '@/hooks/usePlans';
 import { useRoutes } from '@/hooks/useRoutes';
 
-function Remembered({ sessionId, plan }: { sessionId: string; plan: FeePlan }): ReactElement {
+const REASONS = { justSaved: 'さっき保存', usedNearby: '前回この近くで使用' };
+
+function Remembered({ sessionId, plan, why }: OfferedPlan & { sessionId: string }): ReactElement {
   const attach = useAttachPlan(sessionId);
   return (
     <>
       <View>
-        <Txt heavy numberOfLines={1}>{`前回この近くで使用：${plan.name}`}</Txt>
+        <Txt heavy numberOfLines={1}>{`${REASONS[why]}：${plan.name}`}</Txt>
         <Txt size="caption" tone="muted" numberOfLines={2}>
           {describeRules(plan).join('／')}
         </Txt>
@@ -26,17 +27,17 @@ function Remembered({ sessionId, plan }: { sessionId: string; plan: FeePlan }): 
 }
 
 /**
- * The ways to a plan, for a session that has none. A plan used nearby leads, but is only offered: neighbouring car
+ * The ways to a plan, for a session that has none. A likely plan leads, but is only offered: neighbouring car
  * parks differ. It arrives with the pin, in room that held only words, so that no button moves under the thumb.
  */
 export function PlanOffer({ session }: { session: Session }): ReactElement {
   const routes = useRoutes();
-  const nearby = useNearbyPlan(session);
+  const offer = usePlanOffer(session);
   return (
     <View className="gap-2">
-      <View className={`min-h-28 ${nearby ? 'justify-between' : 'justify-center'}`}>
-        {nearby ? (
-          <Remembered sessionId={session.id} plan={nearby} />
+      <View className={`min-h-28 ${offer ? 'justify-between' : 'justify-center'}`}>
+        {offer ? (
+          <Remembered sessionId={session.id} {...offer} />
         ) : (
           <>
             <Txt size="title" heavy>
@@ -50,7 +51,7 @@ export function PlanOffer({ session }: { session: Session }): ReactElement {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <ActionButton
-          look={nearby ? 'soft' : 'main'}
+          look={offer ? 'soft' : 'main'}
           label="料金を設定"
           onPress={() => routes.navigate('ChoosePlan', { sessionId: session.id })}
           className="grow"

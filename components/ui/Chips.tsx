@@ -19,6 +19,7 @@ export function Chip({ label, onPress, chosen, multiple = false }: ChipProps): R
     <Tappable
       role={chosen === undefined ? 'button' : multiple ? 'checkbox' : 'radio'}
       aria-checked={chosen}
+      once={chosen !== undefined}
       onPress={() => onPress()}
       className={`min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-[16px] px-2.5 ${chosen ? 'bg-action' : 'bg-field'}`}
     >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { PagedItems } from '@/hooks/usePagedList';
 
@@ -10,6 +10,8 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  /** A card's usual height, and how much of the screen's is not the cards'. Only those that fit are drawn at first. */
+  heights: { card: number; others: number };
 }
 
 const CONTENT = 'grow px-4 pb-3 pt-1';
@@ -17,7 +19,9 @@ const CONTENT = 'grow px-4 pb-3 pt-1';
 const idOf = ({ id }: { id: string }): string => id;
 
 /** Cards that load as they are scrolled to; only those near the screen are kept drawn. */
-export function PagedList<Item extends { id: string }>({ list, renderItem, header, empty }: Props<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { list, renderItem, header, empty, heights } = props;
+  const screenful = Math.max(1, Math.ceil((useWindowDimensions().height - heights.others) / heights.card));
   // With nothing to show yet, the list would only be built twice.
   if (!list.items && !header) {
     return (
@@ -33,7 +37,8 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, heade
       renderItem={({ item }) => renderItem(item)}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      initialNumToRender={5}
+      strictMode
+      initialNumToRender={screenful}
       maxToRenderPerBatch={5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -21,7 +21,11 @@ export const launchChromium = (args: string[] = []): Promise<Browser> =>
 
 /** A browser whose storage is on disk, as a user's is; `launchChromium` keeps it in memory. */
 export const launchProfile = (folder: string, options: BrowserContextOptions): Promise<BrowserContext> =>
-  chromium.launchPersistentContext(folder, { executablePath: findChromium(), args: ['--disable-quic'], ...options });
+  chromium.launchPersistentContext(folder, {
+    executablePath: findChromium(),
+    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    ...options,
+  });
 
 /** Serves a folder on a free loopback port, with no special headers. */
 export async function serveFolder(folder: string): Promise<{ url: string; close: () => void }> {

@@ -1,7 +1,9 @@
 import { saveMemo } from '@/actions/memo';
 import { endParking, park, parkAgain } from '@/actions/parking';
 import { deletePlan, savePlan } from '@/actions/plans';
-import { findNearbyPlan, loadHistoryPage, loadPlan, loadPlansPage, loadRecord } from '@/actions/queries';
+import { HISTORY, PLANS } from '@/actions/lists';
+import { findNearbyPlan } from '@/actions/planOffers';
+import { loadPlan, loadRecord } from '@/actions/queries';
 import { changeTimes, deleteSession } from '@/actions/sessions';
 import { setSessionPlan } from '@/actions/stay';
 import { moveBy } from '@/utils/geo';
@@ -61,7 +63,7 @@ test('a plan comes back whole, and is never stored as a draft or twice', async (
   });
   expect(await savePlan(runtime, content)).toBe(id);
   expect(await savePlan(runtime, { ...content, caps: [] })).not.toBe(id);
-  expect(await loadPlansPage(runtime, undefined, 10)).toHaveLength(2);
+  expect(await PLANS.loadPage(runtime, undefined, 10)).toHaveLength(2);
 });
 
 test('an ended session is priced from its frozen rules, whatever becomes of the plan', async () => {
@@ -96,7 +98,7 @@ test('the plan last used within 100 m is found, and never attached by itself', a
 test('history pages run newest first, with none lost or repeated where starts are equal', async () => {
   for (let i = 0; i < 25; i++) await parkAgain(runtime, Date.now() + Math.floor(i / 4) * HOUR_MS);
   const entries = [];
-  for (let page; (page = await loadHistoryPage(runtime, entries.at(-1), 5)).length > 0;) entries.push(...page);
+  for (let page; (page = await HISTORY.loadPage(runtime, entries.at(-1), 5)).length > 0;) entries.push(...page);
   expect(new Set(entries.map(({ id }) => id)).size).toBe(24);
   const starts = entries.map(({ startedAt }) => startedAt);
   expect(starts).toEqual([...starts].sort((a, b) => b - a));

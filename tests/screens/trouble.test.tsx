@@ -70,8 +70,7 @@ test('a shortcut press during a session is asked about when the app comes to the
 
 test('a screen that crashes shows the recovery view, and the rest goes on', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const phone = await openApp();
-  phone.beforeWrite = failOn(/FROM feePlans/);
+  const phone = await openApp(Object.assign(createPhone(), { beforeWrite: failOn(/^SELECT .* FROM feePlans/) }));
   await tap('料金プラン', 'tab');
   expect(screen.getByText('画面を表示できませんでした')).toBeOnTheScreen();
   phone.beforeWrite = () => {};
@@ -109,4 +108,18 @@ test('a refused camera leads to a review with blank fields', async () => {
   expect(screen.getByText('カメラの利用が許可されていません')).toBeOnTheScreen();
   await tap('手で入力');
   expect(screen.getByLabelText('プラン名')).toHaveDisplayValue('');
+});
+
+test.each([
+  [1, true],
+  [11, false],
+])('a plan saved by itself %i minutes before Park is offered: %s', async (minutes, offered) => {
+  await openApp(Object.assign(createPhone(), { lines: [{ text: '30分 200円' }] }));
+  for (const button of ['看板を読み取る', '撮影', '保存のみ']) await tap(button);
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+  await tap('ここに駐車');
+  expect([screen.queryByText('さっき保存：30分 ¥200') !== null, screen.queryByTestId('amount')]).toEqual([
+    offered,
+    null,
+  ]);
 });
