@@ -101,15 +101,6 @@ test('a ticket over a week old is asked about', async () => {
   expect(starts(phone)).toEqual([jst('2026-12-25 09:00')]);
 });
 
-test('a refused camera leads to a review with blank fields', async () => {
-  useCameraPermissions.mockReturnValue([{ granted: false }, null, async () => {}]);
-  await openApp();
-  await tap('看板を読み取る');
-  expect(screen.getByText('カメラの利用が許可されていません')).toBeOnTheScreen();
-  await tap('手で入力');
-  expect(screen.getByLabelText('プラン名')).toHaveDisplayValue('');
-});
-
 test.each([
   [1, true],
   [11, false],
@@ -122,4 +113,13 @@ test.each([
     offered,
     null,
   ]);
+});
+
+test('a refused camera leads to a review with blank fields', async () => {
+  useCameraPermissions.mockReturnValue([{ granted: false }, null, async () => {}]);
+  await openApp();
+  await tap('看板を読み取る');
+  expect(screen.getByText('カメラの利用が許可されていません')).toBeOnTheScreen();
+  await tap('手で入力');
+  expect(screen.getByLabelText('プラン名')).toHaveDisplayValue('');
 });
