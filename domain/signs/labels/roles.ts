@@ -40,10 +40,12 @@ function followsCap(item: Item, last: Item, reading: Reading): boolean {
     !(item.anchor.bracket && item.anchor.bracket === last.anchor.bracket);
   if (isHeaded || !(goesOn || labelOf(item, 'hours', 'daypart'))) return true;
   const text = (): string => `「${quoteItem(item)}」は、どちらの料金ですか？`;
-  return reading.weigh({ id: `role-${item.anchor.order}`, about: [item.anchor], text }, [
+  const prompt = { id: `role-${item.anchor.order}`, about: [item.anchor], text };
+  const options = [
     { id: 'cap', label: '最大料金', value: true },
-    { id: 'flat', label: '一律の料金', value: false, cost: goesOn ? 0 : COST.unlikely },
-  ]);
+    { id: 'flat', label: '一律の料金', value: false, cost: COST.unlikely },
+  ];
+  return goesOn ? reading.ask(prompt, options) : reading.weigh(prompt, options);
 }
 
 export function spreadRoles(items: readonly Item[], reading: Reading): void {
