@@ -1,7 +1,7 @@
 import { type Ending, endingAsShown, endingAt } from '@/domain/ending';
 import { planContentOf } from '@/domain/fees/rules';
 import { missingPlace } from '@/domain/fixes';
-import { newSession, NO_FINAL_ESTIMATE, type Place, type Session, type SessionRecord } from '@/domain/sessions';
+import { newSession, NO_FINAL_ESTIMATE, type Session, type SessionRecord } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getPlan } from '@/storage/plans';
 import { getActiveRecord, insertSession, updateSession } from '@/storage/sessions';
@@ -9,46 +9,47 @@ import { getActiveRecord, insertSession, updateSession } from '@/storage/session
 import { changeAppState } from './appState';
 import { commit } from './commit';
 import { refreshGlances } from './glances';
-import { cancelSearch, locate, placeInHand } from './locate';
-import { inBackground, type Runtime } from './runtime';
+import { cancelSearch } from './locate';
+import { lookForCar, type Lookout } from './lookout';
+import type { Runtime } from './runtime';
 
 /** What is known of a session before it begins. It starts at the tap unless told otherwise. */
-export interface Start extends Partial<Pick<Session, 'startedAt' | 'feePlanId' | 'discount'>> {
+export type Known = Partial<Pick<Session, 'startedAt' | 'feePlanId' | 'discount'>>;
+
+export interface Start extends Known {
   /** The driver has left the car, so the phone's position is not taken for it. */
   awayFromCar?: boolean;
-  /** What `placeInHand` gave at the tap, for a session that may be written later and elsewhere. */
-  place?: Place | null;
 }
 
 /** When a session ends: as the clock read, or as the driver corrected it. */
 export type End = number | { corrected: number };
 
-const sessionFor = (
-  runtime: Runtime,
-  tappedAt: number,
-  { awayFromCar, place = placeInHand(runtime, tappedAt), ...known }: Start,
-): Session => ({
-  ...newSession(runtime.device.newId(), tappedAt, 'tap'),
+const sessionFor = (runtime: Runtime, at: number, known: Known, lookout: Lookout): Session => ({
+  ...newSession(runtime.device.newId(), at, 'tap'),
   ...known,
-  ...(awayFromCar ? missingPlace('interrupted') : place),
+  ...lookout.place(),
 });
 
-function startSearch(runtime: Runtime, session: Session, tappedAt: number): void {
-  if (session.locationProblem === null) inBackground(locate(runtime, session.id, tappedAt));
-}
-
 /** Starts a session, writing it before anything else. False if one is already active. */
-export async function park(runtime: Runtime, tappedAt: number, start: Start = {}): Promise<boolean> {
-  const session = sessionFor(runtime, tappedAt, start);
+export async function park(
+  runtime: Runtime,
+  at: number,
+  known: Known = {},
+  lookout = lookForCar(runtime, at),
+): Promise<boolean> {
+  const session = sessionFor(runtime, at, known, lookout);
   // One write and no read-back: this is the tap that must answer at once.
   const active = await runtime.db.use(async (sql) => {
     const plan = session.feePlanId === null ? null : await getPlan(sql, session.feePlanId);
     return (await insertSession(sql, session)) && { session, plan, photos: [] };
   });
-  if (!active) return false;
+  if (!active) {
+    lookout.cancel();
+    return false;
+  }
   runtime.state.update({ active });
+  lookout.attach(session);
   refreshGlances(runtime);
-  startSearch(runtime, session, tappedAt);
   return true;
 }
 
@@ -94,22 +95,22 @@ export async function endParking(runtime: Runtime, end: End): Promise<boolean> {
 /** Ends the active session and starts another, both or neither. */
 export async function parkAgain(
   runtime: Runtime,
-  tappedAt: number,
-  start: Start = {},
-  endedAt = tappedAt,
+  at: number,
+  known: Known = {},
+  lookout = lookForCar(runtime, at),
 ): Promise<void> {
   cancelSearch(runtime);
-  const session = sessionFor(runtime, tappedAt, start);
+  const session = sessionFor(runtime, at, known, lookout);
   const ended = await commit(
     runtime,
     async (sql) => {
-      const closed = await closeActive(sql, endedAt);
+      const closed = await closeActive(sql, at);
       await insertSession(sql, session);
       return closed;
     },
     'historyVersion',
   );
-  startSearch(runtime, session, tappedAt);
+  lookout.attach(session);
   if (ended) await countCompleted(runtime);
 }
 

@@ -1,14 +1,15 @@
 import { bestFix, isGoodFix, missingPlace, placeAt, STILL_AT_CAR_MS } from '@/domain/fixes';
 import type { Press } from '@/domain/press';
-import { newSession, PENDING_PLACE, pinOf, type Place } from '@/domain/sessions';
+import { newSession, PENDING_PLACE, pinOf, type Place, type Session } from '@/domain/sessions';
 import { isPressTaken, markPressTaken } from '@/storage/presses';
 import { getActiveRecord, insertSession } from '@/storage/sessions';
 import { SECOND_MS } from '@/utils/jst';
 
 import { commit } from './commit';
-import { cancelSearch, labelled, locate } from './locate';
+import { cancelSearch, labelled } from './locate';
+import { lookForCar } from './lookout';
 import { closeActive, countCompleted } from './parking';
-import { inBackground, type Runtime } from './runtime';
+import type { Runtime } from './runtime';
 
 /** A press this close to the start of the active session is the same act of parking. */
 const DOUBLE_PRESS_MS = 5 * SECOND_MS;
@@ -23,12 +24,12 @@ function placeOfPress(runtime: Runtime, press: Press): { place: Place; lookFurth
   return { place: labelled(runtime, best ? placeAt(best) : missing), lookFurther };
 }
 
-/** The active session's id, if `press` began it and it has neither a pin nor a search for one. */
-function unplacedSessionOf(runtime: Runtime, press: Press): string | null {
+/** The active session, if `press` began it and it has neither a pin nor a search for one. */
+function unplacedSessionOf(runtime: Runtime, press: Press): Session | null {
   const { active, search } = runtime.state.get();
   if (!active || search || pinOf(active.session)) return null;
-  const { id, startSource, startedAt } = active.session;
-  return startSource === 'shortcut' && startedAt === Math.round(press.pressedAt) ? id : null;
+  const { startSource, startedAt } = active.session;
+  return startSource === 'shortcut' && startedAt === Math.round(press.pressedAt) ? active.session : null;
 }
 
 type Answer = 'replace' | 'ignore';
@@ -54,8 +55,8 @@ async function takeIn(runtime: Runtime, press: Press, answer?: Answer): Promise<
     },
     ...(answer === 'replace' ? (['historyVersion'] as const) : []),
   );
-  const toLocate = outcome === 'started' ? session.id : unplacedSessionOf(runtime, press);
-  if (toLocate && lookFurther) inBackground(locate(runtime, toLocate, press.pressedAt));
+  const toLocate = outcome === 'started' ? session : unplacedSessionOf(runtime, press);
+  if (toLocate && lookFurther) lookForCar(runtime, press.pressedAt, press.fixes).attach(toLocate);
   if (ended) await countCompleted(runtime);
   // A press that found no position stays, so that a driver who now opens the app at the car still gets a pin.
   const mayYetLocate = !lookFurther && isRecent(press) && unplacedSessionOf(runtime, press) !== null;

@@ -1,10 +1,19 @@
 /** Running the receiver for a tap: ahead of it, so that a fix is in hand, and for up to 15 s after it. */
-import { bestFix, endsSearch, type Fix, FIX_WAIT_MS, improves, isOfParkedCar, STILL_AT_CAR_MS } from '@/domain/fixes';
-import type { LocationProblem } from '@/domain/sessions';
+import {
+  bestFix,
+  endsSearch,
+  type Fix,
+  FIX_WAIT_MS,
+  improves,
+  isOfParkedCar,
+  placeAt,
+  STILL_AT_CAR_MS,
+} from '@/domain/fixes';
+import type { LocationProblem, Place } from '@/domain/sessions';
 import { isAllowed, type LocationAccess } from '@/services/location/contract';
 import { SECOND_MS } from '@/utils/jst';
 
-import { inBackground, type Runtime } from './runtime';
+import { inBackground, type Runtime, type Search } from './runtime';
 
 /** A driver who has not parked by now opened the app for something else. */
 const READY_FOR_MS = 30 * SECOND_MS;
@@ -37,19 +46,29 @@ export type SearchEnd = 'settled' | 'cancelled' | 'tooRough' | LocationProblem;
 
 export interface SearchRequest {
   tappedAt: number;
+  /** Those already in hand, in order of arrival. */
+  fixes: readonly Fix[];
   roughestM: number;
-  /** Given each fix that beats the last. `approximate` says that the permission allows no better. */
-  onBetter: (fix: Fix, approximate: boolean) => void;
+  /** The receiver starts once this allows it. */
+  access: Promise<LocationAccess>;
+  /** Given the place of each fix that beats the last. */
+  onBetter: (place: Place) => void;
+  /** Given each stage of the search. */
+  onStage: (search: Search) => void;
 }
 
 /** Deadlines are checked against the clock as well as timed, because timers stop while a phone is locked. */
-export function search(runtime: Runtime, { tappedAt, roughestM, onBetter }: SearchRequest): Promise<SearchEnd> {
-  const { location, lifecycle } = runtime.device;
+export function search(
+  { device: { location, lifecycle } }: Runtime,
+  { tappedAt, fixes, roughestM, access: permission, onBetter, onStage }: SearchRequest,
+): Promise<SearchEnd> {
+  const give = (fix: Fix, approximate: boolean): void =>
+    onBetter({ ...placeAt(fix), locationProblem: approximate ? 'approximate' : null });
   let held = bestFix(
-    runtime.fixesInHand.filter(({ accuracyM }) => accuracyM <= roughestM),
+    fixes.filter(({ accuracyM }) => accuracyM <= roughestM),
     tappedAt,
   );
-  if (held) onBetter(held, false);
+  if (held) give(held, false);
 
   return new Promise((resolve) => {
     let stops: (() => void)[] | null = [];
@@ -57,7 +76,6 @@ export function search(runtime: Runtime, { tappedAt, roughestM, onBetter }: Sear
       if (!stops) return;
       stops.forEach((stop) => stop());
       stops = null;
-      runtime.state.update({ search: null });
       resolve(end);
     };
     const cancel = (): void => finish('cancelled');
@@ -68,21 +86,20 @@ export function search(runtime: Runtime, { tappedAt, roughestM, onBetter }: Sear
       return () => clearTimeout(timer);
     };
     const promptDeadline = tappedAt + STILL_AT_CAR_MS;
-    if (Date.now() > promptDeadline) return finish('interrupted');
-    const stopPromptTimer = giveUpIn(promptDeadline - Date.now(), () => 'interrupted');
+    const stopPromptTimer = giveUpIn(promptDeadline - Date.now(), () => 'notAtCar');
 
     // Leaving the foreground counts only from here on: Android's permission prompt itself sends the app to the background.
     const watch = (access: LocationAccess): void => {
       if (!stops) return;
       if (!isAllowed(access)) return finish(access === 'servicesOff' ? access : 'denied');
       const since = Date.now();
-      if (since > promptDeadline) return finish('interrupted');
+      if (since > promptDeadline) return finish('notAtCar');
       stopPromptTimer();
       const approximate = access === 'approximate';
-      if (held && approximate) onBetter(held, true);
+      if (held && approximate) give(held, true);
       let shortfall: SearchEnd = 'noFix';
       giveUpIn(FIX_WAIT_MS, () => (approximate ? 'approximate' : shortfall));
-      runtime.state.update({ search: { since, cancel } });
+      onStage({ since, cancel });
       keep(lifecycle.subscribe(() => lifecycle.isInForeground() || finish('interrupted')));
       keep(
         location.watch((fix) => {
@@ -92,17 +109,14 @@ export function search(runtime: Runtime, { tappedAt, roughestM, onBetter }: Sear
           shortfall = 'tooRough';
           if (fix.accuracyM <= roughestM && improves(fix, held, tappedAt, since)) {
             held = fix;
-            onBetter(fix, approximate);
+            give(fix, approximate);
           }
           if (held && endsSearch(fix, held, tappedAt)) finish('settled');
         }),
       );
     };
 
-    runtime.state.update({ search: { since: null, cancel } });
-    location
-      .requestAccess()
-      .then(watch)
-      .catch(() => finish('noFix'));
+    onStage({ since: null, cancel });
+    permission.then(watch).catch(() => finish('noFix'));
   });
 }

@@ -26,6 +26,8 @@ const SHARP_ACCURACY_M = 20;
 const ROUGH_ACCURACY_M = 50;
 /** After this long from the tap, the driver may have left the car, so no search starts by itself. */
 export const STILL_AT_CAR_MS = 30 * SECOND_MS;
+/** After this long from the tap, the car may have been driven on, so the tap's place is not taken for it unasked. */
+export const STILL_PARKED_MS = 60 * SECOND_MS;
 /** A fix from just before the tap is as good as a new one; an older one is a cached place on the way here. */
 const FRESH_BEFORE_MS = 3 * SECOND_MS;
 /** Metres a second at which the driver may have walked off since the tap. */

@@ -8,7 +8,7 @@ import type { PlanContent } from './fees/rules';
 import { type Discount, newStay, NO_DISCOUNT, type Stay } from './fees/stay';
 
 /** Why there is no pin, or why it is rough. */
-export type LocationProblem = 'denied' | 'servicesOff' | 'approximate' | 'noFix' | 'interrupted';
+export type LocationProblem = 'denied' | 'servicesOff' | 'approximate' | 'noFix' | 'interrupted' | 'notAtCar';
 
 /** Where the car is, and how that is known. */
 export interface Place {

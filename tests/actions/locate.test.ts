@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { locateAgain, movePin, undoPinChange } from '@/actions/locate';
+import { lookForCar, NOT_AT_CAR } from '@/actions/lookout';
 import { endParking, park, parkAgain } from '@/actions/parking';
 import { loadRecord } from '@/actions/queries';
 import { keepFixInHand } from '@/actions/search';
@@ -53,6 +54,7 @@ const answerAfter = (ms) => () => new Promise((resolve) => setTimeout(() => reso
 test('the session is stored before permission is asked for', async () => {
   let storedWhenAsked;
   await parkWith({
+    access: 'undetermined',
     requestAccess: async () => ((storedWhenAsked = phone.query('SELECT startedAt FROM sessions')), 'denied'),
   });
   expect(storedWhenAsked).toEqual([[tappedAt]]);
@@ -234,6 +236,52 @@ test('each better fix is saved as it comes, until a sharp one', async () => {
   await expectSettled({ ...CAR, accuracyM: 15 });
 });
 
+test('Park is one write with the fix in hand, and the same place again writes nothing', async () => {
+  await openHome();
+  phone.fix(12);
+  await pass(1000);
+  const writes = [];
+  phone.beforeWrite = (what) => /^(INSERT|UPDATE)/.test(what) && writes.push(what.split(' ')[0]);
+  await tapPark();
+  expect(phone.query('SELECT accuracyM FROM sessions')).toEqual([[12]]);
+  phone.fix(12);
+  await pass(15_000);
+  expect([writes, runtime.state.get().search]).toEqual([['INSERT'], null]);
+});
+
+test.each([
+  ['a fix', () => phone.fix(5)],
+  ['no fix', () => {}],
+])('a search that ends with %s is shown until its result is', async (_what, receiver) => {
+  await parkWith();
+  const seen = new Set();
+  runtime.state.subscribe(() => runtime.state.get().search ?? seen.add(activeSession(runtime).locationStatus));
+  receiver();
+  await pass(15_000);
+  expect([seen.size, seen.has('pending')]).toEqual([1, false]);
+});
+
+test('a lookout prompts only once its session is written', async () => {
+  const requestAccess = jest.fn(async () => 'precise');
+  await install({ access: 'undetermined', requestAccess });
+  const lookout = lookForCar(runtime, Date.now());
+  await pass(5000);
+  expect(requestAccess).not.toHaveBeenCalled();
+  tappedAt = Date.now();
+  await park(runtime, tappedAt, {}, lookout);
+  await pass();
+  phone.fix(9);
+  await expectSettled({ ...CAR, accuracyM: 9 });
+});
+
+test('a driver who has left the car is told that, and nothing locates', async () => {
+  await openHome();
+  phone.fix(5, ELSEWHERE);
+  tappedAt = Date.now();
+  await park(runtime, tappedAt, {}, NOT_AT_CAR);
+  await expectSettled(missing('notAtCar'));
+});
+
 test('with only rough fixes, the best is kept', async () => {
   await parkWith({ access: 'approximate' });
   phone.fix(3000);
@@ -258,7 +306,7 @@ test.each([
 });
 
 test('the wait counts from a permission granted late', async () => {
-  await parkWith({ requestAccess: answerAfter(20_000) });
+  await parkWith({ access: 'undetermined', requestAccess: answerAfter(20_000) });
   await pass(33_000);
   phone.fix(10);
   await expectSettled(CAR);
@@ -268,13 +316,13 @@ test.each([
   ['a permission granted after walking off', answerAfter(90_000)],
   ['a call that hangs', () => new Promise(() => {})],
 ])('%s saves no place', async (_name, requestAccess) => {
-  await parkWith({ requestAccess });
+  await parkWith({ access: 'undetermined', requestAccess });
   await pass(91_000);
-  await expectSettled(missing('interrupted'));
+  await expectSettled(missing('notAtCar'));
 });
 
 test('a call that fails saves no place', async () => {
-  await parkWith({ requestAccess: () => Promise.reject(new Error('no provider')) });
+  await parkWith({ access: 'undetermined', requestAccess: () => Promise.reject(new Error('no provider')) });
   await expectSettled(missing('noFix'));
 });
 
@@ -314,7 +362,7 @@ test('a tap answered long afterwards keeps its time and takes no position', asyn
   tappedAt = Date.now() + 1000;
   await pass(300_000);
   await parkAgain(runtime, tappedAt);
-  await expectSettled(missing('interrupted'));
+  await expectSettled(missing('notAtCar'));
 });
 
 test('a pin set by hand beats a fix still on its way, and can be undone', async () => {
