@@ -10,7 +10,7 @@ import { useRoutes } from '@/hooks/useRoutes';
 const NO_WAY = {
   awaited: '現在地を確認しています',
   lost: '現在地がわかりません',
-  denied: '位置情報がオフです',
+  denied: '位置情報が未許可です',
   servicesOff: '位置情報がオフです',
   undetermined: '車までの距離を見る',
 };

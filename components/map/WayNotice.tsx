@@ -13,7 +13,7 @@ interface Status {
   text?: string;
 }
 
-const OFF = '位置情報が使えないため、方向と距離がわかりません';
+const OFF = '方向と距離がわかりません';
 
 const NO_WAY: Record<Exclude<Whereabouts['signal'], 'live'>, Status> = {
   awaited: { look: 'plain', title: '現在地を取得しています' },
@@ -24,7 +24,7 @@ const NO_WAY: Record<Exclude<Whereabouts['signal'], 'live'>, Status> = {
   },
   denied: { look: 'warn', title: OFF, text: '位置情報の利用が許可されていません。' },
   servicesOff: { look: 'warn', title: OFF, text: '端末の位置情報サービスがオフです。' },
-  undetermined: { look: 'warn', title: OFF },
+  undetermined: { look: 'warn', title: OFF, text: '位置情報の許可が必要です。' },
 };
 
 function statusOf({ kind }: WayToCar, own: Fix, pin: Position, hasCompass: boolean): Status {

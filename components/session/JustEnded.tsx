@@ -28,6 +28,11 @@ function Summary({ entry }: { entry: HistoryEntry }): ReactElement {
           <Txt size={amount ? 'headline' : 'body'} heavy>
             {amount ?? entry.finalEstimateReason}
           </Txt>
+          {!amount && (
+            <Txt size="small" heavy tone="muted">
+              {isUntimed(entry) ? 'タップして時刻を直す' : 'タップして料金を設定'}
+            </Txt>
+          )}
         </Tappable>
         <View>
           <Chip label="駐車を再開" onPress={() => resume(entry.id)} />
