@@ -1,6 +1,6 @@
-import { endingAsShown } from '@/domain/ending';
+import { knownTimes, retimed } from '@/domain/ending';
 import type { Session } from '@/domain/sessions';
-import { type Span, timesError, withChange } from '@/domain/stayTimes';
+import { type Span, timesError } from '@/domain/stayTimes';
 import { getRecord, removeSession, updateSession } from '@/storage/sessions';
 
 import { commitToSession } from './commit';
@@ -18,13 +18,10 @@ export const changeTimes = (
   commitToSession(runtime, id, async (sql) => {
     const record = await getRecord(sql, id);
     if (!record) return;
-    const error = timesError(record.session, change, Date.now());
+    const error = timesError(knownTimes(record.session), change, Date.now());
     if (error) throw new RangeError(error);
-    const { startedAt, endedAt } = withChange(record.session, change);
-    await updateSession(sql, id, {
-      ...(endedAt === null ? { startedAt } : endingAsShown(record, { startedAt, endedAt })),
-      ...(change.startedAt !== undefined && { startSource: source }),
-    });
+    const startSource = change.startedAt === undefined ? record.session.startSource : source;
+    await updateSession(sql, id, { ...retimed(record, change), startSource });
   });
 
 /** Deletes a session with its photos. An active one is discarded, and does not count as completed. */

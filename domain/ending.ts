@@ -1,4 +1,6 @@
 /** What is stored, and said, when a stay ends. */
+import { dequal } from 'dequal';
+
 import { formatMoment, formatYen } from '@/utils/format';
 import { MINUTE_MS } from '@/utils/jst';
 
@@ -9,10 +11,19 @@ import {
   finalEstimate,
   type HistoryEntry,
   NO_FINAL_ESTIMATE,
+  type Session,
   type SessionRecord,
   stayOf,
 } from './sessions';
-import { describeSpan, type Span, type Times, wholeMinute } from './stayTimes';
+import {
+  describeLength,
+  describeTimes,
+  isClockBehind,
+  type Span,
+  type Times,
+  wholeMinute,
+  withChange,
+} from './stayTimes';
 
 export type Ending = Span & FinalEstimate;
 
@@ -26,6 +37,14 @@ const noAmount = (finalEstimateReason: string): FinalEstimate => ({ ...NO_FINAL_
 
 /** Whether the stay was ended by a clock that stood before its start, so that its stored length means nothing. */
 export const isUntimed = ({ finalEstimateReason }: FinalEstimate): boolean => finalEstimateReason === UNTIMED;
+
+const untimedFrom = (startedAt: number): Ending => ({ startedAt, endedAt: startedAt, ...noAmount(UNTIMED) });
+
+/** A session's times, without the end that only stands in for one that is not known. */
+export const knownTimes = (session: Session): Times => ({
+  startedAt: session.startedAt,
+  endedAt: isUntimed(session) ? null : session.endedAt,
+});
 
 /** The stay priced over exactly this span. */
 function endingOver({ session, plan }: SessionRecord, { startedAt, endedAt }: Span): Ending {
@@ -41,9 +60,9 @@ const inWholeMinutes = ({ startedAt, endedAt }: Span): Span => ({
 /** The stay over a span that the driver has set or seen, and so without its seconds. */
 export const endingAsShown = (record: SessionRecord, span: Span): Ending => endingOver(record, inWholeMinutes(span));
 
-/** An ended stay priced again, after a change to its plan or its discount. */
+/** An ended stay priced again, after a change to its plan or its discount, just as if End had found it so. */
 export const repriced = (record: SessionRecord, endedAt: number): Partial<Ending> =>
-  isUntimed(record.session) ? {} : endingAsShown(record, { startedAt: record.session.startedAt, endedAt });
+  isUntimed(record.session) ? {} : endingAt(record, endedAt);
 
 /**
  * The stay if it ends when the clock reads `at`. It costs what the running estimate showed then. Where only the
@@ -51,7 +70,7 @@ export const repriced = (record: SessionRecord, endedAt: number): Partial<Ending
  */
 export function endingAt(record: SessionRecord, at: number): Ending {
   const { startedAt } = record.session;
-  if (at < startedAt) return { startedAt, endedAt: startedAt, ...noAmount(UNTIMED) };
+  if (isClockBehind(record.session, at)) return untimedFrom(startedAt);
   const exact = endingOver(record, { startedAt, endedAt: at });
   const costsTheSame = (span: Span): boolean => {
     const { finalEstimateYen, finalOnceYen } = endingOver(record, span);
@@ -65,15 +84,30 @@ export function endingAt(record: SessionRecord, at: number): Ending {
   return { ...exact, endedAt: endedAt ?? at };
 }
 
+/**
+ * What a correction of a session's times changes in it, which is nothing if they read as before. An end that is not
+ * corrected is one that bears out the amount, or stays unknown.
+ */
+export function retimed(record: SessionRecord, change: Partial<Span>): Partial<Ending> {
+  const { session } = record;
+  const known = knownTimes(session);
+  if (dequal(withChange(known, change), withChange(known, {}))) return {};
+  const kept = known.endedAt === null ? known : endingAt(record, known.endedAt);
+  const { startedAt, endedAt } = withChange(kept, change);
+  if (endedAt !== null) return endingAsShown(record, { startedAt, endedAt });
+  return isUntimed(session) ? untimedFrom(startedAt) : { startedAt };
+}
+
 /** A stay as a correction shows it. One that is `ongoing` is given as if it ended now. */
 export type Preview = Ending & { ongoing: boolean };
 
-/** The stay with its times `changed`, or for null as it stands. */
-export function previewOf(record: SessionRecord, changed: Times | null, now: number): Preview {
-  const { session } = record;
-  const { startedAt, endedAt } = changed ?? session;
-  if (endedAt === null) return { ...endingAt({ ...record, session: { ...session, startedAt } }, now), ongoing: true };
-  return { ...(changed ? endingAsShown(record, { startedAt, endedAt }) : { ...session, endedAt }), ongoing: false };
+/** The stay as it would be after a correction of its times. */
+export function previewOf(record: SessionRecord, change: Partial<Span>, now: number): Preview {
+  const session = { ...record.session, ...retimed(record, change) };
+  const { endedAt } = session;
+  return endedAt === null
+    ? { ...endingAt({ ...record, session }, now), ongoing: true }
+    : { ...session, endedAt, ongoing: false };
 }
 
 /** `¥1,200`, `¥1,200〜` while a cap is unsettled, or null. */
@@ -86,7 +120,9 @@ export function describeEnding(ending: Ending, now: number): string {
     return `端末の時計が、開始時刻（${formatMoment(ending.startedAt, now)}）より前になっています。いま終了すると、時間と金額は残りません。`;
   }
   const once = ending.finalOnceYen === null ? null : `最大料金が1回限りなら ${formatYen(ending.finalOnceYen)}`;
-  return [describeSpan(ending, now), ending.finalEstimateReason ?? once].filter(Boolean).join('\n');
+  return [describeTimes(ending, now), describeLength(ending), ending.finalEstimateReason ?? once]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Whether `entry` was ended so lately that it may have been a slip. */

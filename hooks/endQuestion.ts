@@ -4,6 +4,7 @@ import type { StackRoutes } from '@/constants/routes';
 import type { Question } from '@/context/dialogs';
 import { describeEnding, describeFinalAmount, endingAt } from '@/domain/ending';
 import type { SessionRecord } from '@/domain/sessions';
+import { isClockBehind } from '@/domain/stayTimes';
 
 export type RootNavigation = NavigationContainerRef<StackRoutes>;
 
@@ -26,7 +27,10 @@ export function endQuestion(
   const end = { id: 'end', label: action } as const;
   const correct = { id: 'correct', label: '出庫時刻を直して終了', secondary: true } as const;
   // While the clock stands before the start, there is no end that could be chosen.
-  return { bill: { startedAt, read }, choices: (fixedEnd ?? Date.now()) < startedAt ? [end] : [end, correct] };
+  return {
+    bill: { startedAt, read },
+    choices: isClockBehind(record.session, fixedEnd ?? Date.now()) ? [end] : [end, correct],
+  };
 }
 
 /** Opens the editor that ends the active session ahead of the next one, and resolves once it has been left. */

@@ -4,10 +4,11 @@ import { endParking } from '@/actions/parking';
 import { changeTimes } from '@/actions/sessions';
 import { useDialogs } from '@/context/dialogs';
 import { useRuntime } from '@/context/runtime';
-import { type Preview, previewOf } from '@/domain/ending';
+import { knownTimes, type Preview, previewOf } from '@/domain/ending';
 import type { SessionRecord } from '@/domain/sessions';
-import { isFarOff, type Times, timesError, withChange } from '@/domain/stayTimes';
+import { isFarOff, onLikelyDay, type Times, timesError } from '@/domain/stayTimes';
 import { formatClock, formatDate, formatMoment } from '@/utils/format';
+import { jstDay } from '@/utils/jst';
 
 import { useAttempt } from './useAttempt';
 import { useFeeClock } from './useClock';
@@ -32,20 +33,41 @@ interface Entry {
   initial: number | null | undefined;
   /** The start of the session that follows, which this one's end may not pass. */
   nextStart?: number;
+  /** Whether a clock time that is given with no date may fall on another day than `initial`. */
+  findsDay: boolean;
   /** Stores a time that has passed every check. */
   store: (at: number) => Promise<void>;
 }
 
 export const TIME_NAMES: Record<keyof Times, string> = { startedAt: '開始', endedAt: '終了' };
 
-function useTimeEntry(record: SessionRecord, { field, initial, nextStart, store }: Entry): TimeChange {
+/** The time in the fields. Until the driver changes its date, `findDay` gives each new clock time its day. */
+function useMoment(
+  initial: number | null,
+  findDay: ((at: number, old: number) => number) | null,
+): [number | null, (next: number | null) => void] {
+  // `old` is the time first shown, and null once the date is the driver's. `last` outlasts half-typed text.
+  const [{ value, last, old }, setMoment] = useState({ value: initial, last: initial, old: initial });
+  const setValue = (next: number | null): void => {
+    if (next === null) return setMoment({ value: null, last, old });
+    const undated = findDay !== null && old !== null && last !== null && jstDay(next) === jstDay(last);
+    const at = undated ? findDay(next, old) : next;
+    setMoment({ value: at, last: at, old: undated ? old : null });
+  };
+  return [value, setValue];
+}
+
+function useTimeEntry(record: SessionRecord, { field, initial, nextStart, findsDay, store }: Entry): TimeChange {
   const dialogs = useDialogs();
   const { session } = record;
   const now = useFeeClock(session.startedAt);
-  const [value, setValue] = useState(initial === undefined ? now : initial);
+  const [value, setValue] = useMoment(
+    initial === undefined ? now : initial,
+    findsDay ? (at, old) => onLikelyDay(at, old, session, field, now) : null,
+  );
   const [tried, setTried] = useState(false);
   const refusalOf = (at: number, clock: number): string | undefined =>
-    timesError(session, { [field]: at }, clock) ??
+    timesError(knownTimes(session), { [field]: at }, clock) ??
     (nextStart !== undefined && at > nextStart
       ? `終了時刻は次の駐車の開始（${formatMoment(nextStart, clock)}）より前にしてください`
       : undefined);
@@ -56,8 +78,8 @@ function useTimeEntry(record: SessionRecord, { field, initial, nextStart, store 
     value,
     setValue,
     error,
-    before: previewOf(record, null, nextStart ?? now),
-    after: value === null || error ? null : previewOf(record, withChange(session, { [field]: value }), now),
+    before: previewOf(record, {}, nextStart ?? now),
+    after: value === null || error ? null : previewOf(record, { [field]: value }, now),
     now,
     async save() {
       setTried(true);
@@ -88,6 +110,8 @@ export function useTimeChange(
   return useTimeEntry(record, {
     field,
     initial,
+    // A ticket gives its own date.
+    findsDay: source === 'manual',
     async store(at) {
       if (await attempt(() => changeTimes(runtime, record.session.id, { [field]: at }, source))) routes.goBack();
     },
@@ -104,6 +128,7 @@ export function useCorrectedEnd(record: SessionRecord, nextStart: number | undef
     field: 'endedAt',
     initial: nextStart,
     nextStart,
+    findsDay: true,
     async store(corrected) {
       if (!(await attempt(() => endParking(runtime, { corrected })))) return;
       if (nextStart === undefined) await afterEnd();

@@ -30,13 +30,13 @@ async function moveEnd(time) {
   await tap('この時刻にする');
 }
 
-test('a past stay takes a plan and a discount, priced on the times that it shows', async () => {
+test('a past stay takes a plan and a discount, and costs what End would have stored', async () => {
   const phone = await openEntry({ rules: null, until: '2027-01-06 15:00:50' });
   await quickPlan('30', '200');
-  expect(amount()).toBe('¥400');
+  expect(amount()).toBe('¥600');
   await tap(/割引・サービス券/);
   await tap('＋30分');
-  expect([amount(), stays(phone)]).toEqual(['¥200', [['01-06 14:00', '01-06 15:00', 200]]]);
+  expect([amount(), stays(phone)]).toEqual(['¥400', [['01-06 14:00', '01-06 15:01', 400]]]);
 });
 
 test('its unsettled cap is marked on its card, and settled in its details', async () => {
