@@ -19,7 +19,9 @@ async function refreshReminders(runtime: Runtime): Promise<void> {
   const showsGlance = device.glancesNotify && active !== null && active.session.locationStatus !== 'pending';
   const permission = (wanted.length > 0 || showsGlance) && (await device.reminders.permission());
 
-  const { reminders, log } = scheduleOnce(permission === 'granted' ? wanted : [], appState.reminderLog, Date.now());
+  const allowed = permission === 'granted' ? wanted : [];
+  const waiting = Object.keys(appState.reminderLog).length > 0 ? await device.reminders.waiting() : [];
+  const { reminders, log } = scheduleOnce(allowed, appState.reminderLog, waiting, Date.now());
   await device.reminders.replaceAll(reminders);
   if (mayPrompt(runtime)) {
     if (permission === 'undetermined' && !runtime.askedToNotify) inBackground(askToNotify(runtime));

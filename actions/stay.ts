@@ -49,14 +49,17 @@ export const setLeaveBy = (runtime: Runtime, id: string, leaveBy: number | null)
   commitToSession(runtime, id, (sql) => updateSession(sql, id, { leaveBy }));
 
 /** Settles a session's unsettled caps. The answer is a fact about the car park, so its saved plan takes it too. */
-export async function settleRepeats(runtime: Runtime, id: string, repeats: boolean): Promise<void> {
-  await commitToSession(runtime, id, async (sql) => {
-    const record = await getRecord(sql, id);
-    if (!record?.plan) return;
-    const { feePlanId, frozenPlan } = record.session;
-    const saved = feePlanId === null ? null : await getPlan(sql, feePlanId);
-    if (saved && sameRules(saved, record.plan)) await putPlan(sql, settleCaps(saved, repeats));
-    if (frozenPlan) await changeStay(sql, id, { frozenPlan: settleCaps(frozenPlan, repeats) });
-  });
-  runtime.state.update({ plansVersion: runtime.state.get().plansVersion + 1 });
-}
+export const settleRepeats = (runtime: Runtime, id: string, repeats: boolean): Promise<void> =>
+  commitToSession(
+    runtime,
+    id,
+    async (sql) => {
+      const record = await getRecord(sql, id);
+      if (!record?.plan) return;
+      const { feePlanId, frozenPlan } = record.session;
+      const saved = feePlanId === null ? null : await getPlan(sql, feePlanId);
+      if (saved && sameRules(saved, record.plan)) await putPlan(sql, settleCaps(saved, repeats));
+      if (frozenPlan) await changeStay(sql, id, { frozenPlan: settleCaps(frozenPlan, repeats) });
+    },
+    'plansVersion',
+  );

@@ -3,6 +3,7 @@
 export const APP_NAME = '駐車メモ';
 export const PARK_HERE = 'ここに駐車';
 export const DISCLAIMER = '金額は目安です。実際の料金は現地でご確認ください。';
+export const TWO_LINE_DISCLAIMER = DISCLAIMER.replace('。', '。\n');
 /** For the lock screen and widgets. */
 export const SHORT_DISCLAIMER = '目安です。料金は現地で確認';
 export const NO_LOCATION = '位置情報を取得できません';

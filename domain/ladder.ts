@@ -1,8 +1,10 @@
 /** The coming fees as a ladder: by when to leave for each amount. */
+import { dequal } from 'dequal';
+
 import { DAY_MS, jstDay, MINUTE_MS } from '@/utils/jst';
 
-import { comingCap, reachedCap } from './fees/capState';
-import type { Amount, FeeOutlook } from './fees/estimate';
+import { capResets, comingCap, reachedCap } from './fees/capState';
+import { type Amount, feeAt, type FeeOutlook } from './fees/estimate';
 import type { Stay } from './fees/stay';
 
 /** A typed time further off than this is more likely a slip than a plan. */
@@ -17,6 +19,9 @@ export interface Rung extends Amount {
   capped: boolean;
 }
 
+/** How long before a step to have left. Rounding down, a unit is owed at the very moment of its step. */
+const marginOf = ({ rules }: Stay): number => (rules.rounding === 'down' ? 1 : 0);
+
 /** The cap that is reached, or is the next to be: when its rung begins, and when its block ends. */
 function nextCap(stay: Stay, now: number): { from: number; to: number } | null {
   const reached = reachedCap(stay, now);
@@ -28,8 +33,7 @@ function nextCap(stay: Stay, now: number): { from: number; to: number } | null {
 /** One rung for the amount now and one for each step of `outlook`, up to the time limit. None once that has passed. */
 export function feeLadder(stay: Stay, outlook: FeeOutlook, limit: number, now: number): Rung[] {
   if (now > limit) return [];
-  // Rounding down, a unit is owed at the very moment of its step.
-  const margin = stay.rules.rounding === 'down' ? 1 : 0;
+  const margin = marginOf(stay);
   const cap = nextCap(stay, now);
   const levels = [{ ...outlook, at: -Infinity }, ...outlook.steps.filter(({ at }) => at - margin < limit)];
   return levels.map(({ at, yen, onceYen }, index) => {
@@ -47,6 +51,32 @@ export function shownRungs(rungs: readonly Rung[], count: number): (Rung | null)
   const cap = rungs.findIndex(({ capped }) => capped);
   if (cap < count) return rungs.slice(0, count);
   return [...rungs.slice(0, count), ...(cap > count ? [null] : []), rungs[cap]!];
+}
+
+/**
+ * The leave-by time once a stay's start, plan or discount has changed. One at the end of a rung stood for that rung's
+ * amount, so it moves back to the last moment that costs no more, and goes if there is none. It never moves later.
+ */
+export function leaveByAfterChange(leaveBy: number, before: Stay | null, after: Stay | null): number | null {
+  if (!before || !after || dequal(before, after)) return leaveBy;
+  const budget = feeAt(before, leaveBy);
+  if ('reason' in budget) return leaveBy;
+  const endedRung = !dequal(budget, feeAt(before, leaveBy + 1)) || capResets(before, leaveBy - 1, leaveBy).length > 0;
+  const costsMore = (at: number): boolean => {
+    const fee = feeAt(after, at);
+    return 'yen' in fee && fee.yen > budget.yen;
+  };
+  if (!endedRung || !costsMore(leaveBy)) return leaveBy;
+
+  // The total never falls, and rises only at whole minutes from the start.
+  const leavingAfter = (minutes: number): number => after.startedAt + minutes * MINUTE_MS - marginOf(after);
+  let [within, beyond] = [0, Math.ceil((leaveBy - after.startedAt) / MINUTE_MS) + 1];
+  while (beyond - within > 1) {
+    const middle = Math.floor((within + beyond) / 2);
+    if (costsMore(leavingAfter(middle))) beyond = middle;
+    else within = middle;
+  }
+  return within > 0 ? leavingAfter(within) : null;
 }
 
 /** The leaving time meant by a picked one: a time of today that has passed is tomorrow's. Null when there is none. */

@@ -1,7 +1,9 @@
 import { formatDuration, formatMoment } from '@/utils/format';
 import { MINUTE_MS } from '@/utils/jst';
 
+import type { FeeOutlook } from './fees/estimate';
 import type { Stay } from './fees/stay';
+import { wholeMinute } from './stayTimes';
 
 /** A rise or a leave-by time this near is shown in orange. */
 const SOON_MS = 10 * MINUTE_MS;
@@ -24,6 +26,12 @@ export function leaveByTimes(chosen: number | null, stay: Stay | null): LeaveBy[
 export const limitOf = (times: readonly LeaveBy[]): number =>
   times.find(({ kind }) => kind === 'limit')?.at ?? Infinity;
 
+/** What `outlook` says up to a time limit. Nothing is promised past it, since no fee buys that time. */
+export function upToLimit(outlook: FeeOutlook, limit: number): FeeOutlook {
+  const knownUntil = Math.min(outlook.knownUntil, limit);
+  return { ...outlook, steps: outlook.steps.filter(({ at }) => at < knownUntil), knownUntil };
+}
+
 export const isOverdue = ({ at }: LeaveBy, now: number): boolean => now > at;
 
 /** The one to show at `now`: the last that has passed, or else the first. */
@@ -45,9 +53,9 @@ export interface Prospect {
   mood: 'calm' | 'capped' | 'soon' | 'overdue';
 }
 
-/** `text`, with the time left until `at`. */
+/** `text`, with the time left until `at`, as the two clock times give it. */
 export function countdown(text: string, at: number, now: number): Prospect {
-  const wait = Math.ceil((at - now) / MINUTE_MS) * MINUTE_MS;
+  const wait = wholeMinute(at) - wholeMinute(now);
   return {
     text,
     aside: `（${wait > 0 ? `あと${formatDuration(wait)}` : 'まもなく'}）`,
@@ -58,10 +66,10 @@ export function countdown(text: string, at: number, now: number): Prospect {
 export function leaveByProspect(leaveBy: LeaveBy, now: number): Prospect {
   const when = formatMoment(leaveBy.at, now);
   if (!isOverdue(leaveBy, now)) return countdown(describeLeaveBy(leaveBy, when), leaveBy.at, now);
-  const late = now - leaveBy.at;
+  const late = wholeMinute(now) - wholeMinute(leaveBy.at);
   return {
     text: describeOverdue(leaveBy, when),
-    aside: late < MINUTE_MS ? '' : `（${formatDuration(late)}）`,
+    aside: late === 0 ? '' : `（${formatDuration(late)}）`,
     mood: 'overdue',
   };
 }

@@ -28,11 +28,18 @@ interface Reminder {
   body: string;
 }
 
+interface Wanted extends Reminder {
+  /** When it rings if `at` has passed. */
+  lateAt: number;
+}
+
+export const reminderId = (sessionId: string, about: number): string => `${sessionId}-${jstMinute(about)}`;
+
 /**
  * One reminder `leadMin` before each coming cap reset and leave-by time, even where that moment has passed.
  * Those of one minute are joined. The text names the clock time, so it stays true if it comes late.
  */
-export function remindersFor({ sessionId, stay, leaveByTimes }: ParkedCar, now: number, leadMin: number): Reminder[] {
+export function remindersFor({ sessionId, stay, leaveByTimes }: ParkedCar, now: number, leadMin: number): Wanted[] {
   const leaving = leaveByTimes.filter(({ at }) => at > now);
   const resets = stay ? capResets(stay, now, now + HORIZON_MS) : [];
   // Leave-by times come first, so that many resets never crowd one out.
@@ -43,8 +50,10 @@ export function remindersFor({ sessionId, stay, leaveByTimes }: ParkedCar, now: 
     const { at } = leaveBy ?? caps[0]!;
     const clock = formatClock(at);
     return {
-      id: `${sessionId}-${minute}`,
+      id: reminderId(sessionId, at),
       at: at - leadMin * MINUTE_MS,
+      // A time that the driver has only just chosen would ring in the hand, so it rings halfway there.
+      lateAt: leaveBy?.kind === 'chosen' ? Math.round((now + at) / 2) : now,
       title: leaveBy ? LEAVE_BY_TITLES[leaveBy.kind](clock) : `最大料金は${clock}までです`,
       body:
         caps.length > 0
@@ -55,15 +64,24 @@ export function remindersFor({ sessionId, stay, leaveByTimes }: ParkedCar, now: 
   return reminders.sort((a, b) => a.at - b.at);
 }
 
-/** Which of `wanted` to schedule now, and the log after that. One whose moment has passed goes at once, unless it has rung. */
+/**
+ * Which of `wanted` to schedule now, and the log after that. One whose moment has passed goes late, unless it has rung.
+ * `waiting` holds the ids that the system has yet to deliver, whatever their time.
+ */
 export function scheduleOnce(
-  wanted: readonly Reminder[],
+  wanted: readonly Wanted[],
   log: ReminderLog,
+  waiting: readonly string[],
   now: number,
 ): { reminders: Reminder[]; log: ReminderLog } {
-  const rung = Object.fromEntries(Object.entries(log).filter(([, at]) => at <= now && at > now - REMEMBERED_MS));
+  const rung = Object.fromEntries(
+    Object.entries(log).filter(([id, at]) => at <= now && at > now - REMEMBERED_MS && !waiting.includes(id)),
+  );
   const reminders = wanted
     .filter(({ id, at }) => at > now || !(id in rung))
-    .map((reminder) => ({ ...reminder, at: Math.max(reminder.at, now + SOONEST_MS) }));
-  return { reminders, log: { ...Object.fromEntries(reminders.map(({ id, at }) => [id, at])), ...rung } };
+    .map(({ lateAt, ...reminder }) => {
+      const at = reminder.at > now ? reminder.at : Math.min(lateAt, log[reminder.id] ?? Infinity);
+      return { ...reminder, at: Math.max(at, now + SOONEST_MS) };
+    });
+  return { reminders, log: { ...rung, ...Object.fromEntries(reminders.map(({ id, at }) => [id, at])) } };
 }

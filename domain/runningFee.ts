@@ -6,6 +6,7 @@ import { describeAmount } from './fees/describe';
 import { type Amount, estimateFee, type FeeStep, type NoAmount } from './fees/estimate';
 import type { Stay } from './fees/stay';
 import { countdown, type LeaveBy, leaveByAt, leaveByProspect, limitOf, type Prospect } from './leaveBy';
+import { isClockBehind } from './stayTimes';
 
 /** An amount that turns on whether a cap repeats; `when` is empty for now, or says when in words. */
 export interface Doubt {
@@ -59,24 +60,34 @@ function capPart(stay: Stay, limit: number, now: number): Part | null {
     return { prospect: { text: '最大料金に到達', aside, mood: 'capped' } };
   }
   const coming = comingCap(stay, now);
-  if (!coming || coming.at >= limit) return null;
+  if (!coming || coming.at >= limit || coming.amount.yen === 0) return null;
   return {
     prospect: calm(`${formatMoment(coming.at, now)}に最大 ${describeAmount(coming.amount)}`),
     step: { ...coming.amount, at: coming.at },
   };
 }
 
+/** Where the next rise is the one that reaches the cap, one line says both. */
+function joined(rise: Part | null, cap: Part | null): Part[] {
+  if (rise?.step && rise.step.at === cap?.step?.at) {
+    return [{ step: cap.step, prospect: { ...rise.prospect, text: cap.prospect.text } }];
+  }
+  return [rise, cap].filter((part) => part !== null);
+}
+
+/** The engine counts a moment before the start as the start, which on a screen would be a false ¥0. */
+export const clockFault = (stay: Stay | null, now: number): NoAmount | null =>
+  stay && isClockBehind(stay, now) ? { reason: 'clockBehind' } : null;
+
 export function runningFee(stay: Stay | null, times: readonly LeaveBy[], now: number): RunningFee {
   const leaveBy = leaveByAt(times, now);
   const leaving = leaveBy ? [leaveByProspect(leaveBy, now)] : [];
-  const estimate = estimateFee(stay, now);
+  const estimate = clockFault(stay, now) ?? estimateFee(stay, now);
   if (!stay || 'reason' in estimate)
     return { amount: estimate, prospects: leaving, doubt: null, followsEntryDay: false };
 
   const limit = limitOf(times);
-  const parts = [nextRise(estimate.yen, estimate.next, limit, now), capPart(stay, limit, now)].filter(
-    (part) => part !== null,
-  );
+  const parts = joined(nextRise(estimate.yen, estimate.next, limit, now), capPart(stay, limit, now));
   const steps = parts.flatMap(({ step }) => step ?? []);
   return {
     amount: estimate,

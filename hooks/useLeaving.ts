@@ -8,8 +8,8 @@ import { capOutlastsItsDay } from '@/domain/fees/capState';
 import { type Amount, feeAt, type FeeOutlook, feeOutlook, LOOKAHEAD_MS, type NoAmount } from '@/domain/fees/estimate';
 import type { Stay } from '@/domain/fees/stay';
 import { feeLadder, leavingTime, type Rung, shownRungs } from '@/domain/ladder';
-import { type LeaveBy, leaveByAt, leaveByTimes, limitOf } from '@/domain/leaveBy';
-import { type Doubt, firstDoubt } from '@/domain/runningFee';
+import { type LeaveBy, leaveByAt, leaveByTimes, limitOf, upToLimit } from '@/domain/leaveBy';
+import { clockFault, type Doubt, firstDoubt } from '@/domain/runningFee';
 import type { SessionRecord } from '@/domain/sessions';
 import { HOUR_MS, MINUTE_MS } from '@/utils/jst';
 
@@ -32,6 +32,8 @@ export interface Leaving {
   now: number;
   stay: Stay | null;
   outlook: FeeOutlook | NoAmount;
+  /** The part of the outlook that the chart draws; null with no amount, or past the time limit. */
+  charted: FeeOutlook | null;
   range: ChartRange;
   setRange: (range: ChartRange) => void;
   /** Null stands for rungs that are left out. */
@@ -84,25 +86,28 @@ export function useLeaving(record: SessionRecord): Leaving {
   const at = meant === null ? null : Math.max(meant, now);
 
   const { outlook, ladder } = useMemo(() => {
-    const ahead = feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: Infinity });
+    const ahead = clockFault(stay, now) ?? feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: Infinity });
     return { outlook: ahead, ladder: stay && 'steps' in ahead ? feeLadder(stay, ahead, limit, now) : [] };
   }, [stay, limit, now]);
   const tried = useMemo(() => {
     if (at === null) return null;
-    return { at, fee: feeAt(stay, at), followsEntryDay: stay !== null && capOutlastsItsDay(stay, at, at) };
-  }, [stay, at]);
+    const fault = clockFault(stay, now);
+    return { at, fee: fault ?? feeAt(stay, at), followsEntryDay: stay !== null && capOutlastsItsDay(stay, at, at) };
+  }, [stay, at, now]);
 
+  const charted = 'steps' in outlook && now <= limit ? upToLimit(outlook, limit) : null;
   const rungs = shownRungs(ladder, rungCount);
   const shown = [
     ...(tried && 'yen' in tried.fee ? [{ ...tried.fee, at: tried.at }] : []),
     ...rungs.flatMap((rung) => (rung ? [{ ...rung, at: rung.until }] : [])),
-    ...('steps' in outlook ? outlook.steps.filter((step) => step.at < now + range.hours * HOUR_MS) : []),
+    ...(charted?.steps ?? []).filter((step) => step.at < now + range.hours * HOUR_MS),
   ];
 
   return {
     now,
     stay,
     outlook,
+    charted,
     range,
     setRange,
     rungs,

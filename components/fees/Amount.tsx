@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Txt } from '@/components/ui/Txt';
-import { DISCLAIMER } from '@/constants/wording';
+import { DISCLAIMER, TWO_LINE_DISCLAIMER } from '@/constants/wording';
 import { describeAmount } from '@/domain/fees/describe';
 import type { Amount as Figures } from '@/domain/fees/estimate';
 import { formatYen } from '@/utils/format';
@@ -19,7 +19,7 @@ export function Disclaimer(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   return (
     <Txt size="caption" tone="muted">
-      {width < ONE_LINE_WIDTH * fontScale ? DISCLAIMER.replace('。', '。\n') : DISCLAIMER}
+      {width < ONE_LINE_WIDTH * fontScale ? TWO_LINE_DISCLAIMER : DISCLAIMER}
     </Txt>
   );
 }

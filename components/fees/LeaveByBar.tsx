@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Txt } from '@/components/ui/Txt';
 import { leaveByProspect } from '@/domain/leaveBy';
 import type { Leaving } from '@/hooks/useLeaving';
-import { useReminderLead } from '@/hooks/useReminderLead';
+import { useReminderNote } from '@/hooks/useReminderNote';
 import { formatMoment } from '@/utils/format';
 
 import { ProspectLine } from './Prospects';
@@ -13,7 +13,7 @@ import { ProspectLine } from './Prospects';
 /** Fee details' footer: the way to make the time being tried the leave-by time, or else the one that is set. */
 export function LeaveByBar({ leaving }: { leaving: Leaving }): ReactElement {
   const { now, tried, limit, leaveBy, choose } = leaving;
-  const [lead] = useReminderLead();
+  const reminderNote = useReminderNote(leaveBy, now);
   if (tried && tried.at !== leaveBy?.at && tried.at > now && tried.at <= limit) {
     const label = `${formatMoment(tried.at, now)}を出庫時刻にする`;
     return <ActionButton icon="alarm" label={label} onPress={() => choose(tried.at)} />;
@@ -31,7 +31,7 @@ export function LeaveByBar({ leaving }: { leaving: Leaving }): ReactElement {
         <ProspectLine prospect={leaveByProspect(leaveBy, now)} />
         {leaveBy.at > now && (
           <Txt size="barLabel" tone="muted">
-            {lead === null ? 'お知らせは設定でオフです' : `お知らせは${lead}分前です`}
+            {reminderNote}
           </Txt>
         )}
       </View>

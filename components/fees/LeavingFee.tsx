@@ -66,15 +66,14 @@ function TimeFields({ leaving: { now, picked, tried, pick, pickNear } }: { leavi
 
 /** The fee for a leaving time, picked on the chart of the coming steps or typed. */
 export function LeavingFee({ leaving, note }: Props): ReactElement {
-  const { now, outlook, tried, pickNear, range, setRange } = leaving;
+  const { now, charted, tried, pickNear, range, setRange } = leaving;
   const [typing, setTyping] = useState(false);
-  const charted = 'steps' in outlook;
   return (
     <Card>
       <TriedFee leaving={leaving} note={note} />
       {charted && (
         <>
-          <StepChart outlook={outlook} now={now} range={range} marked={tried?.at ?? null} onPick={pickNear} />
+          <StepChart outlook={charted} now={now} range={range} marked={tried?.at ?? null} onPick={pickNear} />
           <View className="flex-row flex-wrap gap-1.5">
             <View role="radiogroup" aria-label="グラフの範囲" className="max-w-full grow flex-row flex-wrap gap-1">
               {CHART_RANGES.map((each) => (

@@ -16,7 +16,7 @@ import { SessionSheet } from './SessionSheet';
 
 const SHEET_OVERLAP = 36;
 /** The map gets the height that the bar, the fee, the spot and End leave it, within these bounds. */
-const MAP = { othersHeight: 520, least: 104, most: 240 };
+const MAP = { othersHeight: 520, least: 114, most: 240 };
 /** How far down the sheet the amount's figure is half hidden. */
 const AMOUNT_DEPTH = 64;
 

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { DISCLAIMER } from '@/constants/wording';
+import { TWO_LINE_DISCLAIMER } from '@/constants/wording';
 import { type OpenQuestion, type Question, useDialogs } from '@/context/dialogs';
 import { useClockReading } from '@/hooks/useClock';
 import { haptics } from '@/services/haptics';
@@ -29,7 +29,7 @@ function LiveBill({ startedAt, read }: NonNullable<Question['bill']>): ReactElem
       </Txt>
       {figure && (
         <Txt size="caption" tone="mist" className="text-center">
-          {DISCLAIMER.replace('。', '。\n')}
+          {TWO_LINE_DISCLAIMER}
         </Txt>
       )}
     </View>

@@ -12,7 +12,7 @@ import {
   LOOKAHEAD_MS,
   type NoAmount,
 } from '../fees/estimate';
-import { describeLeaveBy, describeOverdue, isOverdue, leaveByAt, limitOf } from '../leaveBy';
+import { describeLeaveBy, describeOverdue, isOverdue, leaveByAt, limitOf, upToLimit } from '../leaveBy';
 import type { ParkedCar } from '../parkedCar';
 
 /** A day of half-hour units. Each one is a timeline entry, and iOS gives a widget little memory. */
@@ -97,15 +97,15 @@ function withLeaveBy({ leaveByTimes }: ParkedCar, wording: AmountWording, from: 
   return { ...wording, leaveBy: (overdue ? describeOverdue : describeLeaveBy)(time, formatDayClock(time.at)), overdue };
 }
 
-/** The steps that change a glance's one figure. Nothing is promised past a time limit, since no fee buys that time. */
+/** The steps that change a glance's one figure. */
 function lookAhead({ stay, leaveByTimes }: ParkedCar, now: number): FeeOutlook | NoAmount {
   const outlook = feeOutlook(stay, now, { forMs: LOOKAHEAD_MS, maxSteps: MAX_STEPS });
   if ('reason' in outlook) return outlook;
-  const knownUntil = Math.min(outlook.knownUntil, limitOf(leaveByTimes));
-  const steps = outlook.steps.filter(
-    (step, index, all) => step.at < knownUntil && describeAmount(step) !== describeAmount(all[index - 1] ?? outlook),
+  const known = upToLimit(outlook, limitOf(leaveByTimes));
+  const steps = known.steps.filter(
+    (step, index, all) => describeAmount(step) !== describeAmount(all[index - 1] ?? known),
   );
-  return { ...outlook, steps, knownUntil };
+  return { ...known, steps };
 }
 
 function amountFrames(car: ParkedCar, now: number): (AmountWording & { from: number })[] {

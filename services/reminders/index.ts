@@ -54,6 +54,7 @@ export const reminders: Reminders = {
     await AsyncStorage.setItem(ASKED_KEY, 'yes');
     return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
   },
+  waiting: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async replaceAll(next) {
     await Notifications.cancelAllScheduledNotificationsAsync();
     if (next.length === 0 || (await permission()) !== 'granted') return;

@@ -37,6 +37,7 @@ export const reminders: Reminders = {
     if (isSupported()) await Notification.requestPermission();
     return currentPermission();
   },
+  waiting: async () => waiting.map(({ id }) => id),
   async replaceAll(next) {
     clearInterval(timer);
     waiting = next;

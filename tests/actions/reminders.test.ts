@@ -2,12 +2,12 @@ import { resume } from '@/actions/launch';
 import { endParking, park } from '@/actions/parking';
 import { changeTimes } from '@/actions/sessions';
 import { setReminderLead } from '@/actions/settings';
-import { setLeaveBy, setSessionPlan } from '@/actions/stay';
+import { addDiscount, setLeaveBy, setSessionPlan } from '@/actions/stay';
 import { putPlan } from '@/storage/plans';
 import { MINUTE_MS, SECOND_MS } from '@/utils/jst';
 
 import { activeSession, freshInstall, pass } from '../support/phone';
-import { dayCap, jst, period, plan, rollingCap, windowCap } from '../support/plans';
+import { dayCap, jst, opening, period, plan, rollingCap, windowCap } from '../support/plans';
 
 let phone, runtime;
 beforeEach(async () => ({ phone, runtime } = await freshInstall(jst('2027-01-06 14:00'))));
@@ -113,6 +113,15 @@ describe('a reminder whose moment has passed', () => {
     expect(times()[0]).toBe(TOMORROW);
   });
 
+  test('is not cancelled for good while Android is late in delivering it', async () => {
+    phone.reminderDelayMs = 30 * MINUTE_MS;
+    await parkUnder({ caps: [dayCap(900)] });
+    await passUntil('2027-01-06 23:55');
+    await resume(runtime);
+    await pass();
+    expect(ringsAtOnce()).toBe(true);
+  });
+
   test('is not sent once its reset has passed too', async () => {
     await park(runtime, Date.now());
     await passUntil('2027-01-07 00:01');
@@ -145,6 +154,38 @@ describe('a leave-by time', () => {
     await parkUnder({ limitMinutes: 60 });
     await leaveBy(jst('2027-01-06 16:00'));
     expect(phone.reminders).toMatchObject([{ at: jst('2027-01-06 14:50'), title: '制限時間は15:00までです' }]);
+  });
+
+  test('nearer than the lead rings halfway there, however often the app comes back', async () => {
+    await park(runtime, Date.now());
+    await leaveBy(jst('2027-01-06 14:08'));
+    await passUntil('2027-01-06 14:02');
+    await resume(runtime);
+    await pass();
+    expect(times()).toEqual([jst('2027-01-06 14:04')]);
+  });
+
+  describe('from the end of the free time', () => {
+    const FREE_HOUR = { openings: [opening(60)] };
+    const startAt = (clock) => () =>
+      changeTimes(runtime, activeSession(runtime).id, { startedAt: jst(`2027-01-06 ${clock}`) }, 'manual');
+    const voucher = () => addDiscount(runtime, activeSession(runtime).id, { minutes: 60, yen: 0 });
+
+    test.each([
+      ['moves back with the start', '15:00', startAt('13:40'), '14:40'],
+      ['moves back with a shorter free time', '15:00', () => attach({ openings: [opening(30)] }), '14:30'],
+      ['goes with a plan that has none', '15:00', () => attach({}), null],
+      ['is not put off by a voucher', '15:00', voucher, '15:00'],
+      ['is not what a time in between stood for', '14:50', startAt('13:40'), '14:50'],
+    ])('%s', async (_, chosen, change, kept) => {
+      await parkUnder(FREE_HOUR);
+      await leaveBy(jst(`2027-01-06 ${chosen}`));
+      await change();
+      await pass();
+      const at = kept && jst(`2027-01-06 ${kept}`);
+      expect(times()).toEqual(at ? [at - 10 * MINUTE_MS] : []);
+      expect(activeSession(await phone.launch()).leaveBy).toBe(at);
+    });
   });
 
   test('shares one reminder with a reset at its minute, and is not crowded out by resets', async () => {

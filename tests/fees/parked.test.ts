@@ -55,6 +55,23 @@ describe('under the amount', () => {
       'capped',
       ['20:10から ¥3,410（あと8時間10分）', '最大料金に到達（20:00まで）'],
     ],
+    ['a rise that reaches the cap', CITY, at('11:12'), null, 'calm', ['11:25に最大 ¥3,300（あと13分）']],
+    [
+      'a cap that a voucher covers',
+      { ...CITY, discount: { minutes: 0, yen: 3300 } },
+      at('10:13'),
+      null,
+      'calm',
+      ['20:10から ¥110（あと9時間57分）'],
+    ],
+    [
+      'a choice with hidden seconds',
+      null,
+      at('14:00') + 1,
+      at('15:00') + 10_000,
+      'calm',
+      ['15:00までに出庫（あと1時間）'],
+    ],
     ['a limit', METER, at('09:30'), null, 'calm', ['制限時間まで同額', '制限時間 10:10まで（あと40分）']],
     ['a limit that has passed', METER, at('10:20'), null, 'overdue', ['制限時間 10:10を超過（10分）']],
     [
@@ -79,6 +96,10 @@ describe('under the amount', () => {
   ])('%s', (_, stay, now, chosen, mood, lines) => {
     const { prospects } = told(stay, now, chosen);
     expect([moodOf(prospects), prospects.map(({ text, aside }) => text + aside)]).toEqual([mood, lines]);
+  });
+
+  test('a clock set back before the start gives that reason, and no amount', () => {
+    expect(told(CITY, at('08:00'))).toMatchObject({ amount: { reason: 'clockBehind' }, prospects: [] });
   });
 
   test('an unsettled cap is asked about only from when an amount shown turns on it', () => {

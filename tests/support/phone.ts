@@ -44,6 +44,7 @@ export function createPhone() {
     notifications: 'granted',
     notificationPrompts: 0,
     reminders: [],
+    reminderDelayMs: 0,
     glance: null,
     presses: [],
     lines: [],
@@ -147,6 +148,8 @@ export function createPhone() {
         reminders: {
           permission: async () => phone.notifications,
           requestPermission: async () => (phone.notificationPrompts++, (phone.notifications = 'granted')),
+          waiting: async () =>
+            phone.reminders.filter(({ at }) => at + phone.reminderDelayMs > Date.now()).map(({ id }) => id),
           replaceAll: whileAlive((reminders) => (phone.reminders = reminders)),
           onOpened: () => () => {},
         },
