@@ -81,6 +81,7 @@ export function LeavingFee({ leaving, note }: Props): ReactElement {
               ))}
             </View>
             <Tappable
+              once
               aria-label="出庫の日時を指定"
               aria-expanded={typing}
               onPress={() => setTyping(!typing)}
