@@ -5,7 +5,9 @@ import {
   type Fix,
   FIX_WAIT_MS,
   improves,
+  isGoodFix,
   isOfParkedCar,
+  isValidFix,
   placeAt,
   STILL_AT_CAR_MS,
 } from '@/domain/fixes';
@@ -13,6 +15,7 @@ import type { LocationProblem, Place } from '@/domain/sessions';
 import { isAllowed, type LocationAccess } from '@/services/location/contract';
 import { SECOND_MS } from '@/utils/jst';
 
+import { readNearbyPlanAhead } from './planOffers';
 import { inBackground, type Runtime, type Search } from './runtime';
 
 /** A driver who has not parked by now opened the app for something else. */
@@ -31,11 +34,16 @@ export function keepFixInHand(runtime: Runtime): () => void {
     stopWatch?.();
     fixes.length = 0;
   };
+  const take = (fix: Fix): void => {
+    if (stopped) return;
+    fixes.push(fix);
+    if (isValidFix(fix) && isGoodFix(fix)) inBackground(readNearbyPlanAhead(runtime, fix));
+  };
   const timer = setTimeout(stop, READY_FOR_MS);
   runtime.fixesInHand = fixes;
   inBackground(
     location.access().then((access) => {
-      if (!stopped && isAllowed(access)) stopWatch = location.watch((fix) => stopped || fixes.push(fix));
+      if (!stopped && isAllowed(access)) stopWatch = location.watch(take);
     }),
   );
   return stop;
