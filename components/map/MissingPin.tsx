@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { LOCATION_PROBLEMS, NO_LOCATION } from '@/constants/wording';
 import { FIX_WAIT_MS } from '@/domain/fixes';
@@ -17,15 +17,24 @@ function SecondsLeft({ since }: { since: number }): string {
 function Failure({ session }: { session: Session }): ReactElement {
   const relocate = useRelocate(session);
   return (
-    <View className="flex-row items-center gap-2 rounded-[18px] bg-warn-tint px-3 py-2">
-      <View className="flex-1">
+    <View className="max-h-full flex-row items-center gap-2 rounded-[18px] bg-warn-tint px-3 py-2">
+      <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-full flex-1">
         <Txt size="barLabel" heavy tone="warn">
           {NO_LOCATION}
         </Txt>
         {/* A search can end with its result unsaved, which leaves the session with no reason. */}
         <Txt size="barLabel">{LOCATION_PROBLEMS[session.locationProblem ?? 'interrupted']}</Txt>
-      </View>
-      <ActionButton look="outline" label="再取得" onPress={relocate} />
+      </ScrollView>
+      {/* The map's height is fixed, so the label grows only as a bar's does. */}
+      <Tappable
+        once
+        onPress={relocate}
+        className="min-h-12 justify-center rounded-[16px] border border-line bg-card px-3"
+      >
+        <Txt size="barLabel" heavy>
+          再取得
+        </Txt>
+      </Tappable>
     </View>
   );
 }

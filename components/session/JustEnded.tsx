@@ -20,12 +20,15 @@ function Summary({ entry }: { entry: HistoryEntry }): ReactElement {
   const amount = describeFinalAmount(entry);
   return (
     <View testID="just-ended" style={SHADOWS.soft} className="rounded-[24px] bg-card px-4 py-3">
-      <View className="flex-row items-center gap-2">
-        <Tappable onPress={() => routes.navigate('PastSession', { sessionId: entry.id })} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Tappable
+          onPress={() => routes.navigate('PastSession', { sessionId: entry.id })}
+          className="shrink grow basis-[9rem]"
+        >
           <Txt size="small" heavy tone="good">
             駐車を終了しました
           </Txt>
-          <Txt size={amount ? 'headline' : 'body'} heavy>
+          <Txt size={amount ? 'headline' : 'small'} heavy>
             {amount ?? entry.finalEstimateReason}
           </Txt>
           {!amount && (
