@@ -190,6 +190,18 @@ test('a retry 110 s on asks first, and says so when its fix is too rough', async
   expect(phone.query('SELECT lat FROM sessions')).toEqual([[null]]);
 });
 
+test.each([
+  ['denied', '位置情報が未許可です', /許可されていません/],
+  ['servicesOff', '位置情報がオフです', /サービスがオフ/],
+])('with location %s, the map and Car direction name that cause', async (access, chip, cause) => {
+  await parked({ key: false });
+  phone.access = access;
+  await tap('地図を全画面で表示');
+  await tap(new RegExp(chip));
+  expect(screen.getByText('方向と距離がわかりません')).toBeOnTheScreen();
+  expect(screen.getByText(cause)).toBeOnTheScreen();
+});
+
 test('a cached fix is not where the driver is', async () => {
   await parked({ key: false });
   await tap('車の方向');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { spotPhotos } from '@/domain/spot';
 
@@ -44,6 +44,17 @@ test('any floor is recorded, and the note shows wherever the floor and bay do', 
     expect(screen.getByText('赤い柱')).toBeOnTheScreen();
     await tap(next);
   }
+});
+
+test('a double tap on a floor keeps it, and a later tap takes it off', async () => {
+  await openEditor();
+  const floors = [];
+  for (const timestamp of [1000, 1150, 3000]) {
+    fireEvent.press(screen.getByRole('radio', { name: '3F' }), { nativeEvent: { pageX: 90, pageY: 200, timestamp } });
+    await wait();
+    floors.push(stored()[0]);
+  }
+  expect(floors).toEqual(['3F', '3F', '']);
 });
 
 test('a past stay’s floor is corrected in the same editor', async () => {
