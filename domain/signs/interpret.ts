@@ -5,20 +5,19 @@ import type { Discount } from '@/domain/fees/stay';
 import { attachLabels } from './labels/attach';
 import type { LabelChunk, PriceChunk } from './labels/chunks';
 import { spreadMeasures } from './labels/ellipsis';
-import { isPlainlyRate, labelOf } from './labels/items';
+import { isPlainlyRate, type Item, tokensOf } from './labels/items';
 import { spreadScopes } from './labels/reaches';
 import { spreadRoles } from './labels/roles';
-import type { Statement } from './sentences/statements';
-import type { Topic } from './sentences/topics';
+import type { Statement, Topic } from './sentences/topics';
 import { assemble, type Assembled } from './tariff/assemble';
 import { readCalendar } from './terms/calendar';
 import { chooseCases } from './terms/cases';
-import { chooseDiscount } from './terms/discounts';
-import { askLeftovers } from './terms/leftovers';
+import { chooseDiscount, toDiscount } from './terms/discounts';
+import { askLeftovers, blankFor } from './terms/leftovers';
 import { applyNotes } from './terms/notes';
 import { readTerms } from './terms/readTerms';
 import type { Reading } from './weighing/reading';
-import { all, saysCap, writtenAs } from './words/tokens';
+import { all, saysCap, type Token, writtenAs } from './words/tokens';
 
 /** What every reading of a sign starts from. */
 export interface Sign {
@@ -57,6 +56,14 @@ function askHoles({ prices }: Sign, reading: Reading): void {
   }
 }
 
+/** The small print, the labels that fit no price, and the words beside a rate that can only be about other prices. */
+function notesOf(sign: Sign, stranded: readonly Token[][], items: readonly Item[]): Token[][] {
+  const astray = items.flatMap((item) =>
+    isPlainlyRate(item) ? all(tokensOf(item), 'repeats', 'backdated') : all(tokensOf(item), 'backdated'),
+  );
+  return [...about(sign, 'note').map(({ tokens }) => tokens), ...stranded, ...astray.map((token) => [token])];
+}
+
 export function interpret(sign: Sign, reading: Reading): Interpretation {
   const { items: labelled, stranded } = attachLabels(sign.prices, sign.labels, reading);
   spreadRoles(labelled, reading);
@@ -64,33 +71,21 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
   spreadScopes(labelled, reading);
 
   const { items, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
-  // A word on repeating that lands on a rate is about the caps.
-  const astray = items.flatMap((item) => (isPlainlyRate(item) ? (labelOf(item, 'repeats') ?? []) : []));
-  const notes = [
-    ...about(sign, 'note').map(({ tokens }) => tokens),
-    ...stranded,
-    ...[...astray, ...items.flatMap((item) => labelOf(item, 'backdated') ?? [])].map((token) => [token]),
-  ];
-  const { backdated, definitions } = applyNotes(notes, items, reading);
+  const { backdated, definitions } = applyNotes(notesOf(sign, stranded, items), items, reading);
   const ranks = chooseCases(items, about(sign, 'exception'), reading);
   const held = askLeftovers([...ranks.keys()], reading);
   const calendar = readCalendar(held, reading);
   const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));
   const terms = readTerms({ items: held, ranks, calendar, definitions, openingHours }, reading);
-  const assembled = assemble(
-    { terms, holidaysApart: calendar.holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) },
-    reading,
-  );
 
-  if (terms.every(({ hours, isCap }) => isCap || !hours))
+  const { holidaysApart } = calendar;
+  const assembled = assemble({ terms, holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) }, reading);
+  if (terms.every(({ hours, isCap }) => isCap || !hours)) {
     reading.remark('営業時間の外も、同じ料金がかかるものとして計算します。', openingHours);
+  }
   askHoles(sign, reading);
-  for (const statement of about(sign, 'unclear')) reading.unclear(statement.order, [statement], 0);
+  for (const statement of about(sign, 'unclear'))
+    reading.unclear(statement.order, [statement], 0, blankFor(statement.tokens));
   for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);
-  const alreadyFree = Math.max(
-    0,
-    ...assembled.rules.openings.map(({ freeKind, freeMinutes }) => (freeKind === 'deduct' ? freeMinutes : 0)),
-  );
-  const minutes = Math.max(0, benefit.minutes - (benefit.inAll ? alreadyFree : 0));
-  return { ...assembled, discount: { minutes, yen: benefit.yen } };
+  return { ...assembled, discount: toDiscount(benefit, assembled.rules.openings) };
 }

@@ -3,7 +3,7 @@ import type { TextLine } from '@/domain/text/lines';
 import { linesOf } from '@/domain/text/passage';
 
 import type { SignQuestion } from './draft';
-import type { Statement } from './sentences/statements';
+import type { Statement } from './sentences/topics';
 import { type Doubt, ESCAPE, type Reading } from './weighing/reading';
 
 const LONGEST_QUOTE = 60;

@@ -15,7 +15,8 @@ import { liftSideLabels } from './layout/sideLabels';
 import { takeTablesApart } from './layout/tables';
 import { confirmDoubtful, toQuestions, wordsOn } from './questions';
 import { findName } from './sentences/name';
-import { type Statement, toStatements } from './sentences/statements';
+import { toStatements } from './sentences/statements';
+import type { Statement } from './sentences/topics';
 import { feeSignature } from './weighing/sameFees';
 import { weigh, type Weighed } from './weighing/weigh';
 

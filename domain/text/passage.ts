@@ -91,9 +91,12 @@ export const linesOf = (things: readonly { lines: readonly number[] }[]): number
 export const linesOfPassage = ({ glyphs }: Passage): number[] =>
   linesOf([...new Set(glyphs.map(({ piece }) => piece))]);
 
-/** The same stretch as the sign spells it. */
-export function writtenText({ glyphs }: Passage): string {
+/** What the sign has from the first of the characters to the last, in each piece that holds some. */
+export function writtenText(glyphs: readonly Glyph[]): string {
   const stretches = new Map<Piece, [from: number, to: number]>();
   for (const { piece, at } of glyphs) stretches.set(piece, [stretches.get(piece)?.[0] ?? at, at + 1]);
-  return [...stretches].map(([{ text }, [from, to]]) => text.slice(from, to)).join(' ');
+  return [...stretches]
+    .map(([{ text }, [from, to]]) => text.slice(from, to))
+    .join(' ')
+    .trim();
 }

@@ -75,6 +75,12 @@ test('free time for certain hours only turns on when the car came', () => {
   expect(settle(sign, '18:00〜8:00').plan.openings).toEqual([]);
 });
 
+test('a cap whose price is damaged leaves its row to complete', () => {
+  expect(readSign(toLines('20分 100円;12時間最大 ,500円')).questions).toMatchObject([
+    { lines: [1], blank: { cap: { kind: 'rolling', hours: 12 } } },
+  ]);
+});
+
 test('a case whose price the sign does not give has no amount, in the words of the sign', () => {
   const sign = '30分 200円;※イベント開催日は特別料金となります';
   expect(settle(sign, 'どれでもない').plan.hasUnsupported).toBe(false);

@@ -1,9 +1,8 @@
 /** Gives each label to the price before it or the price after it. */
 import { lastsAllDay } from '@/domain/fees/periods';
 
-import { isProviso } from '../layout/rows';
 import { COST, type Reading } from '../weighing/reading';
-import { find, holdsEverywhere, is, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
+import { find, holdsEverywhere, is, isProviso, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
 import type { LabelChunk, PriceChunk } from './chunks';
 import { inSlot, isCalledCap, isFree, isMeasured, isPlainlyRate, type Item, labelOf } from './items';
 import { chooseSide, type Side } from './sides';
@@ -23,7 +22,8 @@ function clashes(token: Token, item: Item, isTied = false): boolean {
 
 /** Whether a label that no punctuation ties to the price before it could still be that price's. */
 function couldTrail({ tokens, alone, after }: LabelChunk, item: Item): boolean {
-  if (tokens.some((token) => !isUnslotted(token) && inSlot(item, token)) || find(tokens, 'stage', 'over')) return false;
+  if (tokens.some((token) => !isUnslotted(token) && inSlot(item, token))) return false;
+  if (find(tokens, 'stage', 'over') && (!alone || isMeasured(item))) return false;
   if (find(tokens, 'length', 'until') && labelOf(item, 'length', 'until')) return false;
   // A proviso at the foot of the sign may be about every cap, so it is read as a note.
   const isFootnote = alone && after < 0 && !tokens[0]?.bracket;

@@ -121,7 +121,16 @@ function borrowMeasure(item: Item, earlier: readonly Item[]): void {
 /** In 「24時間最大700円、3日目以降は500円」 the later cap has the span of the first. */
 function borrowSpan(item: Item, last: Item | undefined): void {
   const isLater = (labelOf(item, 'over')?.minutes ?? 0) >= DAY_MINUTES;
-  if (!last || !isLater || !isCalledCap(item) || !isCalledCap(last) || isMeasured(item) || hasTime(item)) return;
+  if (
+    !last ||
+    !isLater ||
+    item.anchor.kind === 'noCap' ||
+    !isCalledCap(item) ||
+    !isCalledCap(last) ||
+    isMeasured(item) ||
+    hasTime(item)
+  )
+    return;
   inherit(
     item,
     last.labels.filter(({ token }) => is(token, 'length', 'span')),

@@ -73,4 +73,6 @@ export const wordsOf = (item: Item): Token[] => [item.anchor, ...tokensOf(item)]
 
 /** The price with the words that stand beside it, as the driver sees them. */
 export const quoteItem = (item: Item): string =>
-  writtenAs(wordsOf({ ...item, labels: item.labels.filter(({ source }) => source === 'leading') }));
+  writtenAs(
+    wordsOf({ ...item, labels: item.labels.filter(({ source }) => source === 'leading' || source === 'trailing') }),
+  );

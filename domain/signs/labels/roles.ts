@@ -37,7 +37,7 @@ function followsCap(item: Item, last: Item, reading: Reading): boolean {
   const goesOn =
     labelOf(item, 'stage', 'over') !== undefined &&
     yenOf(item) !== yenOf(last) &&
-    !(item.anchor.bracket && item.anchor.bracket === last.anchor.bracket);
+    !(item.anchor.bracket && item.row === last.row);
   if (isHeaded || !(goesOn || labelOf(item, 'hours', 'daypart'))) return true;
   const text = (): string => `「${quoteItem(item)}」は、どちらの料金ですか？`;
   const prompt = { id: `role-${item.anchor.order}`, about: [item.anchor], text };

@@ -1,8 +1,8 @@
 /** Whether a sign puts a style of label before its prices or after them. */
-import { isProviso, placesOf } from '../layout/rows';
+import { placesOf } from '../layout/rows';
 import { decide, table, when } from '../rules';
 import type { Reading } from '../weighing/reading';
-import { is, saysCap, type Token, writtenAs } from '../words/tokens';
+import { is, isProviso, saysCap, type Token, writtenAs } from '../words/tokens';
 import type { LabelChunk } from './chunks';
 import { isCalledCap, isMeasured, type Item, quoteItem } from './items';
 

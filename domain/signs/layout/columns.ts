@@ -1,8 +1,8 @@
 /** Column headers, and a row cut into the cells under them. */
 import { leftOf, rightOf } from '@/domain/text/layout';
 
-import { all, find, hasAnchor, is, isAnchor, saysCap, slotOf, type Token } from '../words/tokens';
-import { isProviso, leftEdge, placesOf, rightEdge, type Row, TOUCH } from './rows';
+import { all, find, hasAnchor, is, isAnchor, isProviso, saysCap, slotOf, type Token } from '../words/tokens';
+import { leftEdge, placesOf, rightEdge, type Row, TOUCH } from './rows';
 
 export interface Header {
   /** What stands over the row labels and holds for every column. */

@@ -1,8 +1,8 @@
 import { leftOf, rightOf } from '@/domain/text/layout';
 import type { Place } from '@/domain/text/tilt';
 
-import type { Statement } from '../sentences/statements';
-import { all, hasAnchor, is, PAUSE, type Token } from '../words/tokens';
+import type { Statement } from '../sentences/topics';
+import { all, hasAnchor, is, PAUSE, saysCap, type Token, withMeaning } from '../words/tokens';
 
 export interface Row {
   tokens: Token[];
@@ -16,27 +16,40 @@ export interface Row {
   holes: Token[];
 }
 
+/** A price that the sign leaves to be understood after a length. */
+const priceAfter = (length: Token, yen: number): Token => ({
+  ...length,
+  kind: 'price',
+  yen,
+  form: 'plain',
+  order: length.order + 1,
+  pause: PAUSE.slash,
+});
+
 /** 「無料時間 120分 60分」 has one 無料 for several lengths, and each is given its own. */
 function spreadFree(tokens: Token[]): Token[] {
   const [free, ...rest] = tokens;
   if (!is(free, 'price') || free.yen > 0 || hasAnchor(rest) || all(rest, 'length', 'until').length < 2) return tokens;
-  return rest.flatMap((token): Token[] =>
-    is(token, 'length', 'until')
-      ? [
-          token,
-          {
-            ...token,
-            kind: 'price',
-            yen: 0,
-            form: 'plain',
-            written: free.written,
-            order: token.order + 1,
-            pause: PAUSE.slash,
-          },
-        ]
-      : [token],
-  );
+  return rest.flatMap((token): Token[] => (is(token, 'length', 'until') ? [token, priceAfter(token, 0)] : [token]));
 }
+
+/** In 「最初の60分無料（土日祝は30分）」 the bracket gives another length for the same price. */
+const repeatPrice = (tokens: Token[]): Token[] =>
+  tokens.flatMap((token, at): Token[] => {
+    const [measure, price, days] = [tokens[at - 3], tokens[at - 2], tokens[at - 1]];
+    const fillsBracket = token.bracket && days?.bracket === token.bracket && tokens[at + 1]?.bracket !== token.bracket;
+    if (
+      !fillsBracket ||
+      !is(days, 'days') ||
+      !is(price, 'price') ||
+      !is(measure, 'length', 'until') ||
+      !is(token, 'length', 'until')
+    )
+      return [token];
+    return saysCap(tokens)
+      ? [token]
+      : [withMeaning(token, { ...measure, minutes: token.minutes }), priceAfter(token, price.yen)];
+  });
 
 /** The tariff's phrases, row by row. */
 export function toRows(statements: readonly Statement[]): Row[] {
@@ -47,7 +60,7 @@ export function toRows(statements: readonly Statement[]): Row[] {
     if (last?.tokens[0]?.row === token.row) last.tokens.push(token);
     else rows.push({ tokens: [token], labels: [], column: '', apart: false, holes: [] });
   }
-  return rows.map((row) => ({ ...row, tokens: spreadFree(row.tokens) }));
+  return rows.map((row) => ({ ...row, tokens: repeatPrice(spreadFree(row.tokens)) }));
 }
 
 /** Boxes that merely touch may overlap, or fall short, by this much. */
@@ -56,7 +69,3 @@ export const TOUCH = 0.01;
 export const placesOf = (tokens: readonly Token[]): Place[] => tokens.flatMap(({ piece }) => piece.place ?? []);
 export const leftEdge = (tokens: readonly Token[]): number => Math.min(...placesOf(tokens).map(leftOf));
 export const rightEdge = (tokens: readonly Token[]): number => Math.max(...placesOf(tokens).map(rightOf));
-
-/** Whether the phrases narrow a price that stands elsewhere, as 「1回限り」 and 「土日祝を除く」 do. */
-export const isProviso = (tokens: readonly Token[]): boolean =>
-  tokens.some((token) => token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain'));

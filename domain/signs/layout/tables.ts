@@ -1,7 +1,7 @@
 /** Takes each table apart into its columns, one after another, so that a sign is one list of rows. */
-import { all, find, hasAnchor, is, isAnchor, meaningOf, type Token } from '../words/tokens';
+import { all, find, hasAnchor, is, isAnchor, isProviso, meaningOf, type Token } from '../words/tokens';
 import { type Cut, cutRow, type Header, toHeader } from './columns';
-import { isProviso, type Row } from './rows';
+import type { Row } from './rows';
 
 /** How many rows below a header or a label are looked at for its prices. */
 const LOOK_AHEAD = 4;

@@ -1,10 +1,12 @@
 /** Turns a sentence's punctuation into what each phrase knows of its place: its bracket and its pause. */
+import type { Glyph } from '@/domain/text/passage';
+
 import { is, isAnchor, isPunctuation, isSilent, type Pause, PAUSE, saysCap, type Token } from '../words/tokens';
 
 export interface Clause {
   /** Normalised, harmless words and all. */
   text: string;
-  written: string;
+  glyphs: Glyph[];
   lines: number[];
   order: number;
   /** The phrases that say something. */
@@ -43,10 +45,10 @@ export function toClauses(tokens: readonly Token[]): Clause[] {
     if (isPunctuation(token)) return punctuate(token, at);
     const last = tokens[at - 1];
     if (!clause || (last && isAnchor(last) && (token.spaced || token.kind === 'role'))) {
-      clauses.push((clause = { text: '', written: '', lines: [], order: token.order, tokens: [] }));
+      clauses.push((clause = { text: '', glyphs: [], lines: [], order: token.order, tokens: [] }));
     }
     clause.text += token.text;
-    clause.written += (token.spaced && clause.written ? ' ' : '') + token.written;
+    clause.glyphs.push(...token.glyphs);
     clause.lines.push(...token.lines);
     if (isSilent(token)) return;
     clause.tokens.push({ ...token, pause, bracket: brackets[0] ?? null });

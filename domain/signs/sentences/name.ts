@@ -1,4 +1,4 @@
-import type { Statement } from './statements';
+import type { Statement } from './topics';
 
 /** What is left of a title without these is the car park's own name. */
 const GENERIC =

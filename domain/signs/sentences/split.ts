@@ -4,7 +4,7 @@ import { normaliseRow } from '@/domain/text/normalise';
 import { concat, type Passage, slice } from '@/domain/text/passage';
 
 import { decide, table, when } from '../rules';
-import { CONTRACTS, PENALTIES } from './subjects';
+import { isOtherCharge } from './subjects';
 
 export interface Sentence {
   passage: Passage;
@@ -40,7 +40,6 @@ function cutRow(row: Passage, index: number): Sentence[] {
 const UNFINISHED = /(?:[はをがにでと]|^[^は]*、|は、|[^初め]の|場合|[\d時][~-])$/;
 const HOURS_HEADING =
   /^[(■●]?(?:営業|入出[庫場](?:可能)?|[入出]庫(?:可能)?|利用可能|開場|受付|制限|最長駐車)時間\)?:?$|^時間制限駐車区間$/;
-const isOtherCharge = (text: string): boolean => PENALTIES.test(text) || CONTRACTS.test(text);
 const count = (text: string, mark: string): number => text.split(mark).length;
 
 /** Whether `next` carries on the sentence `text`. */

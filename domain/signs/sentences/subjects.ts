@@ -11,20 +11,27 @@ export const CASH = /紙幣|硬貨|お札|金種/;
 export const CONTRACTS =
   /月極|月ぎめ|月決め|月額|定期(?!点検|清掃)|[ヶかカケヵ箇]月|回数券|プリペイド|自販機|販売機|洗車|ロッカー|monthly/;
 
+export const isOtherCharge = (text: string): boolean => PENALTIES.test(text) || CONTRACTS.test(text);
+
 export const DISCOUNTS =
   /割引|値引|円引|半額|減免|免除|優待|優遇|無料(?:券|処理|チェック|になり|とな)|サービス(?:券|あり|いたし|します)|[%割](?:引|off|オフ)|discount|validat/;
 
 /** Changes to the price that a plan cannot hold. */
 export const SURCHARGES = /税別|税抜|\+税|別途消費税|割増|変動制|plus tax|surcharge|改定予定|より(?:料金)?改定/;
 
-/** The standard small print. Each is harmless whatever phrases it holds. */
+export const WORKED_EXAMPLE = /^\W?\(?(?:計算|ご?利用|料金)?例[)):\d]|^\W?例えば/;
+
+/** The big operators' word that a cap does not repeat at times for which there is none. */
+export const WHERE_NO_CAP =
+  /(?:設定|最大料金)(?:の|が)(?:設定(?:の|が|されてい))?(?:ない|無い)(?:曜日|時間)|最大料金が設定されていない/;
+
+/** The standard small print, which is harmless unless it holds a price or narrows a cap. */
 export const SMALL_PRINT = [
-  /^\W?\(?(?:計算|ご?利用|料金)?例[)):\d]|^\W?例えば/,
-  /(?:設定|最大料金)(?:の|が)(?:設定(?:の|が|されてい))?(?:ない|無い)(?:曜日|時間)|最大料金が設定されていない/,
   /予告(?:な|無)[くし]|(?:変更|改定|変わ)(?:する|になる|となる|される|る|させていただく|している)(?:場合|こと|可能性)|subject to change/,
   /(?:入庫|入場)(?:時|日|した日|された日|時点|した時点)の?(?:の曜日|曜日|料金|最大料金)|(?:入庫|入場)(?:した|された|する)曜日/,
   /(?:割引|提携|優待|サービス券)[^、円]{0,12}(?:ありません|ございません|ません|なし|不可)/,
-  /最大料金の?(?:適用|設定|対象)時間帯?(?:外|以外)は、?通常料金|最大料金は、?(?:設定|適用|対象)時間帯?内?(?:のみ|で|に限り)/,
+  /^\W?(?:[昼夜]間)?(?:最大料金の?)?(?:適用|設定|対象|指定)?時間帯?(?:外|以外)は、?通常料金|最大料金は、?(?:設定|適用|対象|指定)時間帯?内?(?:のみ|で|に限り)/,
+  /1分でも|休日(?:とは|は|:)、?土(?:曜日?)?[・、]?日(?:曜日?)?[・、]?(?:および|及び)?祝[^円]{0,10}$|平日(?:とは|は|:)、?月(?:曜日?)?(?:~|から)金[^円]{0,10}$/,
   /も(?:料金は)?(?:同(?:一|じ|額|料金|様)|変わりません|通常(?:どおり|通り))|も(?:最大料金[がをは]?)?適用(?:され|し)?(?:ます)?。?$/,
   /サービス券[^円割無]{0,16}(?:入れ|投入|挿入|使え|(?:使|利)用(?:でき|いただけ|可))/,
   /^(?!.*(?:他の|裏面|別紙))[^\d]{0,12}(?:最大料金|料金)の?(?:適用条件|詳細|内容|条件)?[^\d、]{0,14}(?:ご?確認|お確かめ|ご覧)/,
@@ -47,18 +54,18 @@ export const NOTICES: [subject: RegExp, accountsFor: Kind[]][] = [
     ['stage', 'case', 'added'],
   ],
   [
-    /優先|車両|車高|サイズ|制限|責任|事故|盗難|約款|規[約定程]|看板|確認|注意|案内|管理|運営|会社|充電|満車|空車|空き|募集|禁止|遠慮|お断り|不可|できません|スペース|\d台|静か|アイドリング|徐行|協力/,
+    /優先|[入出]口|車両|車高|サイズ|制限|責任|事故|盗難|約款|規[約定程]|看板|確認|注意|案内|管理|運営|会社|充電|満車|空車|空き|募集|禁止|遠慮|お断り|不可|できません|スペース|\d台|静か|アイドリング|徐行|協力/,
     ['case', 'daypart'],
   ],
 ];
 
 /** The start of a sentence that gives the opening hours. */
 export const OPENING_HOURS =
-  /^\W?(?:[月火水木金土日祝平休・~]{1,8}のみ)?(?:営業|ご?利用(?:可能)?|開[場放門]|入出[庫場]|[入出][庫場](?:可能)?|供用)(?:時間帯?|日)?(?![後時内外中者料かよ~]|[\d.]+(?:分|時間|回))/;
+  /^\W?(?:[月火水木金土日祝平休・~]{1,8}のみ)?(?:営業|最終入[庫場]|ご?利用(?:可能)?|開[場放門]|入出[庫場]|[入出][庫場](?:可能)?|供用)(?:時間帯?|日)?(?![後時内外中者料かよ~]|[\d.]+(?:分|時間|回))/;
 
 /** Words that set a condition. In a sentence that is no request, they outrank any harmless subject. */
 export const CONDITIONS =
-  /場合|対象|条件|に限[りるら]|限定|先着|なら(?!な)|時のみ|^[※*(].*[算用払い]時\)?$|まで[のに]ご?(?:入|出)[庫場]|以降[のに]ご?(?:入|出)[庫場]|休止|中止|停止中|リセット|切り?捨/;
+  /(?<!一時駐車の)場合|対象(?!車[両種])|条件|に限[りるら]|限定|先着|なら(?!な)|時のみ|^[※*(].*[算用払い]時\)?$|まで[のに]ご?(?:入|出)[庫場]|以降[のに]ご?(?:入|出)[庫場]|休止|中止|停止中|リセット|切り?捨/;
 
 /** Conditions even in a request. */
 export const ALWAYS_CONDITIONS =
@@ -66,7 +73,7 @@ export const ALWAYS_CONDITIONS =
 
 /** A sentence that asks something of the driver, or says what the car park is not to blame for. */
 export const REQUEST =
-  /ください|下さい|願い|連絡|責任|通報|請求|禁止|厳禁|お断り|ことが(?:あり|ござい)|場合が(?:あり|ござい)/;
+  /ください|下さい|願い|連絡|返金|責任|通報|請求|禁止|厳禁|お断り|ことが(?:あり|ござい)|場合が(?:あり|ござい)/;
 
 /** What no notice may say, since it would change the fee. */
 export const FEE_CHANGE =
@@ -82,4 +89,20 @@ export const CAR_PARK =
 
 /** The longest stay allowed. */
 export const LIMIT =
-  /制限時間|時間制限|最長|最大駐車|連続|長期|長時間|連絡|届け?出|申し?出|禁止|遠慮|お断り|限度|できません|不可|(?:駐車|利用)(?:可能)?(?:時間|期間)?(?:は|でき|:)|(?:以内|まで)(?:と|に|で|の?ご?(?:駐車|利用))|time limit/;
+  /制限時間|時間制限|最長|最大駐車|駐車時間の上限|連続|長期|長時間|連絡|届け?出|申し?出|禁止|遠慮|お断り|限度|できません|不可|(?:駐車|利用)(?:可能)?(?:時間|期間)?(?:は|でき|:)|(?:以内|まで)(?:と|に|で|の?ご?(?:駐車|利用))|time limit/;
+
+export const NOT_A_LIMIT = /料金|無料|ロック|フラップ|精算|ごと|毎/;
+
+/** のみ in a sentence about what may be used, or who may park. */
+export const HARMLESS_ONLY = /のみ(?:ご?[使利]用|使え|対応|可|営業|駐車|入庫|出庫|です|とな)|専用/;
+
+export const REFUSAL = /不可|できません|禁止|お断り/;
+
+/** How many bays there are, and of what sort. A lone 1台 is what a price is for. */
+export const BAYS = /スペース|充電器|(?:\d\d|[2-9]|1(?=台.))台(?!分の|目|あたり|につ|1回)/;
+
+/** Headings whose 料金 says nothing. */
+export const TITLES = /(?:駐車|ご?利用)料金$|料金(?:表|の?ご?案内)|有料駐車場/;
+
+/** What is left of a figure or a time, the name of an offer, or a footnote that is no sentence. */
+export const TARIFF_SCRAPS = /\d,\d{3}|\d[:時]|限定|^\W?要|プラン|コース|^[※*](?!.*(?:ください|下さい|ます|ません))/;

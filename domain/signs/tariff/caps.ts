@@ -83,7 +83,7 @@ function checkNones(nones: readonly Term<'noCap'>[], caps: readonly Term[], ever
     const isAboutLostCap = caps.length === 0 && days !== everyDay && item.anchor.prose && nones.length === 1;
     const hasHours = labelOf(item, 'daypart') ?? printedHours(item);
     const cutsIntoCap = hasHours && caps.some((cap) => !cap.hours && cap.days & days && !labelOf(cap.item, 'daypart'));
-    if (isAboutLostCap || cutsIntoCap || (!isScoped && caps.length > 0))
+    if (isAboutLostCap || cutsIntoCap || labelOf(item, 'over') || (!isScoped && caps.length > 0))
       reading.unclear(item.anchor.order, wordsOf(item), COST.odd);
   }
 }

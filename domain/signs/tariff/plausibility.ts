@@ -57,15 +57,16 @@ const placeOf = (term: Term): string =>
 
 const ofCap =
   (isOdd: (cap: Term<'cap'>, figure: Figure) => unknown) =>
-  (figure: Figure): true | undefined =>
-    when(figure.term.type === 'cap' && isOdd(figure.term, figure), true);
+  (figure: Figure): number | undefined =>
+    when(figure.term.type === 'cap' && isOdd(figure.term, figure), COST.odd);
 
-export const ODDITIES = table<Figure, true>([
+/** How far each counts against a reading. */
+export const ODDITIES = table<Figure, number>([
   {
     name: 'a price that has lost its 円, or is not round',
     example: '30分 208円',
     apply: ({ term: { item, yen } }) =>
-      when((item.anchor.kind === 'price' && item.anchor.form === 'bare') || !isRound(yen), true),
+      when((item.anchor.kind === 'price' && item.anchor.form === 'bare') || !isRound(yen), COST.odd),
   },
   {
     name: 'an odd length or time of day',
@@ -73,7 +74,10 @@ export const ODDITIES = table<Figure, true>([
     apply: ({ term }) => {
       const tokens = tokensOf(term.item);
       const hasOddTime = all(tokens, 'hours').some(({ startMin, endMin }) => startMin % 5 !== 0 || endMin % 5 !== 0);
-      return when(hasOddTime || all(tokens, 'length', 'until').some(({ minutes }) => !isUsualLength(minutes)), true);
+      return when(
+        hasOddTime || all(tokens, 'length', 'until').some(({ minutes }) => !isUsualLength(minutes)),
+        COST.odd,
+      );
     },
   },
   {
@@ -87,14 +91,14 @@ export const ODDITIES = table<Figure, true>([
         minutes <= SHORTEST_UNIT ||
         perHour > RATE_YEN.maxPerHour ||
         term.yen > (minutes > 120 ? SUM_YEN.maxPerDay : RATE_YEN.max);
-      return when(isDear || (minutes <= 120 && perHour < RATE_YEN.minPerHour) || term.yen < RATE_YEN.min, true);
+      return when(isDear || (minutes <= 120 && perHour < RATE_YEN.minPerHour) || term.yen < RATE_YEN.min, COST.odd);
     },
   },
   {
     name: 'a short unit with the span of a cap',
     example: '当日 30分 200円',
     apply: ({ term }) =>
-      when(term.type === 'rate' && term.length && term.length.minutes < DAY_MINUTES && term.span === 'date', true),
+      when(term.type === 'rate' && term.length && term.length.minutes < DAY_MINUTES && term.span === 'date', COST.odd),
   },
   {
     name: 'a rate that may come on top of another',
@@ -104,7 +108,7 @@ export const ODDITIES = table<Figure, true>([
         isPlainRate(term) && /^(?:増|追加|プラス|さらに|更に|\+)/.test(labelOf(term.item, 'added')?.text ?? '');
       return when(
         isOnTop && peers.some((other) => other !== term && isPlainRate(other) && overlap(other.hours, term.hours)),
-        true,
+        COST.odd,
       );
     },
   },
@@ -116,7 +120,7 @@ export const ODDITIES = table<Figure, true>([
       const isLikeUnit =
         !term.span &&
         termsOf(peers, 'rate').some(({ length, yen }) => length && term.yen <= Math.max(yen, 2 * SUM_YEN.min));
-      return when(isLikeUnit || term.yen < SUM_YEN.min / 2 || term.yen > SUM_YEN.maxPerDay, true);
+      return when(isLikeUnit || term.yen < SUM_YEN.min / 2 || term.yen > SUM_YEN.maxPerDay, COST.odd);
     },
   },
   {
@@ -183,7 +187,7 @@ export const ODDITIES = table<Figure, true>([
         );
       };
       const isDayless = (labelOf(term.item, 'days')?.days ?? EVERY_DAY) === EVERY_DAY;
-      return when(isDayless && term.yen > 0 && peers.some(takesWeekdays), true);
+      return when(isDayless && term.yen > 0 && peers.some(takesWeekdays), COST.unlikely);
     },
   },
   {
@@ -204,7 +208,7 @@ export const ODDITIES = table<Figure, true>([
         !term.stage &&
         !labelOf(term.item, 'hours', 'daypart', 'role') &&
         labelOf(term.item, 'days')?.days !== EVERY_DAY;
-      return when(isUnlabelled && termsOf(peers, 'rate').some(takesDaytime), true);
+      return when(isUnlabelled && termsOf(peers, 'rate').some(takesDaytime), COST.unlikely);
     },
   },
   {
@@ -221,10 +225,9 @@ export const ODDITIES = table<Figure, true>([
 ]);
 
 export function checkFigures(terms: readonly Term[], reading: Reading): void {
-  for (const term of terms) {
-    if (term.type === 'unsettled' || !decide(ODDITIES, { term, peers: terms.filter(({ days }) => days & term.days) }))
-      continue;
+  for (const term of terms.filter(({ type }) => type !== 'unsettled')) {
+    const cost = decide(ODDITIES, { term, peers: terms.filter(({ days }) => days & term.days) });
     const text = (quoted: string): string => `${quoted}は、数字も曜日や時間も看板と合っていますか？`;
-    reading.confirm({ id: `figure-${term.item.anchor.order}`, about: wordsOf(term.item), text }, COST.odd);
+    if (cost) reading.confirm({ id: `figure-${term.item.anchor.order}`, about: wordsOf(term.item), text }, cost);
   }
 }

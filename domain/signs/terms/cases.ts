@@ -1,6 +1,6 @@
 /** Vehicle, visitor, lot, season and special day: one question, whose answer leaves the prices that hold. */
 import { isCalledCap, isFree, isMeasured, type Item, labelOf, tokensOf } from '../labels/items';
-import type { Statement } from '../sentences/statements';
+import type { Statement } from '../sentences/topics';
 import type { Option, Reading, Sourced } from '../weighing/reading';
 import { all, type Facet, type Token } from '../words/tokens';
 

@@ -36,6 +36,8 @@ export class Dayparts {
   /** The hours of the timed rates. */
   readonly bands: Hours[];
   private readonly defined: { part: Daypart; hours: Hours; item?: Item }[] = [];
+  /** Whether there is a cap for 昼 and one for 夜, beside two bands of rates that tile the day. */
+  private readonly splitsLikeRates: boolean;
   private readonly timedRates: Item[];
   private readonly reading: Reading;
 
@@ -43,6 +45,13 @@ export class Dayparts {
     this.reading = reading;
     this.timedRates = items.filter((item) => !isCalledCap(item) && printedHours(item));
     this.bands = this.timedRates.flatMap((item) => printedHours(item) ?? []);
+    const capParts = items.filter(isCalledCap).map((item) => labelOf(item, 'daypart')?.part);
+    const edges = new Set([...this.bands, ...this.bands.map(restOfDay)].map(hoursKey));
+    this.splitsLikeRates =
+      capParts.includes('day') &&
+      capParts.includes('night') &&
+      edges.size === 2 &&
+      new Set(this.bands.map(hoursKey)).size === 2;
     for (const item of items) {
       const [part, hours] = [labelOf(item, 'daypart')?.part, printedHours(item)];
       if (part && hours) this.defined.push({ part, hours, item });
@@ -86,7 +95,10 @@ export class Dayparts {
     const fitting = (bands: readonly Hours[]): Hours[] => bands.filter((hours) => fits(part, hours));
     const defined = this.meaningsOf(part, item);
     // A rate for 夜間 beside one for 8:00~20:00 takes the hours that are left.
-    const known = defined.length === 0 && !isCap && OPPOSITES[part] ? fitting(this.bands.map(restOfDay)) : defined;
+    const known =
+      defined.length === 0 && OPPOSITES[part] && (!isCap || this.splitsLikeRates)
+        ? fitting(this.bands.map(restOfDay))
+        : defined;
     if (known.length > 0) return this.reading.ask(prompt, hoursOptions(known));
     const yen = yenOf(item);
     const blank = isCap

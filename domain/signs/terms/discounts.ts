@@ -1,8 +1,9 @@
 /** A discount belongs to one stay, and only the driver knows whether it applies today. */
+import type { Opening } from '@/domain/fees/rules';
 import { type Discount, DISCOUNT_LIMITS, NO_DISCOUNT } from '@/domain/fees/stay';
 
 import { isCalledCap, isFree, type Item, labelOf, tokensOf, wordsOf } from '../labels/items';
-import type { Statement } from '../sentences/statements';
+import type { Statement } from '../sentences/topics';
 import type { Option, Reading } from '../weighing/reading';
 import { all, is, writtenAs } from '../words/tokens';
 
@@ -30,6 +31,11 @@ function benefitOf(item: Item, items: readonly Item[]): Benefit | undefined {
   return hasOwnTariff
     ? undefined
     : { yen: 0, minutes: Math.min(minutes, DISCOUNT_LIMITS.minutes.max), inAll: !labelOf(item, 'added') };
+}
+
+export function toDiscount({ minutes, yen, inAll }: Benefit, openings: readonly Opening[]): Discount {
+  const everybodys = openings.map(({ freeKind, freeMinutes }) => (inAll && freeKind === 'deduct' ? freeMinutes : 0));
+  return { minutes: Math.max(0, minutes - Math.max(0, ...everybodys)), yen };
 }
 
 /** The prices that are no discount, and what the driver has said applies. */

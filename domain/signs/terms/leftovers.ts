@@ -1,9 +1,9 @@
 /** Nothing beside a price is dropped unread. */
 import { lastsAllDay } from '@/domain/fees/periods';
 
-import { type Item, quoteItem, tokensOf, wordsOf } from '../labels/items';
-import { COST, type Reading } from '../weighing/reading';
-import { is, meaningOf, slotOf, type Token, writtenAs } from '../words/tokens';
+import { type Item, quoteItem, tokensOf } from '../labels/items';
+import { COST, type Prompt, type Reading } from '../weighing/reading';
+import { find, is, meaningOf, saysCap, slotOf, type Token, writtenAs } from '../words/tokens';
 
 /** Whether an outer label leaves room for an inner one of its slot, as 全日 does for 平日. */
 function admits(outer: Token, inner: Token): boolean {
@@ -23,6 +23,19 @@ function unreadIn(item: Item): Token[] {
   );
 }
 
+/** Labels whose price was not read, as in 「24時間最大 ,500円」, leave a row for the driver to complete. */
+export function blankFor(tokens: readonly Token[]): Prompt['blank'] {
+  const minutes = find(tokens, 'length')?.minutes;
+  const hours = find(tokens, 'hours');
+  if (tokens.some(({ prose }) => prose) || !(minutes ?? hours ?? find(tokens, 'span'))) return undefined;
+  if (!saysCap(tokens))
+    return minutes
+      ? { period: { unitMinutes: minutes, ...(hours && { startMin: hours.startMin, endMin: hours.endMin }) } }
+      : undefined;
+  if (hours) return { cap: { kind: 'window', windowStartMin: hours.startMin, windowEndMin: hours.endMin } };
+  return { cap: minutes && minutes % 60 === 0 ? { kind: 'rolling', hours: minutes / 60 } : {} };
+}
+
 function confirmBorrowed(item: Item, reading: Reading): void {
   const { borrowed, anchor } = item;
   if (!borrowed) return;
@@ -37,13 +50,12 @@ export function askLeftovers(items: readonly Item[], reading: Reading): Item[] {
     const unread = unreadIn(item);
     const [first] = unread;
     if (!first) return true;
-    const words = writtenAs(unread);
+    const words = unread.length === 1 && first.written.length > 1 ? `「${first.written}」` : '一部';
     const answer = reading.doubt(
       {
         id: `unread-${first.order}`,
-        about: wordsOf(item),
-        text: () =>
-          `「${quoteItem(item)}」のそばの「${words}」を読み取れませんでした。この料金は今回の駐車にあてはまりますか？`,
+        about: [item.anchor, ...unread],
+        text: (quoted) => `${quoted}の${words}の意味を読み取れませんでした。この料金は今回の駐車にあてはまりますか？`,
       },
       [
         { id: 'holds', label: 'あてはまる', value: 'holds' },

@@ -1,10 +1,11 @@
 /** Small print about prices that stand elsewhere. A note adds labels to those prices, or a fact to the sign. */
 import { isDaily, type Item, labelOf } from '../labels/items';
 import { decide, table, when } from '../rules';
-import type { Reading } from '../weighing/reading';
+import { COST, type Reading } from '../weighing/reading';
 import { all, find, holdsEverywhere, is, type Kind, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
 import { EVERY_DAY } from '../words/week';
 import { printedHours } from './dayparts';
+import { blankFor } from './leftovers';
 import { isCapLike, named, type Note, SELECTORS, targetsOf } from './noteTargets';
 
 /** What notes say of the sign as a whole. */
@@ -109,7 +110,18 @@ export const NOTES = table<Note, Effect>([
       const open = caps.filter(
         (cap) => !labelOf(cap, 'length', 'until', 'hours', 'daypart') && labelOf(cap, 'span')?.span !== 'date',
       );
+      if (find(tokens, 'span')?.span === 'visit') return undefined;
       return giveTo(all(tokens, ...SELECTORS), open) ?? when(named(note).length > 0, NO_EFFECT);
+    },
+  },
+  {
+    name: 'the unit of a rate, said again',
+    example: '24時間 500円;超過は24時間単位で加算します',
+    apply: (note) => {
+      const unit = find(note.tokens, 'length')?.minutes;
+      const isOnlyRate =
+        note.items.length === 1 && note.items.every((item) => labelOf(item, 'length')?.minutes === unit);
+      return when(unit && isOnlyRate && holdsOnly(note, 'length', 'stage') && !saysCap(note.tokens), NO_EFFECT);
     },
   },
   {
@@ -155,7 +167,7 @@ export function applyNotes(notes: readonly (readonly Token[])[], items: readonly
   const isImplied = (tokens: readonly Token[]): boolean => all(tokens, 'repeats').every(({ implied }) => implied);
   for (const tokens of [...notes.filter((note) => !isImplied(note)), ...notes.filter(isImplied)]) {
     const effect = decide(NOTES, { tokens, items, caps, reading });
-    if (!effect) reading.unclear(tokens[0]?.order ?? 0, tokens);
+    if (!effect) reading.unclear(tokens[0]?.order ?? 0, tokens, COST.impossible, blankFor(tokens));
     else if ('facts' in effect) {
       facts.backdated ||= effect.facts.backdated ?? false;
       facts.definitions.push(...(effect.facts.definitions ?? []));

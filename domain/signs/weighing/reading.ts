@@ -93,10 +93,11 @@ export class Reading {
   }
 
   /** For words that may bear on the fee, and were not understood. */
-  unclear(order: number, about: readonly Sourced[], cost: number = COST.impossible): void {
+  unclear(order: number, about: readonly Sourced[], cost: number = COST.impossible, blank?: Prompt['blank']): void {
     this.doubt(
       {
         id: `unclear-${order}`,
+        blank,
         about,
         text: (quoted) => `${quoted}の意味を読み取れませんでした。今回の駐車の料金に関係しますか？`,
       },

@@ -1,10 +1,7 @@
 /** Joins each phrase to the one before it, where the two say one thing. */
 import { decide } from '../rules';
 import { PAIRS } from './pairs';
-import { is, isSilent, type Meaning, merge, type Token } from './tokens';
-
-const joinAll = (tokens: readonly Token[], meaning: Meaning): Token =>
-  tokens.slice(1).reduce((joined, token) => merge(joined, token, meaning), tokens[0] as Token);
+import { is, isSilent, merge, type Token } from './tokens';
 
 /** A bracket that was opened inside a joined phrase closes inside it too. */
 const awaitsClose = ({ text }: Token): boolean => text.lastIndexOf('(') > text.lastIndexOf(')');
@@ -24,13 +21,13 @@ export function fold(tokens: readonly Token[]): Token[] {
       .join('');
     const meaning = left && decide(PAIRS, { left, between, right, next: spoken[count] });
     if (!meaning) return;
-    done.push(joinAll(done.splice(start), meaning));
+    done.push(merge(done.splice(start), meaning));
     joinBack();
   };
   for (const token of tokens) {
     const last = done.at(-1);
     if (token.kind === 'close' && is(last, 'days', 'case') && awaitsClose(last))
-      done[done.length - 1] = merge(last, token);
+      done[done.length - 1] = merge([last, token], last);
     else done.push(token);
     if (isSilent(token)) continue;
     count++;

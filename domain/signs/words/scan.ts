@@ -65,7 +65,8 @@ export function scan(passage: Passage, sentence: number): Token[] {
     return {
       ...(PHRASES[match.indexOf(text, 1) - 1]?.read(text) ?? UNKNOWN),
       ...{ text, piece, row, cell, spaced, prose, pause: PAUSE.space, bracket: null },
-      written: writtenText(words),
+      written: writtenText(words.glyphs),
+      glyphs: words.glyphs,
       lines: linesOfPassage(words),
       x: (x + (words.glyphs.at(-1) as Glyph).x) / 2,
       order: sentence + index,

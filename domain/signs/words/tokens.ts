@@ -1,7 +1,7 @@
 import { everyDayMask } from '@/domain/fees/days';
 import { lastsAllDay } from '@/domain/fees/periods';
 import type { Piece } from '@/domain/text/layout';
-import { linesOf } from '@/domain/text/passage';
+import { type Glyph, linesOf, writtenText } from '@/domain/text/passage';
 
 export interface Hours {
   startMin: number;
@@ -52,6 +52,7 @@ export interface Origin {
   text: string;
   /** As the sign spells it. */
   written: string;
+  glyphs: readonly Glyph[];
   lines: number[];
   piece: Piece;
   row: number;
@@ -94,6 +95,10 @@ export const isSilent = (token: Token): boolean => token.kind === 'harmless' || 
 
 export const saysCap = (tokens: readonly Token[]): boolean => all(tokens, 'role').some(({ role }) => role === 'cap');
 
+/** Whether the phrases narrow a price that stands elsewhere, as 「1回限り」 and 「土日祝を除く」 do. */
+export const isProviso = (tokens: readonly Token[]): boolean =>
+  tokens.some((token) => token.kind === 'repeats' || (is(token, 'days') && token.sense !== 'plain'));
+
 /** 全日 and 終日, which rule nothing out. */
 export const holdsEverywhere = (token: Token): boolean =>
   is(token, 'days') ? token.days === everyDayMask(true) : is(token, 'hours') && lastsAllDay(token);
@@ -112,17 +117,25 @@ export function meaningOf(token: Token): string {
   return token.kind + VALUE_FIELDS.map((field) => Reflect.get(token, field)).join();
 }
 
-export const writtenAs = (tokens: readonly Token[]): string => tokens.map(({ written }) => written).join(' ');
+/** The stretch of the sign from the first of the phrases to the last, piece by piece. */
+export const writtenAs = (tokens: readonly Token[]): string =>
+  writtenText([...tokens].sort((a, b) => a.order - b.order).flatMap(({ glyphs }) => glyphs));
 
-/** Two phrases as one, with the meaning of the first unless another is given. */
-export function merge(first: Token, second: Token, meaning?: Meaning): Token {
-  const { piece, row, cell, order, spaced, prose, pause, bracket } = first;
+/** The same words in the same place, taken to mean something else. */
+export function withMeaning(token: Token, meaning: Meaning): Token {
+  const { text, written, glyphs, lines, piece, row, cell, x, order, spaced, prose, pause, bracket } = token;
+  return { ...meaning, text, written, glyphs, lines, piece, row, cell, x, order, spaced, prose, pause, bracket };
+}
+
+/** Phrases that follow one another as one. */
+export function merge(tokens: readonly Token[], meaning: Meaning): Token {
+  const [first, last] = [tokens[0] as Token, tokens.at(-1) as Token];
   return {
-    ...(meaning ?? first),
-    ...{ piece, row, cell, order, spaced, prose, pause, bracket },
-    text: first.text + second.text,
-    written: first.written + second.written,
-    lines: linesOf([first, second]),
-    x: (first.x + second.x) / 2,
+    ...withMeaning(first, meaning),
+    text: tokens.map(({ text }) => text).join(''),
+    written: writtenAs(tokens),
+    glyphs: tokens.flatMap(({ glyphs }) => glyphs),
+    lines: linesOf(tokens),
+    x: (first.x + last.x) / 2,
   };
 }

@@ -1,0 +1,93 @@
+/** Topics that turn on what else the sign says. */
+import { all, find, hasAnchor, meaningOf, type Token } from '../words/tokens';
+import type { Clause } from './clauses';
+import { CAR_PARK } from './subjects';
+import type { Statement } from './topics';
+
+const isEnglish = ({ text }: Clause): boolean =>
+  !/[ぁ-龠]/.test(text) && /[a-z]{3}/.test(text.replace(/min(?:ute)?s?|hours?|hrs|yen|max/g, ''));
+
+/** English that only repeats the Japanese is set aside, so that it neither doubles a price nor heads the next row. */
+function setGlossesAside(statements: readonly Statement[]): Statement[] {
+  const japanese = statements
+    .filter((one) => one.topic !== 'notice' && !isEnglish(one))
+    .flatMap(({ tokens }) => tokens);
+  const said = new Set(japanese.map(meaningOf));
+  const translates = (token: Token): boolean =>
+    said.has(meaningOf(token)) || (token.kind === 'days' && token.sense === 'plain' && Boolean(find(japanese, 'days')));
+  const isGloss = ({ tokens, topic }: Statement): boolean =>
+    topic === 'tariff' &&
+    (!find(tokens, 'unknown') || tokens.some(({ kind }) => kind !== 'unknown')) &&
+    all(tokens, 'price', 'noCap', 'days', 'hours', 'length', 'until', 'repeats', 'case').every(translates);
+  if (!hasAnchor(japanese)) return [...statements];
+  return statements.map((one) => (isEnglish(one) && isGloss(one) ? { ...one, topic: 'notice' } : one));
+}
+
+const LONGEST_LABEL = 8;
+/** What is left of a figure, a range or a day's name. */
+const DAMAGED_LABEL = /^[\d,:]+$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
+
+/** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
+function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
+  const priced = statements.filter(({ topic, tokens }) => topic === 'tariff' && hasAnchor(tokens));
+  const pricedRows = new Set(priced.map(({ row }) => row));
+  const tariffRows = new Set(statements.filter(({ topic }) => topic === 'tariff').map(({ row }) => row));
+  const firstRow = priced[0]?.row ?? Infinity;
+  const isLabel = ({ text, row, tokens }: Statement): boolean => {
+    if (pricedRows.has(row) || (tariffRows.has(row) && (row > firstRow || text.length <= LONGEST_LABEL))) return true;
+    if (text.length > LONGEST_LABEL) return false;
+    const isAside =
+      tokens.every(({ bracket }) => bracket?.shape === 'round') || (/^\d{1,2}$/.test(text) && pricedRows.has(row - 1));
+    return isAside ? pricedRows.has(row - 1) : tariffRows.has(row + 1) && (row > firstRow || DAMAGED_LABEL.test(text));
+  };
+  return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
+}
+
+/** A 「24h」 beside the name says that the car park never shuts. */
+function setBadgesAside(statements: readonly Statement[]): Statement[] {
+  const nameRows = new Set(statements.filter(({ topic }) => topic === 'name').map(({ row }) => row));
+  for (const { row, tokens } of statements) if (hasAnchor(tokens)) nameRows.delete(row);
+  return statements.map((one) =>
+    nameRows.has(one.row) && /^24(?:h|時間)$/.test(one.text) ? { ...one, topic: 'notice' } : one,
+  );
+}
+
+/** A lone lot at the head of the sign is only the car park's name. */
+function lotAsName(statements: readonly Statement[]): Statement[] {
+  const isLot = ({ tokens }: Statement): boolean => all(tokens, 'case').some(({ facet }) => facet === 'place');
+  const [lot, another] = statements.filter((one) => isLot(one) && one.topic !== 'notice');
+  const isTitle =
+    lot &&
+    !another &&
+    lot.tokens.length === 1 &&
+    !statements.some(({ order, tokens }) => order < lot.order && hasAnchor(tokens));
+  return statements.map((one) => (isTitle && one === lot && CAR_PARK.test(one.text) ? { ...one, topic: 'name' } : one));
+}
+
+/** A name that heads some of the prices, and not all, is a lot to choose. */
+function namesAsLots(statements: readonly Statement[]): Statement[] {
+  const parts = statements.filter(({ topic, tokens }) => topic === 'name' || (topic === 'tariff' && hasAnchor(tokens)));
+  const firstPrice = parts.find(({ topic }) => topic === 'tariff')?.order ?? 0;
+  const lots = new Set(parts.filter(({ topic }, at) => topic === 'name' && parts[at + 1]?.topic === 'tariff'));
+  return statements.map((one) => {
+    const [first] = one.tokens;
+    if (!lots.has(one) || !first || (lots.size < 2 && one.order < firstPrice)) return one;
+    const lot: Token = {
+      ...first,
+      kind: 'case',
+      facet: 'place',
+      usual: false,
+      text: one.text,
+      written: one.written,
+      glyphs: one.glyphs,
+      lines: one.lines,
+    };
+    return { ...one, topic: 'tariff', tokens: [lot] };
+  });
+}
+
+export const inContext = (statements: Statement[]): Statement[] =>
+  [setGlossesAside, lotAsName, setBadgesAside, namesAsLots, keepPossibleLabels].reduce(
+    (done, pass) => pass(done),
+    statements,
+  );
