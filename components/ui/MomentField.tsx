@@ -12,7 +12,7 @@ import type { MomentFieldProps } from './momentFieldProps';
 type Mode = 'date' | 'time';
 
 /** A date and a time in JST, on the system's pickers: a dialog on Android, a wheel under the buttons on iOS. */
-export function MomentField({ value, now, onChange, error }: MomentFieldProps): ReactElement {
+export function MomentField({ value, now, onChange, error, focusRequest }: MomentFieldProps): ReactElement {
   const [mode, setMode] = useState<Mode | null>(null);
   const picker = {
     value: new Date(value ?? now),
@@ -41,7 +41,7 @@ export function MomentField({ value, now, onChange, error }: MomentFieldProps): 
         onPress={() => open('time')}
       />
       {mode && <DateTimePicker {...picker} mode={mode} display="spinner" locale="ja-JP" />}
-      <FieldError error={error} />
+      <FieldError error={error} focusRequest={focusRequest} />
     </View>
   );
 }

@@ -8,17 +8,23 @@ import { parseMoment } from '@/utils/typed';
 import { Field, FieldError } from './Field';
 import type { MomentFieldProps } from './momentFieldProps';
 
-const textsOf = (value: number | null): { date: string; time: string; value: number | null } => ({
-  date: value === null ? '' : toJstDate(value).replaceAll('-', '/'),
+/** With no value the date is today's, as on the phones' pickers, so that a time alone is enough. */
+const textsOf = (value: number | null, now: number): { date: string; time: string; value: number | null } => ({
+  date: toJstDate(value ?? now).replaceAll('-', '/'),
   time: value === null ? '' : formatClock(value),
   value,
 });
 
 /** Typed, because a browser's own date fields follow its language and not the page's. */
-export function MomentField({ value, now, onChange, error }: MomentFieldProps): ReactElement {
-  const [typed, setTyped] = useState(() => textsOf(value));
+export function MomentField({ value, now, onChange, error, focusRequest }: MomentFieldProps): ReactElement {
+  const [typed, setTyped] = useState(() => textsOf(value, now));
   const [left, setLeft] = useState(false);
-  if (value !== typed.value) setTyped(textsOf(value));
+  if (value !== typed.value) {
+    const texts = textsOf(value, now);
+    // A time that has only been given another day may be half typed, so its text stays.
+    const sameClock = value !== null && texts.time === textsOf(typed.value, now).time;
+    setTyped(sameClock ? { ...texts, time: typed.time } : texts);
+  }
 
   const type = (date: string, time: string): void => {
     const parsed = parseMoment(date, time, now);
@@ -29,7 +35,7 @@ export function MomentField({ value, now, onChange, error }: MomentFieldProps): 
   };
   const parsed = parseMoment(typed.date, typed.time, now);
   const cause = 'error' in parsed && (error || (left && typed.date && typed.time)) ? parsed.error : undefined;
-  const example = textsOf(now);
+  const example = textsOf(now, now);
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
@@ -50,7 +56,7 @@ export function MomentField({ value, now, onChange, error }: MomentFieldProps): 
           className="grow basis-[5.5rem]"
         />
       </View>
-      <FieldError error={cause ?? error} />
+      <FieldError error={cause ?? error} focusRequest={focusRequest} />
     </View>
   );
 }

@@ -8,6 +8,8 @@ export interface Moment {
   time: Time;
   label?: Stamp;
   date?: DateStamp;
+  /** Whether figures that were not understood stand just before the time, where its date would. */
+  followsFigures: boolean;
 }
 
 interface Heading {
@@ -42,12 +44,14 @@ function ownLabels(row: readonly Stamp[]): Map<Stamp, Stamp | undefined> {
 function momentsIn(row: readonly Stamp[], above: Heading): Moment[] {
   const dates = row.filter(isDate);
   const own = ownLabels(row);
+  const afterFigures = new Set(row.filter((_, index) => row[index - 1]?.kind === 'figures'));
   const kindsAbove = [...new Set(above.labels.map(({ kind }) => kind))];
   return row.filter(isTime).map((time, index, { length }) => {
     const label = own.get(time);
     const fitsAbove = !label || kindsAbove.every((kind) => kind === label.kind);
     return {
       time,
+      followsFigures: afterFigures.has(time),
       label: label ?? partner(above.labels, time, index, length),
       date: partner(dates.length === 0 && fitsAbove ? above.dates : dates, time, index, length),
     };

@@ -15,7 +15,7 @@ export type TicketOffer =
 const NOT_PRINTED = { date: '駐車券に日付がありません。', year: '駐車券に年がありません。' };
 
 function askAhead(at: number, missing: TicketReading['missing'], now: number): TicketOffer {
-  const dayBefore = missing === 'date' ? [{ label: `前日の${formatClock(at)}`, at: at - DAY_MS }] : [];
+  const dayBefore = missing === 'date' ? [{ label: `昨日の${formatClock(at)}`, at: at - DAY_MS }] : [];
   return {
     kind: 'question',
     title: `駐車券の時刻（${formatClock(at)}）が、いまより少し先です`,
@@ -24,8 +24,15 @@ function askAhead(at: number, missing: TicketReading['missing'], now: number): T
   };
 }
 
+const askFarAhead = (at: number, now: number): TicketOffer => ({
+  kind: 'question',
+  title: `駐車券の日時（${formatDate(at)} ${formatClock(at)}）が、いまより先です`,
+  text: '読み違いか、時計のずれかもしれません。入庫したのが前なら、下の欄に入力してください。',
+  choices: [{ label: 'たったいま', at: now }],
+});
+
 function askEarlier(at: number, missing: 'date' | 'year', now: number): TicketOffer {
-  const day = missing === 'date' && jstDay(now) - jstDay(at) === 1 ? 'きのう' : formatDate(at);
+  const day = missing === 'date' && jstDay(now) - jstDay(at) === 1 ? '昨日' : formatDate(at);
   return {
     kind: 'question',
     title: `入庫は${day}の${formatClock(at)}ですか？`,
@@ -39,9 +46,10 @@ export function offerFrom(reading: TicketReading, lines: readonly TextLine[], no
   const { enteredAt: at, nearFuture, missing } = reading;
   if (nearFuture !== undefined) return askAhead(nearFuture, missing, now);
   if (at === null) return { kind: 'none' };
+  if (at > now) return askFarAhead(at, now);
   const isCurrent = missing === 'date' ? jstDay(at) === jstDay(now) : jstFields(at).year === jstFields(now).year;
   if (missing && !isCurrent) return askEarlier(at, missing, now);
-  const note = missing && `${NOT_PRINTED[missing]}${missing === 'date' ? 'きょう' : '今年'}として入力しました。`;
+  const note = missing && `${NOT_PRINTED[missing]}${missing === 'date' ? '今日' : '今年'}として入力しました。`;
   if (!reading.lines.some((line) => lines[line]?.doubtful)) return { kind: 'time', at, note };
   return {
     kind: 'question',

@@ -83,11 +83,11 @@ function surveyWhole(stamps: readonly Stamp[], moments: readonly Moment[], now: 
   };
 }
 
-function isDamaged({ time, date }: Moment, { damagedRows, strayHalves }: Whole): boolean {
+function isDamaged({ time, date, followsFigures }: Moment, { damagedRows, strayHalves }: Whole): boolean {
   const hasTwoReadings = time.hour <= 12 && !time.saysHalf;
   if (hasTwoReadings && [-1, 0, 1].some((away) => strayHalves.has(time.row + away))) return true;
   // With no date of its own, the damaged figures anywhere else may be its date.
-  return date ? damagedRows.has(time.row) : damagedRows.size > 0;
+  return date ? damagedRows.has(time.row) : followsFigures || damagedRows.size > 0;
 }
 
 function readMoment(moment: Moment, whole: Whole, now: number): TicketReading {

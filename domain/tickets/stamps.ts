@@ -16,6 +16,8 @@ type Reading =
   | { kind: 'entry' | 'issue' | 'other' }
   /** Figures that look like a damaged date or time. */
   | { kind: 'broken' }
+  /** Figures that are not understood. Just before a time, they may be its date. */
+  | { kind: 'figures' }
   /** 午前 or 午後 that stands apart from any time. */
   | { kind: 'half' };
 
@@ -23,6 +25,7 @@ export type Stamp = Reading & { row: number; x: number; lines: number[] };
 
 const CLOCK = '\\d\\d?(?::\\d\\d(?::\\d\\d)?|時 ?\\d\\d?分(?: ?\\d\\d?秒)?)';
 const HALF = '(?:午前|午後|[ap]\\.?m\\.?)';
+const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
 const DAY = '(?:\\d\\d?(?![\\d:時])|\\d\\d(?=\\d\\d:))';
 
 function readDate(text: string): Reading {
@@ -71,7 +74,11 @@ function readTime(text: string, around: Around): Reading {
 const PATTERNS: [string, (text: string, around: Around) => Reading | null][] = [
   [`(?:営業|受付|利用|入出?庫(?:可能)?)時間:?(?:${CLOCK}|\\d\\d?時)[~-]翌?(?:${CLOCK}|\\d\\d?時)`, () => null],
   [`${CLOCK}(?:[~-]翌?${CLOCK}|まで|以降)`, () => null],
-  [`(?<!\\d):(?=${CLOCK})`, () => null],
+  // A colon that stands off from its label and touches a one-digit hour may be that hour's first digit.
+  [
+    `(?<!\\d):(?=${CLOCK})`,
+    (_text, { before, after }) => (before.endsWith(' ') && /^\d\D/.test(after) ? { kind: 'broken' } : null),
+  ],
   ['0\\d{1,4}-\\d{2,4}-\\d{3,4}|(?:no\\.?|番号:?|#) ?\\d+(?:-\\d+)*(?![\\d:/])|\\d\\.\\d+ ?[mt](?![a-z])', () => null],
   ['(?:入庫|入場)(?:後|から|より)|[入出]場券|精算機|精算前|事前精算|発行(?:元|者)|再発行', () => null],
   [
@@ -94,7 +101,11 @@ const PATTERNS: [string, (text: string, around: Around) => Reading | null][] = [
     '\\d[^\\s:]{0,4}[/月][^\\s:]{0,3}|\\d+日|\\d*:\\d+|\\d+:',
     (text) => (/[分円¥]/.test(text) ? null : { kind: 'broken' }),
   ],
-  ['\\d+', () => null],
+  [
+    `\\d+ ?-?${MONTH_NAME}|(?<![a-z])${MONTH_NAME} ?\\d\\d?(?![\\d:])|2\\d[01]\\d[0-3]\\d(?!\\d)`,
+    () => ({ kind: 'broken' }),
+  ],
+  ['\\d+', () => ({ kind: 'figures' })],
 ];
 const SCANNER = new RegExp(PATTERNS.map(([pattern]) => `(${pattern})`).join('|'), 'g');
 const NOTICE = /ください|下さい|ます|ません/;
@@ -104,9 +115,11 @@ export function findStamps(row: Passage): Stamp[] {
     const { 0: text, index } = match;
     const end = index + text.length;
     // Normalising drops most spaces, and one before the figures shows that no digit was lost there.
-    const before =
-      row.text.slice(Math.max(0, index - AROUND), index).trimEnd() + (row.glyphs[index]?.spaced ? ' ' : '');
-    const around = { before, after: row.text.slice(end, end + AROUND) };
+    const space = (at: number): string => (row.glyphs[at]?.spaced ? ' ' : '');
+    const around = {
+      before: row.text.slice(Math.max(0, index - AROUND), index).trimEnd() + space(index),
+      after: space(end) + row.text.slice(end, end + AROUND).trimStart(),
+    };
     const reading = PATTERNS[match.indexOf(text, 1) - 1]?.[1](text, around);
     if (!reading) return [];
     const words = slice(row, index, end);
