@@ -21,23 +21,38 @@ export interface SaveTarget {
 const sameContent = (a: PlanContent, b: PlanContent): boolean =>
   a.name === b.name && a.unsupportedNote === b.unsupportedNote && sameRules(a, b);
 
-const usageOf = async (sql: Sql, plan: FeePlan, session: Session | undefined): Promise<PlanUse> =>
-  session ? whereUsed(session, await spotsUsing(sql, plan.id, session.id)) : 'nowhere';
-
-/** The plan that an edit may overwrite. One that another car park uses is left as it is, and the edit becomes a new plan. */
-async function findEditable(sql: Sql, id: string, content: PlanContent, session?: Session): Promise<FeePlan | null> {
-  const plan = await getPlan(sql, id);
-  if (!plan || sameContent(plan, content)) return plan;
-  const usage = await usageOf(sql, plan, session);
-  return usage === 'nowhere' || isThisCarParks(plan, usage) ? plan : null;
+/** Seen from no stay, a plan is either unused or used at some place that cannot be compared. */
+async function usageOf(sql: Sql, plan: FeePlan, session: Session | undefined): Promise<PlanUse> {
+  const spots = await spotsUsing(sql, plan.id, session?.id ?? '');
+  return whereUsed(session ?? { lat: null, lng: null, accuracyM: null }, spots);
 }
 
-/** This car park's saved plan that says the same, or that differs only in knowing whether its caps repeat. */
+/**
+ * The plan that an edit may overwrite; otherwise the edit becomes a new plan. A running stay may change its own car
+ * park's. An ended one speaks of the past, so it changes only a plan that is still its copy and nobody else's.
+ */
+async function findEditable(sql: Sql, id: string, content: PlanContent, session?: Session): Promise<FeePlan | null> {
+  const plan = await getPlan(sql, id);
+  if (!plan || !session || sameContent(plan, content)) return plan;
+  const usage = await usageOf(sql, plan, session);
+  const mayOverwrite =
+    session.endedAt === null
+      ? usage === 'nowhere' || isThisCarParks(plan, usage)
+      : usage === 'nowhere' && sameRules(plan, session.frozenPlan ?? plan);
+  return mayOverwrite ? plan : null;
+}
+
+/**
+ * This car park's saved plan that says the same, or that differs only in knowing whether its caps repeat.
+ * A plan saved for no stay also has a twin in an equal one that no stay has used.
+ */
 async function findTwin(sql: Sql, content: PlanContent, session?: Session): Promise<FeePlan | null> {
   const readings = [content, settleCaps(content, true), settleCaps(content, false)];
   for (const plan of await plansNamed(sql, content.name)) {
     if (!readings.some((reading) => sameContent(plan, reading))) continue;
-    if (plan.id === session?.feePlanId || isThisCarParks(plan, await usageOf(sql, plan, session))) return plan;
+    const usage = await usageOf(sql, plan, session);
+    const isOwn = session ? plan.id === session.feePlanId : usage === 'nowhere' && sameContent(plan, content);
+    if (isOwn || isThisCarParks(plan, usage)) return plan;
   }
   return null;
 }
@@ -58,14 +73,14 @@ async function storePlan(sql: Sql, runtime: Runtime, content: PlanContent, targe
 }
 
 /** Saves a confirmed plan, puts it on the stay if there is one, and gives its id. */
-export async function savePlan(runtime: Runtime, content: PlanContent, target: SaveTarget = {}): Promise<string> {
+export function savePlan(runtime: Runtime, content: PlanContent, target: SaveTarget = {}): Promise<string> {
   const work = (sql: Sql): Promise<string> => storePlan(sql, runtime, content, target);
-  const id = await (target.sessionId ? commitToSession(runtime, target.sessionId, work) : commit(runtime, work));
-  runtime.state.update({ plansVersion: runtime.state.get().plansVersion + 1 });
-  return id;
+  return target.sessionId
+    ? commitToSession(runtime, target.sessionId, work, 'plansVersion')
+    : commit(runtime, work, 'plansVersion');
 }
 
-/** The plan last typed for a stay, while no other stay has used it. Typing again corrects it. */
+/** The plan last made for a stay, while no other stay has used it. Typing or scanning again corrects it. */
 export const loadOwnPlan = ({ db }: Runtime, sessionId: string): Promise<FeePlan | null> =>
   db.use((sql) => planMadeFor(sql, sessionId));
 

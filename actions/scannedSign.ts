@@ -2,7 +2,8 @@ import type { PlanContent } from '@/domain/fees/rules';
 import type { Discount } from '@/domain/fees/stay';
 
 import { addPhoto } from './photos';
-import { savePlan } from './plans';
+import { loadOwnPlan, savePlan } from './plans';
+import { loadRecord } from './queries';
 import type { Runtime } from './runtime';
 import { setDiscount } from './stay';
 
@@ -14,14 +15,20 @@ export interface ConfirmedSign {
   photoUri: string | null;
 }
 
+/** The sign's time or yen takes the place of the stay's, so that a second scan adds nothing. The other part stays. */
+async function giveDiscount(runtime: Runtime, sessionId: string, { minutes, yen }: Discount): Promise<void> {
+  const own = (await loadRecord(runtime, sessionId))?.session.discount;
+  if (own) await setDiscount(runtime, sessionId, { minutes: minutes || own.minutes, yen: yen || own.yen });
+}
+
 /** Gives a stay the sign's plan, discount and photo. It can be run again after a failure. */
 export async function applySign(
   runtime: Runtime,
   sessionId: string,
   { plan, discount, photoUri }: ConfirmedSign,
 ): Promise<{ photoLost: boolean }> {
-  await savePlan(runtime, plan, { sessionId });
-  if (discount) await setDiscount(runtime, sessionId, discount);
+  await savePlan(runtime, plan, { sessionId, planId: (await loadOwnPlan(runtime, sessionId))?.id });
+  if (discount) await giveDiscount(runtime, sessionId, discount);
   try {
     if (photoUri) await addPhoto(runtime, sessionId, photoUri, 'sign');
     return { photoLost: false };

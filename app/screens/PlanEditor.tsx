@@ -5,18 +5,19 @@ import { TariffEditor } from '@/components/plans/TariffEditor';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Page } from '@/components/ui/Page';
 import type { StackRoutes } from '@/constants/routes';
-import type { FeePlan } from '@/domain/fees/rules';
-import { usePlanEditor } from '@/hooks/usePlanEditor';
-import { useStoredPlan } from '@/hooks/usePlans';
+import { type EditedPlan, useEditedPlan, usePlanEditor } from '@/hooks/usePlanEditor';
 import type { ScreenProps } from '@/hooks/useRoutes';
 
-function Editing({ stored, params }: { stored: FeePlan | null; params: StackRoutes['PlanEditor'] }): ReactElement {
-  const { editor, save, remove } = usePlanEditor(stored, params);
+function Editing({ edited, params }: { edited: EditedPlan; params: StackRoutes['PlanEditor'] }): ReactElement {
+  const { editor, save, remove } = usePlanEditor(edited, params);
   // What keeps a saved plan from giving an amount is what its editor is opened for.
-  const withheld = stored?.hasUnsupported === true;
+  const withheld = edited.content?.hasUnsupported === true;
   const terms = <PlanTerms editor={editor} />;
   return (
-    <Page title={stored ? 'プランを編集' : '新しいプラン'} footer={<ActionButton label="保存" onPress={save} />}>
+    <Page
+      title={edited.content ? 'プランを編集' : '新しいプラン'}
+      footer={<ActionButton label="保存" onPress={save} />}
+    >
       {withheld && terms}
       <PlanName editor={editor} />
       <TariffEditor editor={editor} />
@@ -27,6 +28,6 @@ function Editing({ stored, params }: { stored: FeePlan | null; params: StackRout
 }
 
 export function PlanEditor({ route: { params } }: ScreenProps<'PlanEditor'>): ReactElement | null {
-  const stored = useStoredPlan(params.planId);
-  return stored === undefined ? null : <Editing stored={stored} params={params} />;
+  const edited = useEditedPlan(params);
+  return edited ? <Editing edited={edited} params={params} /> : null;
 }

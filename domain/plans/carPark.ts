@@ -1,10 +1,11 @@
 /** Whether a saved plan is this car park's own. Neighbours and strangers often charge alike, and later differ. */
-import { GOOD_ACCURACY_M } from '@/domain/fixes';
 import { pinOf, type Session } from '@/domain/sessions';
 import { course } from '@/utils/geo';
 
-/** Two good pins this close are taken for one car park. */
+/** Two pins this close may be in one car park, which is enough to offer its plan. */
 export const SAME_CAR_PARK_M = 100;
+/** To share or overwrite a plan unasked they must be this close, and this sharp: the next car park is often 50 m on. */
+const SURELY_SAME_M = 30;
 
 export type Spot = Pick<Session, 'lat' | 'lng' | 'accuracyM'>;
 
@@ -17,7 +18,7 @@ function compareSpots(a: Spot, b: Spot): PlanUse {
   const [doubtA, doubtB] = [a.accuracyM ?? 0, b.accuracyM ?? 0];
   const { metres } = course(from, to);
   if (metres > SAME_CAR_PARK_M + doubtA + doubtB) return 'elsewhere';
-  return metres <= SAME_CAR_PARK_M && Math.max(doubtA, doubtB) <= GOOD_ACCURACY_M ? 'here' : 'unknown';
+  return Math.max(metres, doubtA, doubtB) <= SURELY_SAME_M ? 'here' : 'unknown';
 }
 
 /** One stay that was surely elsewhere outweighs any here, and one here outweighs any that cannot be placed. */
