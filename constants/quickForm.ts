@@ -4,7 +4,7 @@ export interface QuickForm {
   yen: string;
   capYen: string;
   capKind: 'rolling' | 'calendarDay';
-  /** The form does not ask. It holds an answer only when it corrects a plan that was settled since. */
+  /** The form does not ask. It holds and shows an answer only when it corrects a plan that was settled since. */
   capRepeats: boolean | 'unknown';
   freeMinutes: string;
   freeKind: 'deduct' | 'grace';

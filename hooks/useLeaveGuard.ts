@@ -18,7 +18,7 @@ export function useLeaveGuard(unsaved: boolean, mustLeave?: () => boolean): () =
         icon: 'create',
         title: '入力した内容を破棄しますか？',
         message: 'まだ保存されていません。',
-        action: '破棄して戻る',
+        action: data.action.type === 'REPLACE' ? '破棄して進む' : '破棄して戻る',
         danger: true,
         cancel: '入力を続ける',
       }));

@@ -12,6 +12,8 @@ import { useRoutes } from './useRoutes';
 
 export interface QuickPlanState {
   quick: QuickForm;
+  /** Whether it opened on a plan that says if its cap repeats. The form then shows that answer, which it does not ask for. */
+  settled: boolean;
   change: (change: Partial<QuickForm>) => void;
   status: (name: string) => FieldStatus;
   save: () => Promise<void>;
@@ -41,6 +43,7 @@ export function useQuickPlan(sessionId: string): QuickPlanState {
 
   return {
     quick,
+    settled: own !== undefined && own.figures.capRepeats !== 'unknown',
     change: (change) => setTyped((before) => ({ ...before, ...change })),
     status: (name) => editor.status(QUICK_FIELDS[name] ?? name),
     async save() {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { STARTER_KEY } from '@/domain/plans/form';
 import { corrected, hasCorrections, NO_CORRECTIONS, withEdit, withoutRow } from '@/domain/review/corrections';
+import { questionsInStep, withCopiesInStep } from '@/domain/review/gapAnswers';
 import {
   type Answer,
   blankKey,
@@ -53,16 +54,20 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
   const [pointed, point] = useState<LineRefs | 'openRow' | null>(null);
   const lines = way === 'type' ? NO_LINES : read;
   const draft = useMemo(() => readSign(lines, choicesOf(answers)), [lines, answers]);
-  const drafted = useMemo(() => draftedForm(draft), [draft]);
+  const drafted = useMemo(() => {
+    const asRead = draftedForm(draft);
+    return withCopiesInStep(draft, asRead, corrected(asRead, corrections));
+  }, [draft, corrections]);
   const form = useMemo(() => corrected(drafted, corrections), [drafted, corrections]);
-  const open = openQuestions(draft, answers);
-  const isEmpty = !draft.plan && open.length === 0;
+  const unanswered = openQuestions(draft, answers);
+  const isEmpty = !draft.plan && unanswered.length === 0;
   const editor = usePlanForm({
     form,
     start: isEmpty ? { key: STARTER_KEY } : undefined,
     onChange: (next) => setCorrections((last) => withEdit(last, drafted, next)),
     onTouch: (part) => point(part === 'name' || part === 'unsupported' ? draft.sources[part] : 'openRow'),
   });
+  const open = questionsInStep(unanswered, draft, editor.reading.terms);
   const rowLines = linesByRow(draft, answers);
   const tooMany = way === null && answers.length === 0 && open.length > MOST_QUESTIONS;
   const touched = pointed === 'openRow' ? rowLines.get(editor.openKey ?? '') : pointed;

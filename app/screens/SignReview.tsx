@@ -37,7 +37,7 @@ function Body({ sign, text, hasPhoto, revealRequest, retake }: BodyProps): React
       {failed && <NothingRead reason={text.problem ?? draft.questions[0]?.text} retake={retake} />}
       {question && <CurrentQuestion key={question.id} question={question} sign={sign} revealRequest={revealRequest} />}
       {termsFirst && <PlanTerms editor={editor} />}
-      <TariffEditor editor={editor} />
+      <TariffEditor editor={editor} inQuestion={question !== undefined} />
       <SignFindings lines={text.lines} sign={sign} />
       <PlanName editor={editor} />
       {!termsFirst && <PlanTerms editor={editor} />}

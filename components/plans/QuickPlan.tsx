@@ -5,10 +5,11 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
+import { hasFreeTime } from '@/domain/plans/quick';
 import type { QuickPlanState } from '@/hooks/useQuickPlan';
 
 import { binder, FigureField, PAIR } from './inputs';
-import { FREE_KINDS } from './RowFields';
+import { FREE_KINDS, REPEATS } from './RowFields';
 
 const CAP_KINDS = [
   ['rolling', '入庫後24時間'],
@@ -17,7 +18,7 @@ const CAP_KINDS = [
 
 /** Minutes, yen and perhaps a cap and free time: enough for most coin car parks. */
 export function QuickPlan({ state }: { state: QuickPlanState }): ReactElement {
-  const { quick, change, status, save } = state;
+  const { quick, settled, change, status, save } = state;
   const bind = binder(quick, change, status);
   return (
     <Card title="かんたん入力">
@@ -30,7 +31,10 @@ export function QuickPlan({ state }: { state: QuickPlanState }): ReactElement {
         <FigureField {...bind('freeMinutes')} label="無料時間（あれば）" unit="分" placeholder="なし" />
       </View>
       {quick.capYen !== '' && <Choices label="最大料金の区切り" options={CAP_KINDS} {...bind('capKind')} />}
-      {quick.freeMinutes !== '' && <Choices label="無料時間の扱い" options={FREE_KINDS} {...bind('freeKind')} />}
+      {quick.capYen !== '' && settled && (
+        <Choices label="最大料金の繰り返し" options={REPEATS} {...bind('capRepeats')} />
+      )}
+      {hasFreeTime(quick) && <Choices label="無料時間の扱い" options={FREE_KINDS} {...bind('freeKind')} />}
       <Field
         label="プラン名（なくても可）"
         placeholder="例 駅前パーキング"

@@ -9,10 +9,12 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Txt } from '@/components/ui/Txt';
 import { describeCapSpan } from '@/domain/fees/describe';
 import { PLAN_LIMITS } from '@/domain/fees/rules';
-import { holidaysAreApart, openingForOtherDays, windowsOf } from '@/domain/plans/offers';
+import { openingForOtherDays, windowsOf } from '@/domain/plans/offers';
 import { fieldId } from '@/domain/plans/readForm';
-import { hasHours } from '@/domain/plans/readRows';
+import { hasHours, mayLeaveHoursBlank } from '@/domain/plans/readRows';
 import { capRow, LENGTH_UNITS, type PlanRow, type TierText, withTierAdded } from '@/domain/plans/rows';
+import { daysExcepted } from '@/domain/plans/table';
+import { holidaysAreApart } from '@/domain/plans/terms';
 import type { PlanFormState } from '@/hooks/usePlanForm';
 import { typeLength } from '@/utils/typed';
 
@@ -29,7 +31,7 @@ const CHARGES = [
   ['daily', '1日'],
   ['window', '時間帯で一律'],
 ] as const;
-const REPEATS = [
+export const REPEATS = [
   [true, '繰り返す'],
   [false, '1回限り'],
   ['unknown', '記載なし'],
@@ -49,6 +51,7 @@ const bindRow = <Row extends PlanRow>(editor: PlanFormState, row: Row): Binder<R
 
 function OpeningFields({ editor, row }: Props<'opening'>): ReactElement {
   const bind = bindRow(editor, row);
+  const excepted = daysExcepted(row, editor.reading.terms);
   const setTiers = bind('tiers').onChange;
   const bindTier = (tier: TierText, index: number): Binder<TierText> =>
     binder(
@@ -82,6 +85,11 @@ function OpeningFields({ editor, row }: Props<'opening'>): ReactElement {
         </Txt>
       )}
       <DayPicker {...bind('dayType')} holidaysApart={holidaysAreApart(editor.reading.terms)} />
+      {excepted !== '' && (
+        <Txt size="caption" tone="warn" className="ml-1">
+          この行は{excepted}には使いません。{excepted}も同じなら、その行にも入力してください。
+        </Txt>
+      )}
       <Chip label="＋ 曜日で違う設定" onPress={() => editor.add(openingForOtherDays(row, editor.reading.terms))} />
     </>
   );
@@ -95,8 +103,8 @@ function RateFields({ editor, row }: Props<'rate'>): ReactElement {
       <LaterField {...bind('fromMinutes')} units={LENGTH_UNITS.long} placeholder="例 3" />
       {hasHours(row) && (
         <View className={PAIR}>
-          <TimeField {...bind('startMin')} label="開始" placeholder={metered ? '0:00' : '例 22:00'} />
-          <TimeField {...bind('endMin')} label="終了" placeholder={metered ? '24:00' : '例 8:00'} />
+          <TimeField {...bind('startMin')} label="開始" placeholder={mayLeaveHoursBlank(row) ? '0:00' : '例 22:00'} />
+          <TimeField {...bind('endMin')} label="終了" placeholder={mayLeaveHoursBlank(row) ? '24:00' : '例 8:00'} />
         </View>
       )}
       <View className={PAIR}>
@@ -190,8 +198,8 @@ export function RowFields({ editor, row }: Props): ReactElement {
           <LengthField
             {...bindRow(editor, row)('limitMinutes')}
             label="制限時間"
-            units={LENGTH_UNITS.long}
-            placeholder="例 48"
+            units={LENGTH_UNITS.limit}
+            placeholder="例 60"
           />
         </View>
       );

@@ -10,8 +10,8 @@ import { SHADOWS } from '@/constants/palette';
 import { describeCapSpan, describeDays, describeHours } from '@/domain/fees/describe';
 import type { PeriodHours } from '@/domain/fees/periods';
 import { type AdderName, ADDERS, capsToOffer, gapsOf } from '@/domain/plans/offers';
-import { termsOf } from '@/domain/plans/readForm';
 import { capRow, type PlanRow, rateRow } from '@/domain/plans/rows';
+import { termsOfPart } from '@/domain/plans/terms';
 import type { PlanFormState } from '@/hooks/usePlanForm';
 import { useReveal } from '@/hooks/useReveal';
 
@@ -62,7 +62,7 @@ function GapRow({ editor, gap }: Props & { gap: PeriodHours }): ReactElement {
 /** While a cap is open, the caps that often go with it, one tap each. */
 function CapOffers({ editor }: Props): ReactElement[] | null {
   const { terms } = editor.reading;
-  const cap = termsOf(terms, 'cap').find(({ key }) => key === editor.openKey);
+  const cap = termsOfPart(terms, 'cap').find(({ key }) => key === editor.openKey);
   if (!cap) return null;
   return capsToOffer(cap.value, terms).map((offer) => {
     const line = { days: describeDays(offer.dayType), hours: describeCapSpan(offer), price: '最大料金' };
@@ -130,15 +130,15 @@ function Adders({ editor }: Props): ReactElement {
   );
 }
 
-/** The tariff table with rows that open in place, what it still lacks, and the fees that it gives. */
-export function TariffEditor({ editor }: Props): ReactElement {
+/** The tariff table with rows that open in place, what it still lacks, and the fees that it gives, unless it is `inQuestion`. */
+export function TariffEditor({ editor, inQuestion = false }: Props & { inQuestion?: boolean }): ReactElement {
   const { form, reading } = editor;
   const rowsOf = (...parts: PlanRow['part'][]): ReactElement[] =>
     form.rows
       .filter(({ part }) => parts.includes(part))
       .map((row) => <TariffRow key={row.key} editor={editor} row={row} />);
   // With no rate to be had, a plan that gives no amount anyway lacks nothing.
-  const gaps = form.hasUnsupported && termsOf(reading.terms, 'rate').length === 0 ? [] : gapsOf(reading.terms);
+  const gaps = form.hasUnsupported && termsOfPart(reading.terms, 'rate').length === 0 ? [] : gapsOf(reading.terms);
   return (
     <>
       <View style={SHADOWS.soft} className="rounded-[24px] bg-card px-4 pb-4 pt-1">
@@ -152,7 +152,7 @@ export function TariffEditor({ editor }: Props): ReactElement {
         {rowsOf('limit')}
         <Adders editor={editor} />
       </View>
-      {reading.rules && <SampleFees rules={reading.rules} />}
+      {reading.rules && !inQuestion && <SampleFees rules={reading.rules} />}
     </>
   );
 }

@@ -37,10 +37,11 @@ function linesOfRow({ editor: { reading }, row }: Props): TableLine[] {
   return linesOf(term ?? readRow((_field, parsed) => ('value' in parsed ? parsed.value : NaN), row), reading.terms);
 }
 
-/** A closed row says what is wrong inside it, but an empty field waits until it has stopped a save. */
+/** A closed row says what is wrong inside it. An empty field, and an overlap in a row still being typed, wait until they have stopped a save. */
 function RowError({ editor, row }: Props): ReactElement {
   const overlap = editor.status(fieldId(row.key, 'overlap'));
-  if (overlap.error || editor.openKey === row.key) return <FieldError {...overlap} revealed />;
+  if (editor.openKey === row.key) return <FieldError {...overlap} />;
+  if (overlap.error) return <FieldError {...overlap} revealed />;
   const problem = editor.reading.problems.find(({ rowKey }) => rowKey === row.key);
   return <FieldError error={problem?.message} revealed={problem && editor.status(problem.field).revealed} />;
 }

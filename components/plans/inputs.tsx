@@ -69,6 +69,7 @@ export function LengthField({ value, onChange, units, ...field }: LengthProps): 
       className={HALF}
       accessory={
         <Tappable
+          once
           aria-label={`${field.label}の単位：${value.unit}`}
           onPress={() => onChange({ ...value, unit: nextUnit })}
           className="min-h-12 min-w-12 flex-row items-center justify-end gap-0.5 pr-2"

@@ -31,8 +31,9 @@ interface FrameProps extends ReviewProps {
 /** The photo's share of the window's height. Between `least` and `most`, it grows until its lines can be read. */
 const PHOTO_HEIGHT = { typing: 0.14, least: 0.22, most: 0.35, enlarged: 0.62 };
 const LEGIBLE_LINE = 15;
-/** In a narrower window the title has no room for the pill, which the camera has just shown. */
+/** In a narrower window the title has no room for the pill, and says the same on a second line. */
 const PILL_WIDTH = 360;
+const BETA = 'ベータ';
 
 /** The photo, cropped to its writing and staying in view above what was read from it. */
 export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children }: FrameProps): ReactElement {
@@ -43,9 +44,10 @@ export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children
   const writing = lines.flatMap(({ box }) => box ?? []);
   const legible = clamp((LEGIBLE_LINE * heightInLines(writing)) / height, PHOTO_HEIGHT.least, PHOTO_HEIGHT.most);
   const share = enlarged ? PHOTO_HEIGHT.enlarged : legible;
+  const hasPill = width >= PILL_WIDTH;
   const aside = (
     <>
-      {width >= PILL_WIDTH && <Pill look="gold" label="ベータ" />}
+      {hasPill && <Pill look="gold" label={BETA} />}
       {uri && (
         <RoundButton
           icon={enlarged ? 'contract' : 'expand'}
@@ -56,7 +58,7 @@ export function ReviewFrame({ title, uri, lines = [], lit = [], footer, children
     </>
   );
   return (
-    <PageFrame title={title} aside={aside} footer={typing ? undefined : footer}>
+    <PageFrame title={hasPill ? title : `${title}\n（${BETA}）`} aside={aside} footer={typing ? undefined : footer}>
       {uri && (
         <View
           style={{ height: height * (typing ? PHOTO_HEIGHT.typing : share) }}

@@ -2,6 +2,7 @@
 import { BLANK_QUICK_FORM, type QuickForm } from '@/constants/quickForm';
 import { sameRules } from '@/domain/fees/compare';
 import type { PlanContent } from '@/domain/fees/rules';
+import { parseMinutes } from '@/utils/typed';
 
 import { BLANK_FORM, keyed, type PlanForm, STARTER_KEY } from './form';
 import { fieldId, readPlanForm } from './readForm';
@@ -16,6 +17,10 @@ export const QUICK_FIELDS: Record<string, string> = {
   freeMinutes: fieldId('opening', 'freeMinutes'),
 };
 
+/** People type 0 for "none". */
+export const hasFreeTime = ({ freeMinutes }: QuickForm): boolean =>
+  !isBlank(freeMinutes) && 'error' in parseMinutes(freeMinutes, { min: 0, max: 0 });
+
 export function quickToForm(quick: QuickForm): PlanForm {
   const { minutes, yen, capYen, capKind, capRepeats, freeMinutes, freeKind, name } = quick;
   const span = capKind === 'rolling' ? { kind: capKind, hours: 24 } : { kind: capKind };
@@ -25,7 +30,7 @@ export function quickToForm(quick: QuickForm): PlanForm {
   return {
     ...BLANK_FORM,
     name,
-    rows: [...(isBlank(freeMinutes) ? [] : [opening]), rate, ...(isBlank(capYen) ? [] : [cap])],
+    rows: [...(hasFreeTime(quick) ? [opening] : []), rate, ...(isBlank(capYen) ? [] : [cap])],
   };
 }
 

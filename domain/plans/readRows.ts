@@ -14,13 +14,7 @@ import {
 } from '@/utils/typed';
 
 import { type CapText, FREE_CAP, type NewRow, type OpeningText, type RateText, type TierText } from './rows';
-
-/** What one row of a tariff says. */
-export type Term =
-  | { part: 'opening'; value: Opening }
-  | { part: 'rate'; value: RatePeriod }
-  | { part: 'cap'; value: Cap }
-  | { part: 'limit'; value: number };
+import type { Term } from './terms';
 
 /** Notes the error of one of the row's fields and gives NaN. Fields are taken in the order in which they are shown. */
 export type Take = (field: string, parsed: Parsed<number>) => number;
@@ -69,6 +63,8 @@ function readOpening(take: Take, row: OpeningText): Required<Opening> {
 
 export const hasHours = ({ charge }: RateText): boolean => charge === 'metered' || charge === 'window';
 
+export const mayLeaveHoursBlank = ({ charge, needsHours }: RateText): boolean => charge === 'metered' && !needsHours;
+
 function readUnit(take: Take, row: RateText, free: boolean): RatePeriod['unitMinutes'] {
   if (row.charge !== 'metered') return row.charge === 'stay' ? 'stay' : 'window';
   if (!free || !isBlank(row.unitMinutes.text)) {
@@ -80,7 +76,7 @@ function readUnit(take: Take, row: RateText, free: boolean): RatePeriod['unitMin
 
 function readRate(take: Take, row: RateText): Required<RatePeriod> {
   const fromMinutes = readFrom(take, row.fromMinutes);
-  const allDay = !hasHours(row) || (row.charge === 'metered' && isBlank(row.startMin + row.endMin));
+  const allDay = !hasHours(row) || (mayLeaveHoursBlank(row) && isBlank(row.startMin + row.endMin));
   const [startMin, endMin] = allDay
     ? [0, DAY_MINUTES]
     : readTimes(take, { startMin: row.startMin, endMin: row.endMin });

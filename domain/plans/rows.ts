@@ -16,6 +16,8 @@ export const LENGTH_UNITS = {
   short: ['分', '時間'],
   long: ['時間', '分', '日'],
   laterCap: ['日目', '時間', '分'],
+  /** Minutes first, since a limit taken too short only warns early. */
+  limit: ['分', '時間', '日'],
 } as const;
 
 export interface TierText extends Mirror<Tier> {
@@ -32,15 +34,17 @@ export interface OpeningText extends Mirror<Opening> {
 }
 
 /** 「30分 200円」, 「1回 600円」, 「1日 700円」 and 「夜間 900円」. */
-export type Charge = 'metered' | 'stay' | 'daily' | 'window';
+export type RateKind = 'metered' | 'stay' | 'daily' | 'window';
 
 export interface RateText extends Mirror<RatePeriod> {
   part: 'rate';
-  charge: Charge;
+  charge: RateKind;
   dayType: DayType;
-  /** Both blank for all day. */
+  /** Both blank for all day, unless the row `needsHours`. */
   startMin: string;
   endMin: string;
+  /** True for a rate such as 「昼間 30分 200円」, whose sign does not give its hours. */
+  needsHours: boolean;
   /** Null for a rate that holds from entry. */
   fromMinutes: TypedLength | null;
   unitMinutes: TypedLength;
@@ -98,7 +102,7 @@ export function openingRow(opening: Partial<Opening> = {}): OpeningText {
 
 export const withTierAdded = (row: OpeningText): OpeningText => ({ ...row, tiers: [...row.tiers, tierText()] });
 
-function chargeOf(unit: RatePeriod['unitMinutes'] | undefined, allDay: boolean): Charge {
+function chargeOf(unit: RatePeriod['unitMinutes'] | undefined, allDay: boolean): RateKind {
   if (unit === 'window') return allDay ? 'daily' : 'window';
   return unit === 'stay' ? 'stay' : 'metered';
 }
@@ -114,6 +118,7 @@ export function rateRow(period: Partial<RatePeriod> = {}): RateText {
     dayType,
     startMin: allDay ? '' : time(startMin),
     endMin: allDay ? '' : time(endMin),
+    needsHours: false,
     fromMinutes: fromMinutes ? typeLength(fromMinutes, LENGTH_UNITS.long) : null,
     unitMinutes: typeLength(free ? undefined : length, LENGTH_UNITS.short),
     unitYen: figure(unitYen),
@@ -145,5 +150,5 @@ export const capRow = (cap: Partial<Cap> = {}): CapText => ({
 
 export const limitRow = (minutes?: number): LimitText => ({
   part: 'limit',
-  limitMinutes: typeLength(minutes, LENGTH_UNITS.long),
+  limitMinutes: typeLength(minutes, LENGTH_UNITS.limit),
 });

@@ -1,11 +1,18 @@
 /** A tariff in the three columns of its table: days, hours and price. */
-import { describeCapSpan, describeDays, describeHours, describeLaterCap, describeRate } from '@/domain/fees/describe';
+import {
+  describeCapSpan,
+  describeDailyTurn,
+  describeDays,
+  describeHours,
+  describeLaterCap,
+  describeRate,
+  REPEAT_NOTES,
+} from '@/domain/fees/describe';
 import { lastsAllDay } from '@/domain/fees/periods';
 import type { Cap, FeeRules, Opening, RatePeriod } from '@/domain/fees/rules';
-import { formatMinutes, formatTimeOfDay, formatYen } from '@/utils/format';
+import { formatMinutes, formatYen } from '@/utils/format';
 
-import { hasReadableHours } from './readForm';
-import type { Term } from './readRows';
+import { hasReadableHours, type Term, termsOfPart } from './terms';
 
 export interface TableLine {
   days: string;
@@ -29,13 +36,23 @@ function freeLine({ freeMinutes, freeKind }: Opening): Omit<TableLine, 'days'> {
   return { hours: freeKind === 'grace' ? `${length}以内の出庫` : `最初の${length}`, price: '無料' };
 }
 
-function openingLines(opening: Opening): TableLine[] {
+/** The days on which an opening for every day gives way, whole, to their own: `平日`, or empty. */
+export const daysExcepted = ({ dayType }: Pick<Opening, 'dayType'>, terms: readonly Term[]): string =>
+  termsOfPart(terms, 'opening')
+    .map(({ value }) => value.dayType)
+    .filter((own) => dayType === 'all' && own !== 'all' && own.length > 0)
+    .map(describeDays)
+    .join('・');
+
+function openingLines(opening: Opening, terms: readonly Term[]): TableLine[] {
   const tiers = opening.tiers.map(({ untilMinutes, yen }) => ({
     hours: unlessUnread([untilMinutes], () => `${formatMinutes(untilMinutes)}まで`),
     price: priceOf(yen),
   }));
   const lines = opening.freeMinutes === 0 && tiers.length > 0 ? tiers : [freeLine(opening), ...tiers];
-  return lines.map((line, index) => ({ ...line, days: index === 0 ? describeDays(opening.dayType) : '' }));
+  const excepted = daysExcepted(opening, terms);
+  const heading = { days: describeDays(opening.dayType), ...(excepted && { note: `${excepted}を除く` }) };
+  return lines.map((line, index) => ({ ...line, ...(index === 0 ? heading : { days: '' }) }));
 }
 
 /** Whether a rate comes straight after tiers, where a sign says 以降. */
@@ -47,22 +64,18 @@ const followsTiers = (period: RatePeriod, terms: readonly Term[]): boolean =>
       part === 'opening' && value.tiers.length > 0 && ['all', period.dayType].includes(value.dayType),
   );
 
+export const hoursInTable = (period: RatePeriod, terms: readonly Term[]): string =>
+  followsTiers(period, terms) ? '以降' : describeHours({ ...period, dayType: 'all' });
+
 function rateLine(period: RatePeriod, terms: readonly Term[]): TableLine {
-  const { unitMinutes, unitYen, startMin } = period;
+  const { unitMinutes, unitYen } = period;
   const line = {
     days: describeDays(period.dayType),
     price: unlessUnread([unitMinutes, unitYen], () => describeRate(period)),
   };
   if (!hasReadableHours(period)) return { ...line, hours: UNFILLED };
-  const daily = unitMinutes === 'window' && unitYen !== 0 && lastsAllDay(period);
-  return {
-    ...line,
-    hours: followsTiers(period, terms) ? '以降' : describeHours({ ...period, dayType: 'all' }),
-    note: daily ? `${formatTimeOfDay(startMin)}で加算` : undefined,
-  };
+  return { ...line, hours: hoursInTable(period, terms), note: describeDailyTurn(period) || undefined };
 }
-
-const REPEAT_NOTES = { true: '', false: '1回限り', unknown: '繰り返しは未確認' } as const;
 
 function capLine(cap: Cap): TableLine {
   const { amountYen, fromMinutes, dayType, repeats, ...span } = cap;
@@ -79,7 +92,7 @@ function capLine(cap: Cap): TableLine {
 export function linesOf(term: Term, terms: readonly Term[]): TableLine[] {
   switch (term.part) {
     case 'opening':
-      return openingLines(term.value);
+      return openingLines(term.value, terms);
     case 'rate':
       return [rateLine(term.value, terms)];
     case 'cap':

@@ -20,7 +20,7 @@ export interface Corrections {
 
 export const NO_CORRECTIONS: Corrections = { terms: null, rows: {} };
 
-const termsOf = ({ rows: _, ...terms }: PlanForm): Terms => terms;
+const allButRows = ({ rows: _, ...terms }: PlanForm): Terms => terms;
 const rowIn = (form: PlanForm, key: string): PlanRow | undefined => form.rows.find((row) => row.key === key);
 
 /** `drafted`, with those of its fields that the driver changed. */
@@ -61,7 +61,7 @@ export function corrected(drafted: PlanForm, { terms, rows }: Corrections): Plan
     const change = rows[row.key];
     return change?.was ? mergeRow(row, change) : (change?.now ?? row);
   });
-  let form: PlanForm = { ...(terms ? mergeTerms(termsOf(drafted), terms) : drafted), rows: read };
+  let form: PlanForm = { ...(terms ? mergeTerms(allButRows(drafted), terms) : drafted), rows: read };
   const added = Object.values(rows).flatMap(({ was, now }) => (was || rowIn(drafted, now.key) ? [] : [now]));
   for (const row of added) form = withRow(form, row, row.key);
   // `withRow` only finds each its place: it would bring a removed one back.
@@ -78,8 +78,8 @@ export function withEdit(corrections: Corrections, drafted: PlanForm, next: Plan
     if (isUntouchedStarter(now)) delete rows[now.key];
     else rows[now.key] = { was: rowIn(drafted, now.key), now } as Corrections['rows'][string];
   }
-  const same = dequal(termsOf(next), termsOf(shown));
-  return { rows, terms: same ? corrections.terms : { was: termsOf(drafted), now: termsOf(next) } };
+  const same = dequal(allButRows(next), allButRows(shown));
+  return { rows, terms: same ? corrections.terms : { was: allButRows(drafted), now: allButRows(next) } };
 }
 
 export function withoutRow(corrections: Corrections, key: string): Corrections {

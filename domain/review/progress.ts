@@ -23,12 +23,16 @@ export function openQuestions({ plan, questions }: SignDraft, answers: readonly 
 }
 
 /** Rows are keyed by their price on the sign, so a key outlasts any answer. */
-const keyOf = ({ id }: RowSource): string => `sign.${id}`;
+export const keyOf = ({ id }: RowSource): string => `sign.${id}`;
 
 export const blankKey = ({ id }: SignQuestion): string => `question.${id}`;
 
-export const blankRow = ({ blank }: SignQuestion): NewRow | undefined =>
-  blank && ('period' in blank ? rateRow(blank.period) : capRow(blank.cap));
+/** Hours that the sign does not give are the driver's to type, and are not taken for all day. */
+export function blankRow({ blank }: SignQuestion): NewRow | undefined {
+  if (!blank) return undefined;
+  if ('cap' in blank) return capRow(blank.cap);
+  return { ...rateRow(blank.period), needsHours: blank.period.startMin === undefined };
+}
 
 export const draftedForm = ({ plan, sources }: SignDraft): PlanForm =>
   planToForm(plan ?? BLANK_PLAN, {

@@ -37,7 +37,7 @@ const TYPED = {
   'hard-82': [
     tiers({ '2時間': '300' }, { dayType: 'weekday' }),
     rate('60分', '100', { dayType: 'weekday' }),
-    tiers({ '1時間': '400' }),
+    tiers({ '1時間': '400' }, { dayType: 'weekendHoliday' }),
     rate('30分', '200'),
   ],
   'hard-84': [rate('30分', '150', hours('8', '21')), ['perNight', { unitYen: '1200' }]],

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createPhone } from '../support/phone';
 import { jst } from '../support/plans';
@@ -155,6 +155,60 @@ test('a price that was not read clearly is corrected in its row', async () => {
   expect(amount()).toBe('¥800');
 });
 
+test('a cap that was added by hand and then answered as well must be settled before saving', async () => {
+  const phone = await scan(toLines(OPEN_CAP));
+  expect(screen.queryByLabelText('料金の例')).toBeNull();
+  await tap('最大料金を追加');
+  fireEvent.changeText(screen.getByPlaceholderText('例 1200'), '1900');
+  await tap(/質問に答える/);
+  fireEvent.press(within(choices()).getByRole('button', { name: /24時間/ }));
+  await tap('この料金でここに駐車');
+  expect(stay(phone, 'id')).toEqual([]);
+  expect(screen.getByText(/最大¥900」と重なっています/)).toBeTruthy();
+});
+
+describe('a sign with no price for the night', () => {
+  const DAYTIME = toLines(['8:00〜22:00 30分 200円']);
+  const correct = async () => {
+    await tap(/8:00〜22:00/);
+    type('料金', '300');
+  };
+  const prices = (phone) => phone.glance.stay.rules.periods.map(({ unitYen }) => unitYen);
+
+  test.each([
+    ['after', [correct, () => tap('同じく 30分 ¥300')]],
+    ['before', [() => tap('同じく 30分 ¥200'), correct]],
+  ])('「同じく」 %s a correction has the corrected price', async (_, steps) => {
+    const phone = await scan(DAYTIME);
+    for (const step of steps) await step();
+    expect(screen.getByLabelText('料金の例')).toBeTruthy();
+    await tap('この料金でここに駐車');
+    expect(prices(phone)).toEqual([300, 300]);
+  });
+
+  test('is not asked about while the table has one', async () => {
+    const phone = await scan(DAYTIME);
+    await tap('無料にする');
+    await tap('時間料金2を削除');
+    expect(choices()).toBeTruthy();
+    await tap('元に戻す');
+    await tap('この料金でここに駐車');
+    expect(prices(phone)).toEqual([200, 0]);
+  });
+});
+
+test('a rate for 昼間 is not saved as all day', async () => {
+  const phone = await scan(toLines(['昼間 30分 200円']));
+  await tap('表に入力する');
+  await tap('この料金でここに駐車');
+  expect(stay(phone, 'id')).toEqual([]);
+  type('開始', '8');
+  type('終了', '20');
+  await tap('無料にする');
+  await tap('この料金でここに駐車');
+  expect(phone.glance.stay.rules.periods[0]).toMatchObject({ startMin: 480, endMin: 1200, unitYen: 200 });
+});
+
 test('an empty reading leads to blank fields', async () => {
   await scan([]);
   expect(screen.getByText('料金を読み取れませんでした')).toBeTruthy();
@@ -199,7 +253,7 @@ describe('a ticket', () => {
     const phone = await scanTicket(['入庫 14:30']);
     await tap('開始時刻にする');
     expect(stay(phone, 'startSource')).toEqual([['tap']]);
-    await tap('きのうの14:30');
+    await tap('昨日の14:30');
     await tap('開始時刻にする');
     expect(stay(phone, 'startedAt')).toEqual([[jst('2027-01-05 14:30')]]);
   });
