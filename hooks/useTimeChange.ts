@@ -20,6 +20,8 @@ export interface TimeChange {
   value: number | null;
   setValue: (value: number | null) => void;
   error: string | undefined;
+  /** How often saving has been tried, so that each refusal is brought into view. */
+  tries: number;
   before: Preview;
   /** Null while the change cannot be made. */
   after: Preview | null;
@@ -65,24 +67,25 @@ function useTimeEntry(record: SessionRecord, { field, initial, nextStart, findsD
     initial === undefined ? now : initial,
     findsDay ? (at, old) => onLikelyDay(at, old, session, field, now) : null,
   );
-  const [tried, setTried] = useState(false);
+  const [tries, setTries] = useState(0);
   const refusalOf = (at: number, clock: number): string | undefined =>
     timesError(knownTimes(session), { [field]: at }, clock) ??
     (nextStart !== undefined && at > nextStart
       ? `終了時刻は次の駐車の開始（${formatMoment(nextStart, clock)}）より前にしてください`
       : undefined);
-  const missing = tried ? '日付と時刻を入力してください' : undefined;
+  const missing = tries > 0 ? '日付と時刻を入力してください' : undefined;
   const error = value === null ? missing : refusalOf(value, now);
 
   return {
     value,
     setValue,
     error,
+    tries,
     before: previewOf(record, {}, nextStart ?? now),
     after: value === null || error ? null : previewOf(record, { [field]: value }, now),
     now,
     async save() {
-      setTried(true);
+      setTries(tries + 1);
       if (value === null || refusalOf(value, Date.now())) return;
       const sure =
         !isFarOff(session, field, value, now) ||

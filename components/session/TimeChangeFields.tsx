@@ -45,7 +45,7 @@ export function TimeChangeFields({ title, record, change, children }: Props): Re
   return (
     <>
       <Card title={title}>
-        <MomentField value={value} now={now} onChange={setValue} error={error} />
+        <MomentField value={value} now={now} onChange={setValue} error={error} focusRequest={change.tries} />
         {children}
       </Card>
       <Card>
