@@ -28,13 +28,13 @@ function toQuestion({ id, about, text, options, blank }: Doubt, lines: readonly 
   };
 }
 
-function placeOf({ id }: Doubt): number {
+function turnOf({ id }: Doubt): number {
   const [kind = ''] = id.split('-');
   return FIRST.includes(kind) ? FIRST.indexOf(kind) - FIRST.length : LAST.indexOf(kind) + 1;
 }
 
 export const toQuestions = (open: readonly Doubt[], lines: readonly TextLine[]): SignQuestion[] =>
-  [...open].sort((a, b) => placeOf(a) - placeOf(b)).map((doubt) => toQuestion(doubt, lines));
+  [...open].sort((a, b) => turnOf(a) - turnOf(b)).map((doubt) => toQuestion(doubt, lines));
 
 /** A line that the reader could not settle is confirmed, unless all of it is known to be no part of the tariff. */
 export function confirmDoubtful(lines: readonly TextLine[], statements: readonly Statement[], reading: Reading): void {

@@ -16,7 +16,6 @@ import { takeTablesApart } from './layout/tables';
 import { confirmDoubtful, toQuestions, wordsOn } from './questions';
 import { findName } from './sentences/name';
 import { toStatements } from './sentences/statements';
-import type { Statement } from './sentences/topics';
 import { feeSignature } from './weighing/sameFees';
 import { weigh, type Weighed } from './weighing/weigh';
 
@@ -43,19 +42,22 @@ const noPlan = (lines: readonly TextLine[], id: string, text: string): SignDraft
 const feesOf = ({ reading, result }: Weighed<Interpretation>): string =>
   reading.unsupported.length > 0 ? 'unsupported' : [feeSignature(result.rules), ...reading.doubts.keys()].join();
 
-function toPlan(
-  { reading, result }: Weighed<Interpretation>,
-  name: Statement | undefined,
-  lines: readonly TextLine[],
-): PlanContent {
-  const { rules } = result;
-  const caseNames = [...reading.chosen];
-  const chosen = caseNames.length > 0 ? `（${caseNames.join('・')}）`.slice(0, PLAN_LIMITS.name.max / 2) : '';
+/** The car park's name and the case that was chosen. With neither, the name is made from the figures and follows them. */
+function nameOf(lot: string | undefined, chosen: string): string | undefined {
+  const { max } = PLAN_LIMITS.name;
+  const which = chosen.slice(0, max / 2);
+  if (!lot) return which ? `${which}の料金` : undefined;
+  const suffix = which && `（${which}）`;
+  return lot.slice(0, max - suffix.length) + suffix;
+}
+
+function toPlan({ reading, result: { rules } }: Weighed<Interpretation>, lot: string | undefined, lines: readonly TextLine[]): PlanContent {
+  const name = nameOf(lot, [...reading.chosen].join('・'));
   const notes = new Set(reading.unsupported.map((words) => wordsOn(lines, words.lines)));
   return {
     ...rules,
-    name: (name?.written ?? suggestPlanName(rules)).slice(0, PLAN_LIMITS.name.max - chosen.length) + chosen,
-    autoNamed: !name && !chosen,
+    name: name ?? suggestPlanName(rules),
+    autoNamed: !name,
     hasUnsupported: notes.size > 0,
     unsupportedNote: [...notes].join('\n').slice(0, PLAN_LIMITS.unsupportedNote.max),
   };
@@ -83,7 +85,7 @@ export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}):
     linesOf(statements.filter((one) => one === name || !['notice', 'other', 'name'].includes(one.topic))),
   );
   return {
-    plan: toPlan(weighed, name, lines),
+    plan: toPlan(weighed, name?.written, lines),
     discount: result.discount,
     questions: toQuestions([...open, ...reading.doubts.values()], lines),
     remarks: reading.remarks,

@@ -48,7 +48,7 @@ const REWRITES: [RegExp, Replacement][] = [
   ],
   [/(?<![\d:,./※*-])[1-9] \d(?= ?(?:分|時|:\d))|(?<=:)\d \d(?!\d)/g, withoutSpaces],
   // A space is kept only where it parts two figures or two words.
-  [/(?<![\d時間分a-z]) | (?![\d¥a-z])|(?<=[時間分]) (?=[a-z])/g, ''],
+  [/(?<![\d時間問聞閒分a-z]) | (?![\d¥a-z])|(?<=[時間分]) (?=[a-z])/g, ''],
   [/(?<=[\d時分半mh月火水木金土日曜])(?:ー|一(?!日))(?=[\d¥翌午朝ap月火水木金土日])/g, '-'],
   ...MISREAD_WORDS,
   [KANJI_FIGURE, readKanjiFigure],

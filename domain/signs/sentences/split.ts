@@ -4,6 +4,7 @@ import { normaliseRow } from '@/domain/text/normalise';
 import { concat, type Passage, slice } from '@/domain/text/passage';
 
 import { decide, table, when } from '../rules';
+import { breaksMidPhrase } from '../words/scan';
 import { isOtherCharge } from './subjects';
 
 export interface Sentence {
@@ -85,6 +86,11 @@ export const WRAPS = table<{ text: string; next: string }, boolean>([
     name: 'a particle leaves it open',
     example: '30分 200円;土日祝は;30分 300円',
     apply: ({ text }) => when(UNFINISHED.test(text) && !/(?:ごと|毎)に$|ごと$|まで$/.test(text), true),
+  },
+  {
+    name: 'a phrase is cut in two',
+    example: '30分 200円;24時間最;大 900円',
+    apply: ({ text, next }) => when(/\d(?:円|分|時間)|最大/.test(text + next) && breaksMidPhrase(text, next), true),
   },
 ]);
 

@@ -5,7 +5,7 @@ import { linesOf, linesOfPassage, writtenText } from '@/domain/text/passage';
 import { decide } from '../rules';
 import { fold } from '../words/fold';
 import { scan } from '../words/scan';
-import { all, find, hasAnchor, saysCap } from '../words/tokens';
+import { find, hasAnchor, saysCap } from '../words/tokens';
 import { type Clause, toClauses } from './clauses';
 import { inContext } from './context';
 import { type Sentence, toSentences } from './split';
@@ -59,7 +59,7 @@ function sortSentence({ passage, order }: Sentence): Statement[] {
   const row = passage.glyphs[0]?.row ?? 0;
   const found = fold(scan(passage, order));
   // A sentence that wraps is still one row.
-  const clauses = toClauses(all(found, 'price').length > 1 ? found : found.map((token) => ({ ...token, row })));
+  const clauses = toClauses(found.map((token) => ({ ...token, row })));
   const whole = {
     ...joinClauses(clauses),
     text: passage.text.trim(),

@@ -1,6 +1,7 @@
 /** How the price goes with the length of the stay: free time, then tiers, then rates that take over from one another. */
 import { type Opening, PLAN_LIMITS, type Tier } from '@/domain/fees/rules';
 import { formatMinutes, formatTimeRange } from '@/utils/format';
+import { DAY_MINUTES } from '@/utils/jst';
 
 import { quoteItem, wordsOf } from '../labels/items';
 import { hoursKey } from '../terms/dayparts';
@@ -108,7 +109,7 @@ class Climb {
       id: `end-${last.item.anchor.order}`,
       about: wordsOf(last.item),
       text,
-      blank: { period: { fromMinutes: this.rateEnd } },
+      blank: { period: { startMin: 0, endMin: DAY_MINUTES, fromMinutes: this.rateEnd } },
     };
     this.reading.doubt(prompt, [{ id: 'same', label: 'そのあとも同じ料金', value: true }]);
   }

@@ -16,14 +16,14 @@ interface Figure {
   peers: readonly Term[];
 }
 
-const RATE_YEN = { min: 30, maxPerHour: 6000, minPerHour: 20, max: 5000 };
+const RATE_YEN = { min: 50, maxPerHour: 6000, minPerHour: 20, max: 5000 };
 const SUM_YEN = { min: 100, maxPerDay: 15_000 };
 /** How far a cap may exceed what its stretch would cost without it. */
 const IDLE_CAP = 2;
 /** A unit this short is more likely 15分 or 25分 with a digit lost. */
 const SHORTEST_UNIT = 5;
 const SHORTEST_DAYTIME = 5 * 60;
-const ODD_UNITS = [6, 8, 12, 16, 18, 24];
+const ODD_UNITS = [8, 12, 16, 18, 24];
 const CAP_HOURS = [3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24, 36, 48, 72, 96, 120, 168];
 
 /** Prices are round, before or after 10% tax. */
@@ -46,7 +46,7 @@ const ratesUnder = ({ term, peers }: Figure): Term<'rate'>[] =>
   );
 
 /** Equal for terms that would be rivals on the same day. */
-const placeOf = (term: Term): string =>
+const rivalryKey = (term: Term): string =>
   [
     term.type,
     term.hours && hoursKey(term.hours),
@@ -183,7 +183,7 @@ export const ODDITIES = table<Figure, number>([
           !isAside &&
           (other.days & MON_TO_FRI) === MON_TO_FRI &&
           other.days !== term.days &&
-          (placeOf(other) === placeOf(term) || (isBare && other.type === 'rate'))
+          (rivalryKey(other) === rivalryKey(term) || (isBare && other.type === 'rate'))
         );
       };
       const isDayless = (labelOf(term.item, 'days')?.days ?? EVERY_DAY) === EVERY_DAY;

@@ -18,7 +18,7 @@ const MON_TO_SAT = MON_TO_FRI | SATURDAY;
 const DAYS_OFF = SUNDAY | HOLIDAY;
 
 /** Lists that no sign prints, and that a lost character makes of 平日, 月〜金 and 土日祝. */
-const DAMAGED = /^(?:[月火水木金土日祝](?:のみ|限定|を?除.*)?|月[金土]|土[・、]*祝日?.*)$/;
+const DAMAGED = /^(?:除く?)?(?:[月火水木金土日祝](?:のみ|限定|を?除.*)?|月[金土]|土[・、]*祝日?.*)$/;
 
 function placeSaturday(labels: readonly Days[], masks: Map<Days, number>, reading: Reading): void {
   const weekdays = labels.filter((token) => masks.get(token) === MON_TO_FRI && token.sense === 'plain');

@@ -72,8 +72,8 @@ export function askPurpose(setting: Setting): Purpose {
     period: {
       dayType: setting.dayType,
       unitYen: price.yen,
-      startMin: price.hours?.startMin,
-      endMin: price.hours?.endMin,
+      startMin: price.hours?.startMin ?? 0,
+      endMin: price.hours?.endMin ?? DAY_MINUTES,
     },
   };
   const answer = reading.doubt({ ...promptFor(setting, '何の料金ですか？'), blank }, options) ?? UNSETTLED;

@@ -117,7 +117,7 @@ export const PAIRS = table<Pair, Meaning>([
     name: 'what is left once days are left out',
     example: '30分 200円;土日祝を除く平日 当日最大 800円',
     apply: onDays((left, pair) =>
-      left.sense === 'except' && is(pair.right, 'days') && touches(pair)
+      left.text.endsWith('除く') && is(pair.right, 'days') && touches(pair)
         ? plainDays(pair.right.days & ~left.days)
         : undefined,
     ),

@@ -32,7 +32,7 @@ const LEFTOVERS: Phrase[] = [
 /** Where several phrases match at one place, the earliest in this list wins. */
 export const PHRASES: Phrase[] = [
   // Whatever follows the comma of 「,500円」 has lost its first digit.
-  phrase('the tail of a figure', ',500円', UNKNOWN, '(?<![円.])[,.]\\d{3}円|¥[,.]\\d{3}'),
+  phrase('the tail of a figure', ',500円', UNKNOWN, '(?<![円.])[,.]\\d{3}(?:円| ?yen)|¥[,.]\\d{3}'),
   phrase(
     'a list that breaks off',
     '土・日・',
@@ -55,6 +55,20 @@ export const PHRASES: Phrase[] = [
 const SCANNER = new RegExp(PHRASES.map(({ pattern }) => `(${pattern})`).join('|'), 'g');
 const PROSE = /^[※*]|^\(?注|は(?!じめ).|ます|ません|です/;
 
+const meaningOfMatch = (match: RegExpMatchArray): Meaning => PHRASES[match.indexOf(match[0], 1) - 1]?.read(match[0]) ?? UNKNOWN;
+
+/** Longer than any word that a line break could hide. */
+const BRIDGE = 12;
+
+/** Whether a line ends in unknown letters that the start of the next makes a phrase of, as 最 and 大 are. */
+export function breaksMidPhrase(line: string, next: string): boolean {
+  const tail = line.slice(-BRIDGE);
+  const last = [...tail.matchAll(SCANNER)].at(-1);
+  if (!last || meaningOfMatch(last).kind !== 'unknown' || (/\d$/.test(tail) && /^\d/.test(next))) return false;
+  const across = [...(tail + next.slice(0, BRIDGE)).matchAll(SCANNER)].find(({ 0: text, index }) => index < tail.length && index + text.length > tail.length);
+  return across !== undefined && meaningOfMatch(across).kind !== 'unknown';
+}
+
 /** The phrases of a sentence whose first character has the place `sentence` in reading order. */
 export function scan(passage: Passage, sentence: number): Token[] {
   const prose = PROSE.test(passage.text);
@@ -63,7 +77,7 @@ export function scan(passage: Passage, sentence: number): Token[] {
     const words = slice(passage, index, index + text.length);
     const { piece, row, cell, x, spaced } = words.glyphs[0] as Glyph;
     return {
-      ...(PHRASES[match.indexOf(text, 1) - 1]?.read(text) ?? UNKNOWN),
+      ...meaningOfMatch(match),
       ...{ text, piece, row, cell, spaced, prose, pause: PAUSE.space, bracket: null },
       written: writtenText(words.glyphs),
       glyphs: words.glyphs,
