@@ -1,6 +1,7 @@
 /** The terms of a tariff as the rows of a plan. */
 import { dayRowsOf, dayTypeOfMask, everyDayMask, maskOf, setsHolidaysApart } from '@/domain/fees/days';
 import { BLANK_RULES, type DayType, type FeeRules, PLAN_LIMITS } from '@/domain/fees/rules';
+import { flatIfParkingMeter } from '@/domain/plans/parkingMeter';
 import { linesOf } from '@/domain/text/passage';
 
 import type { RowSource, SignDraft } from '../draft';
@@ -55,16 +56,6 @@ function isWithinLimits(term: Term): boolean {
   return term.yen <= PLAN_LIMITS.unitYen.max && longest <= PLAN_LIMITS.tierMinutes.max;
 }
 
-/** A meter's one unit is a flat fee, since paying again buys no time. */
-function asMeter(periods: Drafted<PeriodRow>[], limitMinutes: number | null): Drafted<PeriodRow>[] {
-  const isMeter =
-    periods.length === 1 &&
-    periods[0]?.row.unitMinutes === limitMinutes &&
-    periods[0].row.startMin === 0 &&
-    periods[0].row.endMin === 1440;
-  return isMeter ? periods.map((period) => ({ ...period, row: { ...period.row, unitMinutes: 'stay' } })) : periods;
-}
-
 /** A rate that holds at no time was misread, or is for somebody else. */
 function checkAllUsed(rates: readonly Rate[], periods: readonly Drafted<PeriodRow>[], reading: Reading): void {
   if (reading.hasMet('rivals') || rates.some(({ rank }) => rank > 0)) return;
@@ -98,14 +89,14 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
     ),
   }));
   const everyRate = ladders.flatMap(({ rates }) => rates);
-  const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading)));
+  const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading))).map((period) => ({ ...period, row: flatIfParkingMeter(period.row, limitMinutes) }));
   const openings = inSignOrder(
     ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])),
   );
   checkAllUsed(everyRate, read, reading);
   const lastTier = openings.at(-1)?.row.tiers.at(-1);
   let periods = [
-    ...asMeter(read, limitMinutes),
+    ...read,
     ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart, limitMinutes }, reading),
   ];
   const caps = inSignOrder(readCaps(terms, everyDay, reading));

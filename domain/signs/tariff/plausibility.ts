@@ -18,7 +18,7 @@ interface Figure {
 
 const RATE_YEN = { min: 50, maxPerHour: 6000, minPerHour: 20, max: 5000 };
 const SUM_YEN = { min: 100, maxPerDay: 15_000 };
-/** How far a cap may exceed what its stretch would cost without it. */
+/** How far a cap for certain hours may exceed what its stretch would cost without it. */
 const IDLE_CAP = 2;
 /** A unit this short is more likely 15分 or 25分 with a digit lost. */
 const SHORTEST_UNIT = 5;
@@ -151,7 +151,7 @@ export const ODDITIES = table<Figure, number>([
     apply: ofCap((cap, figure) => {
       const costs = [...ratesUnder(figure).map((rate) => costAt(rate, minutesOf(cap)))];
       const tiers = termsOf(figure.peers, 'tier').map(({ yen }) => yen);
-      return costs.length > 0 && cap.yen > IDLE_CAP * (Math.max(...costs) + Math.max(0, ...tiers));
+      return costs.length > 0 && cap.yen > (cap.hours ? IDLE_CAP : 1) * (Math.max(...costs) + Math.max(0, ...tiers));
     }),
   },
   {

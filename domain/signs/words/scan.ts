@@ -66,7 +66,7 @@ export function breaksMidPhrase(line: string, next: string): boolean {
   const last = [...tail.matchAll(SCANNER)].at(-1);
   if (!last || meaningOfMatch(last).kind !== 'unknown' || (/\d$/.test(tail) && /^\d/.test(next))) return false;
   const across = [...(tail + next.slice(0, BRIDGE)).matchAll(SCANNER)].find(({ 0: text, index }) => index < tail.length && index + text.length > tail.length);
-  return across !== undefined && meaningOfMatch(across).kind !== 'unknown';
+  return across !== undefined && !['unknown', 'case'].includes(meaningOfMatch(across).kind);
 }
 
 /** The phrases of a sentence whose first character has the place `sentence` in reading order. */
