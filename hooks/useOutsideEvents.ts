@@ -2,7 +2,7 @@ import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 
 import { resume } from '@/actions/launch';
-import { answerPress, takeInPresses } from '@/actions/presses';
+import { answerPress, lookForPress, takeInPresses } from '@/actions/presses';
 import { inBackground, type Runtime } from '@/actions/runtime';
 import { PARK_LINK, SESSION_LINK } from '@/constants/links';
 import { PARK_HERE } from '@/constants/wording';
@@ -75,8 +75,9 @@ export function useOutsideEvents(navigation: RootNavigation): void {
   });
 
   const askAbout = useEffectEvent(async (press: Press) => {
+    const lookout = lookForPress(runtime, press);
     const answer = await answerFor(press, runtime, dialogs, navigation);
-    await retrying(dialogs, () => answerPress(runtime, press, answer));
+    await retrying(dialogs, () => answerPress(runtime, press, answer, lookout));
   });
 
   useEffect(() => {

@@ -53,6 +53,19 @@ describe.each([
     expect(pin()).toEqual([CAR.lat, 8, null]);
   });
 
+  test('by a shortcut that has no position looks while it asks', async () => {
+    await wait(40_000);
+    phone.presses = [{ id: 'a', pressedAt: Date.now(), fixes: [], search: 'pending' }];
+    act(() => phone.setForeground(true));
+    await wait(2000);
+    await answer(async () => {
+      await fix(8, CAR);
+      await wait(34_000);
+      await fix(3, DOWN_THE_STREET);
+    });
+    expect([pin(), phone.presses]).toEqual([[CAR.lat, 8, null], []]);
+  });
+
   test('takes no place from a phone that was locked before it had a fix', async () => {
     await tap('ここに駐車');
     await answer(async () => {
