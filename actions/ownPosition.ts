@@ -12,14 +12,18 @@ const SIGNAL_LOST_MS = 7 * SECOND_MS;
 
 const isPresent = (fix: Fix): boolean => isValidFix(fix) && Date.now() - fix.takenAt < SIGNAL_LOST_MS;
 
-/** What a screen opened from Home can show in its first frame, before its own watch has answered. */
-export function whereaboutsInHand({ fixesInHand }: Runtime): Whereabouts {
-  const fix = fixesInHand.at(-1);
-  return fix && isPresent(fix) ? { signal: 'live', fix } : AWAITING_FIX;
+/** The fix that a screen last showed. */
+const lastShown = new WeakMap<Runtime, Fix>();
+
+/** What a screen that comes into view can show in its first frame, before its own watch has answered. */
+export function whereaboutsInHand(runtime: Runtime): Whereabouts {
+  const fix = [runtime.fixesInHand.at(-1), lastShown.get(runtime)].find((each) => each && isPresent(each));
+  return fix ? { signal: 'live', fix } : AWAITING_FIX;
 }
 
 /** Reports at most once a second. Returns the way to stop. */
-export function followDriver({ device: { location } }: Runtime, show: (whereabouts: Whereabouts) => void): () => void {
+export function followDriver(runtime: Runtime, show: (whereabouts: Whereabouts) => void): () => void {
+  const { location } = runtime.device;
   let stopped = false;
   let stopWatch: (() => void) | undefined;
   let silence: ReturnType<typeof setTimeout> | undefined;
@@ -35,6 +39,7 @@ export function followDriver({ device: { location } }: Runtime, show: (whereabou
       (report) => location.watch((fix) => isPresent(fix) && report(fix)),
       (fix) => {
         expectAfter(fix);
+        lastShown.set(runtime, fix);
         show({ signal: 'live', fix });
       },
     );

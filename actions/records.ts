@@ -13,9 +13,7 @@ export type OpenFailure = DatabaseRefused['why'] | 'noRoom';
 
 export function whyNotOpen(error: unknown): OpenFailure {
   if (error instanceof DatabaseRefused) return error.why;
-  return /malformed|not a database|unsupported file|no such (table|column|index)|already exists|finalizing/.test(
-    String(error),
-  )
+  return /malformed|not a database|unsupported file|no such (table|column|index)|already exists/.test(String(error))
     ? 'damaged'
     : 'noRoom';
 }

@@ -7,7 +7,7 @@ import { type Discount, DISCOUNT_LIMITS } from '@/domain/fees/stay';
 import type { Session } from '@/domain/sessions';
 import type { Sql } from '@/storage/database';
 import { getPlan, putPlan } from '@/storage/plans';
-import { getRecord, updateSession } from '@/storage/sessions';
+import { getEndedRecord, getRecord, updateSession } from '@/storage/sessions';
 
 import { commitToSession } from './commit';
 import type { Runtime } from './runtime';
@@ -15,14 +15,13 @@ import type { Runtime } from './runtime';
 /** Makes a change and, if the session has ended, stores the estimate that follows from it. */
 export async function changeStay(sql: Sql, id: string, change: Partial<Session>): Promise<void> {
   await updateSession(sql, id, change);
-  const record = await getRecord(sql, id);
-  if (!record || record.session.endedAt === null) return;
-  await updateSession(sql, id, repriced(record, record.session.endedAt));
+  const record = await getEndedRecord(sql, id);
+  if (record?.session.endedAt != null) await updateSession(sql, id, repriced(record, record.session.endedAt));
 }
 
 /** Puts a saved plan on a session, which if ended takes its own copy. Null takes the plan off. */
 export async function givePlan(sql: Sql, id: string, planId: string | null): Promise<void> {
-  const ended = (await getRecord(sql, id))?.session.endedAt != null;
+  const ended = await getEndedRecord(sql, id);
   const plan = ended && planId !== null ? await getPlan(sql, planId) : null;
   await changeStay(sql, id, { feePlanId: planId, frozenPlan: plan && planContentOf(plan) });
 }

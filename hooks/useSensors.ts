@@ -19,18 +19,20 @@ const looksSame = ({ signal, fix }: Whereabouts, next: Whereabouts): boolean =>
 export function useWhereabouts(wanted = true): [Whereabouts, requestAccess: () => void] {
   const runtime = useRuntime();
   const watching = useVisible() && wanted;
-  const [whereabouts, setWhereabouts] = useState(() => (watching ? whereaboutsInHand(runtime) : AWAITING_FIX));
+  const [whereabouts, setWhereabouts] = useState(AWAITING_FIX);
+  // A covered screen is left as it was drawn, and starts afresh as it comes back into view.
+  const [wasWatching, setWasWatching] = useState(false);
+  if (watching !== wasWatching) {
+    setWasWatching(watching);
+    if (watching) setWhereabouts(whereaboutsInHand(runtime));
+  }
   const [prompts, setPrompts] = useState(0);
   useEffect(() => {
-    if (!watching) return;
-    const stop = followDriver(runtime, (next) => setWhereabouts((last) => (looksSame(last, next) ? last : next)));
-    return () => {
-      stop();
-      setWhereabouts(AWAITING_FIX);
-    };
+    if (watching)
+      return followDriver(runtime, (next) => setWhereabouts((last) => (looksSame(last, next) ? last : next)));
   }, [runtime, watching, prompts]);
   return [
-    whereabouts,
+    wanted ? whereabouts : AWAITING_FIX,
     () => inBackground(runtime.device.location.requestAccess().then(() => setPrompts((count) => count + 1))),
   ];
 }

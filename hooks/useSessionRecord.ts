@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useDeferredValue } from 'react';
 
 import { loadRecord } from '@/actions/queries';
 import { useRuntime, useSnapshot } from '@/context/runtime';
@@ -6,7 +7,12 @@ import type { SessionRecord } from '@/domain/sessions';
 
 import { useLoaded } from './useLoaded';
 
-export const useActiveRecord = (): SessionRecord | null => useSnapshot(({ active }) => active);
+/** A screen that is covered catches up behind the one that the driver is looking at. */
+export function useActiveRecord(): SessionRecord | null {
+  const active = useSnapshot((state) => state.active);
+  const deferred = useDeferredValue(active);
+  return useIsFocused() ? active : deferred;
+}
 
 /** A session, active or ended, kept up to date. Null while it loads and once it is deleted. */
 export function useSessionRecord(id: string): SessionRecord | null {

@@ -2,13 +2,14 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { claimStorage } from './claim';
 import type { Sql } from './database';
+import { withKeptStatements } from './statements';
 
 /** Android gives every opening of a name one native database, and closes it when the first wrapper is collected. */
 const connections = new Map<string, Sql>();
 
 export async function connect(name: string): Promise<Sql> {
   await claimStorage();
-  const sql = connections.get(name) ?? (await openDatabaseAsync(name));
+  const sql = connections.get(name) ?? withKeptStatements(await openDatabaseAsync(name));
   connections.set(name, sql);
   // A write-ahead log makes a commit one flush to disk, not several. A browser can keep one only under an exclusive lock.
   await sql.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');

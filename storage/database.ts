@@ -50,11 +50,11 @@ async function migrate(sql: Sql, events: DatabaseEvents): Promise<boolean> {
   return version > 0;
 }
 
-/** expo-sqlite reports some failures without their cause, so the file itself is examined. */
+/** Damage can surface as any error, and a rollback's own error can hide it, so the file itself is examined. */
 const isDamaged = (sql: Sql): Promise<boolean> =>
   sql.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []).then(
     ([verdict]) => verdict?.quick_check !== 'ok',
-    (error: unknown) => /malformed|not a database|finalizing/.test(String(error)),
+    (error: unknown) => /malformed|not a database/.test(String(error)),
   );
 
 /** `secure_delete` blanks a deleted row in the file, and this takes its earlier copies out of the log. */

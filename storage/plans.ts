@@ -19,18 +19,22 @@ const DAMAGED: FeeRules & Pick<FeePlan, 'unsupportedNote'> = {
   unsupportedNote: '保存された料金を読み込めませんでした。入力し直してください。',
 };
 
-async function selectPlans(sql: Sql, clauses: string, params: SqlValue[]): Promise<FeePlan[]> {
-  const rows = await sql.getAllAsync<PlanRow>(
-    `SELECT id, name, autoNamed, unsupportedNote, rules, createdAt, updatedAt FROM feePlans ${clauses}`,
-    params,
-  );
-  return rows.map(({ rules, autoNamed, ...row }) => ({
-    ...row,
-    ...(parseStored(feeRulesSchema, rules) ?? DAMAGED),
-    autoNamed: autoNamed === 1,
-    isDraft: false,
-  }));
-}
+const COLUMNS: (keyof PlanRow)[] = ['id', 'name', 'autoNamed', 'unsupportedNote', 'rules', 'createdAt', 'updatedAt'];
+
+/** A row of `feePlans` as one JSON value, for `planFromJson`. */
+export const PLAN_JSON = `json_object(${COLUMNS.map((column) => `'${column}', feePlans.${column}`).join()})`;
+
+const toPlan = ({ rules, autoNamed, ...row }: PlanRow): FeePlan => ({
+  ...row,
+  ...(parseStored(feeRulesSchema, rules) ?? DAMAGED),
+  autoNamed: autoNamed === 1,
+  isDraft: false,
+});
+
+export const planFromJson = (json: string): FeePlan => toPlan(JSON.parse(json));
+
+const selectPlans = async (sql: Sql, clauses: string, params: SqlValue[]): Promise<FeePlan[]> =>
+  (await sql.getAllAsync<PlanRow>(`SELECT ${COLUMNS.join()} FROM feePlans ${clauses}`, params)).map(toPlan);
 
 export const getPlan = async (sql: Sql, id: string): Promise<FeePlan | null> =>
   (await selectPlans(sql, 'WHERE id = ?', [id]))[0] ?? null;

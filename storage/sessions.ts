@@ -4,13 +4,14 @@ import { noteLineOf } from '@/domain/spot';
 
 import { insertRow, type Sql, type SqlValue } from './database';
 import { parseStored } from './parseStored';
-import { getPlan } from './plans';
+import { PLAN_JSON, planFromJson } from './plans';
 
 type SessionRow = Omit<Session, 'pinByHand' | 'frozenPlan' | 'planDamaged' | 'discount'> & {
   discountMinutes: number;
   discountYen: number;
   pinByHand: number;
   frozenPlan: string | null;
+  livePlan: string | null;
   photos: string;
 };
 
@@ -28,6 +29,7 @@ function thaw(stored: string | null): Pick<Session, 'frozenPlan' | 'planDamaged'
 async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Promise<SessionRecord | null> {
   const [found] = await sql.getAllAsync<SessionRow>(
     `SELECT *,
+       (SELECT ${PLAN_JSON} FROM feePlans WHERE feePlans.id = feePlanId AND endedAt IS NULL) AS livePlan,
        (SELECT json_group_array(json_object('id', id, 'sessionId', sessionId, 'kind', kind, 'filePath', filePath,
           'createdAt', createdAt))
         FROM (SELECT * FROM photos WHERE sessionId = sessions.id ORDER BY createdAt)) AS photos
@@ -35,15 +37,14 @@ async function selectRecord(sql: Sql, clauses: string, params: SqlValue[]): Prom
     params,
   );
   if (!found) return null;
-  const { photos, discountMinutes, discountYen, ...row } = found;
+  const { livePlan, photos, discountMinutes, discountYen, ...row } = found;
   const session: Session = {
     ...row,
     pinByHand: row.pinByHand === 1,
     discount: { minutes: discountMinutes, yen: discountYen },
     ...thaw(row.frozenPlan),
   };
-  const plan =
-    session.endedAt === null && session.feePlanId ? await getPlan(sql, session.feePlanId) : session.frozenPlan;
+  const plan = livePlan === null ? session.frozenPlan : planFromJson(livePlan);
   return { session, plan, photos: JSON.parse(photos) as Photo[] };
 }
 
@@ -52,6 +53,10 @@ export const getActiveRecord = (sql: Sql): Promise<SessionRecord | null> =>
 
 export const getRecord = (sql: Sql, id: string): Promise<SessionRecord | null> =>
   selectRecord(sql, 'WHERE id = ?', [id]);
+
+/** Null for the active session. */
+export const getEndedRecord = (sql: Sql, id: string): Promise<SessionRecord | null> =>
+  selectRecord(sql, 'WHERE id = ? AND endedAt IS NOT NULL', [id]);
 
 /** False, with nothing written, when another session is active. */
 export const insertSession = async (sql: Sql, session: Session): Promise<boolean> =>

@@ -8,6 +8,8 @@ import { PageFrame } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
+import { sameRules } from '@/domain/fees/compare';
+import type { FeePlan } from '@/domain/fees/rules';
 import type { SessionRecord } from '@/domain/sessions';
 import { useAttachPlan, usePlanList, usePlanningExit } from '@/hooks/usePlans';
 import { useQuickPlan } from '@/hooks/useQuickPlan';
@@ -27,7 +29,7 @@ interface WaysProps {
 function Ways({ sessionId, record, onDetach }: WaysProps): ReactElement {
   const routes = useRoutes();
   const quick = useQuickPlan(sessionId);
-  const planId = record?.session.feePlanId;
+  const planId = record?.session.feePlanId ?? undefined;
   return (
     <View className="mb-3 gap-3">
       <QuickPlan state={quick} />
@@ -40,7 +42,7 @@ function Ways({ sessionId, record, onDetach }: WaysProps): ReactElement {
           />
         )}
         <Tile icon="list" label="詳しく入力" onPress={quick.expand} />
-        {planId && (
+        {record?.plan && (
           <Tile
             icon="create"
             label="使用中を編集"
@@ -55,6 +57,10 @@ function Ways({ sessionId, record, onDetach }: WaysProps): ReactElement {
     </View>
   );
 }
+
+/** An ended stay has its own copy, which the saved plan may no longer match. */
+const isInUse = (plan: FeePlan, record: SessionRecord | null): boolean =>
+  plan.id === record?.session.feePlanId && record.plan !== null && sameRules(plan, record.plan);
 
 export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
   const { sessionId } = route.params;
@@ -76,7 +82,7 @@ export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
         renderItem={(plan) => (
           <PlanCard
             plan={plan}
-            badge={plan.id === record?.session.feePlanId ? 'この駐車で使用中' : undefined}
+            badge={isInUse(plan, record) ? 'この駐車で使用中' : undefined}
             onPress={() => choose(plan.id)}
           />
         )}

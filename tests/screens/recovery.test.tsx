@@ -69,7 +69,16 @@ test('a second mount, as when Android recreates the Activity, goes on with the o
   // As on Android, every opening wraps one native database, which closes when an earlier wrapper is collected.
   openDatabaseAsync.mockImplementation(async () => {
     if (openDatabaseAsync.mock.calls.length > 1) native.raw.close();
-    return { ...native, execAsync: (source) => native.execAsync(source.replace('journal_mode = WAL', 'journal_mode')) };
+    return {
+      withTransactionAsync: native.withTransactionAsync,
+      execAsync: (source) => native.execAsync(source.replace('journal_mode = WAL', 'journal_mode')),
+      prepareAsync: async (source) => ({
+        async executeAsync(params) {
+          const rows = await native.getAllAsync(source, params);
+          return { changes: native.raw.getRowsModified(), getAllAsync: async () => rows };
+        },
+      }),
+    };
   });
   const device = { ...phone.device(), connect };
   const first = render(<Root device={device} />);

@@ -79,7 +79,7 @@ test('10,000 random actions keep one active session, frozen estimates, and no or
 
     expect([...phone.files.keys()].sort()).toEqual(phone.query('SELECT filePath FROM photos').flat().sort());
     const ended = `SELECT id, startedAt, endedAt, frozenPlan, discountMinutes, discountYen, finalEstimateYen
-      FROM sessions WHERE endedAt > startedAt`;
+      FROM sessions WHERE endedAt IS NOT NULL AND IFNULL(finalEstimateReason, '') NOT LIKE '%時計%'`;
     const changed = phone.query(ended).filter((row) => {
       const [id, startedAt, endedAt, rules, minutes, yen, finalYen] = row;
       if (frozen.has(id)) return frozen.get(id) !== row.join();
