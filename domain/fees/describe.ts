@@ -153,7 +153,8 @@ export const describeRules = (rules: FeeRules): string[] => Object.values(RULE_L
 export function suggestPlanName({ openings, periods, caps }: FeeRules): string {
   const tiers = openings.flatMap((opening) => opening.tiers).filter(({ yen }) => yen > 0);
   const prices = [...tiers.map(describeTier), ...periods.filter(({ unitYen }) => unitYen > 0).map(describeRate)];
-  const most = caps.map(({ amountYen }) => `最大${formatYen(amountYen)}`);
+  const others = new Set(caps.map(({ amountYen }) => amountYen)).size > 1 ? 'ほか' : '';
+  const most = caps.map(({ amountYen }) => `最大${formatYen(amountYen)}${others}`);
   return [...prices.slice(0, 1), ...most.slice(0, 1)].join('・') || '駐車料金';
 }
 

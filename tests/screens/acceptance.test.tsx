@@ -102,7 +102,7 @@ test('7: a scanned sign is a draft until it is confirmed, and its capture is del
   await tap('撮影');
   expect(screen.queryByRole('button', { name: '保存して計算' })).toBeNull();
   await tap(/^入庫.*24時間/);
-  expect(screen.getByRole('button', { name: /入庫後24時間.*¥1,000/s })).toBeOnTheScreen();
+  expect(screen.getByLabelText('最大料金1')).toHaveTextContent(/入庫後24時間[^¥]*¥1,000/);
   expect(phone.query('SELECT * FROM feePlans')).toEqual([]);
   await tap('保存して計算');
   const caps = phone.query("SELECT rules ->> '$.caps[0].amountYen' FROM feePlans");

@@ -7,7 +7,7 @@ import { Root } from '@/app/Root';
 import { connect } from '@/storage/connection';
 
 import { activeSession, DATABASE, freshInstall, pass } from '../support/phone';
-import { endParking, openApp, tap, wait } from '../support/screens';
+import { endParking, openApp, quickPlan, tap, wait } from '../support/screens';
 import { openSqlite } from '../support/sqlite';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -20,22 +20,24 @@ async function usedPhone() {
   await park(runtime, Date.now());
   await addPhoto(runtime, activeSession(runtime).id, 'capture');
   await pass();
-  const [[indexPage]] = phone.query("SELECT rootpage FROM sqlite_master WHERE name = 'sessionsByStart'");
+  const pages = Object.fromEntries(phone.query('SELECT name, rootpage FROM sqlite_master'));
   phone.kill();
-  return { phone, indexPage };
+  return { phone, pages };
 }
 
 const PAGE_BYTES = 4096;
+const bytesOf = (page) => [(page - 1) * PAGE_BYTES, page * PAGE_BYTES];
 
 test.each([
-  ['at launch', () => [0, 64]],
-  ['only in a part that History needs', (page) => [(page - 1) * PAGE_BYTES, page * PAGE_BYTES]],
-])('a database that shows damage %s is set aside and kept, and the driver parks', async (when, rangeOf) => {
-  const { phone, indexPage } = await usedPhone();
-  const damaged = phone.databases.get(DATABASE).fill(7, ...rangeOf(indexPage));
+  ['in its header', () => [0, 64], () => {}],
+  ['in a part that History needs', (pages) => bytesOf(pages.sessionsByStart), () => {}],
+  ['only when a plan is saved', (pages) => bytesOf(pages.sqlite_autoindex_feePlans_1), () => quickPlan('30', '200')],
+])('a database that shows damage %s is set aside and kept, and the driver parks', async (_where, rangeOf, meet) => {
+  const { phone, pages } = await usedPhone();
+  const damaged = phone.databases.get(DATABASE).fill(7, ...rangeOf(pages));
   const kept = Buffer.from(damaged);
   await openApp(phone);
-  if (when !== 'at launch') await endParking();
+  await meet();
   expect(screen.getByText('記録のファイルが壊れています')).toBeTruthy();
 
   await tap('ファイルを残して新しく始める');
@@ -44,6 +46,14 @@ test.each([
   await openApp(phone);
   expect(screen.getByTestId('started-at')).toBeTruthy();
   expect([Buffer.from(phone.databases.get(DATABASE)), phone.files.size]).toEqual([kept, 1]);
+});
+
+test('damage to History does not hide the running stay', async () => {
+  const { phone, pages } = await usedPhone();
+  phone.databases.get(DATABASE).fill(7, ...bytesOf(pages.sessionsByStart));
+  await openApp(phone);
+  await tap('このまま続ける');
+  expect(screen.getByTestId('started-at')).toHaveTextContent('14:00');
 });
 
 test.each([

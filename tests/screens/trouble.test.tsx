@@ -89,7 +89,7 @@ test('a database from a newer version is explained', async () => {
 test('a ticket from the future is refused', async () => {
   const phone = await scan('駐車券を読み取る', ['入庫 2027/01/07 09:00']);
   await tap('開始時刻にする');
-  expect(screen.getByText('未来の時刻は指定できません')).toBeOnTheScreen();
+  expect(screen.getByText(/9:00）が、いまより先です/)).toBeOnTheScreen();
   expect(starts(phone)).toEqual([START]);
 });
 
