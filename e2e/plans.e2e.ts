@@ -149,6 +149,7 @@ test('a double tap on a bin removes one row, which can be brought back', async (
     await app.tap('最大料金を追加');
     await typeIn(app, yen);
   }
+  await app.choose('当日24時まで');
   for (const title of ['時間料金1', '最大料金1', '最大料金2']) {
     await openRow(app, title);
     await app.page.waitForTimeout(DOUBLE_TAP_MS);

@@ -1,5 +1,5 @@
 import type { TextLine } from '@/domain/text/lines';
-import { formatClock, formatDate, formatDayClock, formatDuration } from '@/utils/format';
+import { formatClock, formatDate, formatDayClock, formatDuration, formatMoment } from '@/utils/format';
 import { DAY_MS, jstDay, jstFields } from '@/utils/jst';
 
 import type { TicketReading } from './readTicket';
@@ -26,8 +26,8 @@ function askAhead(at: number, missing: TicketReading['missing'], now: number): T
 
 const askFarAhead = (at: number, now: number): TicketOffer => ({
   kind: 'question',
-  title: `駐車券の日時（${formatDate(at)} ${formatClock(at)}）が、いまより先です`,
-  text: '読み違いか、時計のずれかもしれません。入庫したのが前なら、下の欄に入力してください。',
+  title: `駐車券の時刻（${formatMoment(at, now)}）が、いまより先です`,
+  text: '読み違いかもしれません。たったいまの入庫でなければ、下の欄に入力してください。',
   choices: [{ label: 'たったいま', at: now }],
 });
 
