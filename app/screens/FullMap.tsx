@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { MovableMap } from '@/components/map/MovableMap';
 import { PinCaption } from '@/components/map/PinCaption';
@@ -37,6 +37,19 @@ function NoMap({ sessionId, waiting }: { sessionId: string; waiting: boolean }):
   );
 }
 
+/** In large text the caption scrolls, rather than take more of the screen than this from the map. */
+const CAPTION_SHARE = 0.3;
+
+function Caption({ record }: { record: SessionRecord }): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView style={{ maxHeight: height * CAPTION_SHARE }} contentContainerClassName="gap-2">
+      <SpotCard record={record} />
+      <PinCaption place={record.session} />
+    </ScrollView>
+  );
+}
+
 function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolean; onMove: () => void }): ReactElement {
   const { session } = record;
   const isActive = session.endedAt === null;
@@ -46,12 +59,6 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
   const tiles = useMapTiles(view.pin);
   const draggable = view.pin !== null || view.own !== null || tiles.showing;
   const noMap = <NoMap sessionId={session.id} waiting={whereabouts.signal === 'awaited'} />;
-  const caption = (
-    <>
-      <SpotCard record={record} />
-      <PinCaption place={session} />
-    </>
-  );
   return (
     <PageFrame
       title={moving ? 'ピンを合わせる' : '車の位置'}
@@ -63,7 +70,7 @@ function Map({ record, moving, onMove }: { record: SessionRecord; moving: boolea
           </View>
         )
       }
-      footer={moving ? <PinMover session={session} view={view} draggable={draggable} /> : caption}
+      footer={moving ? <PinMover session={session} view={view} draggable={draggable} /> : <Caption record={record} />}
     >
       <MovableMap view={view} tiles={tiles} aiming={moving} onLayout={onLayout} instead={!draggable && noMap}>
         {isActive && !moving && view.pin && (
