@@ -16,13 +16,13 @@ const STORE_SHEET_MS = MINUTE_MS;
  * still where End left them; an ad that is not shown does not use up the day's one.
  */
 export async function claimInterstitial(runtime: Runtime, isInPlace: () => boolean): Promise<Ad | null> {
+  const { ads, lifecycle } = runtime.device;
   const endedAt = Date.now();
   const allowed = (): boolean => {
     const { active, appState } = runtime.state.get();
-    const straightAfter = Date.now() - endedAt <= STRAIGHT_AFTER_MS && isInPlace();
+    const straightAfter = Date.now() - endedAt <= STRAIGHT_AFTER_MS && lifecycle.isInForeground() && isInPlace();
     return !active && straightAfter && mayShowInterstitial(appState, Date.now());
   };
-  const { ads } = runtime.device;
   const ad = allowed() && (await ads.loadInterstitial()) && allowed() ? await ads.showInterstitial() : null;
   if (ad) await changeAppState(runtime, () => ({ lastInterstitialDate: toJstDate(endedAt) }));
   return ad;

@@ -263,10 +263,11 @@ describe('a full-screen ad', () => {
     ['over another tab', 2000, () => tap('設定', 'tab')],
     ['over another screen', 2000, () => tap(/駐車を終了しました/)],
     ['over the resumed stay', 2000, () => tap('駐車を再開')],
+    ['on a locked phone, to wait over Park', 2000, (phone) => act(() => phone.setForeground(false))],
     ['long after End', 4000, () => wait()],
   ])('does not open %s, nor use up the day', async (_where, ms, meanwhile) => {
     const phone = await endWithAdDueIn(ms);
-    await meanwhile();
+    await meanwhile(phone);
     await wait(5000);
     expect(screen.queryByText('広告を閉じる')).toBeNull();
     expect(appState(phone).lastInterstitialDate).toBeNull();
