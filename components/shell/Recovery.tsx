@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -70,16 +70,20 @@ export function LaunchTrouble({ failure, onRetry, onSetAside }: LaunchProps): Re
   );
 }
 
-/** Stands in for the app until the driver has been told that the records are damaged or were lost. */
-export function MishapGuard({ onSetAside, children }: { onSetAside: () => void; children: ReactNode }): ReactNode {
+/** Hides the app until the driver has been told that the records are damaged or were lost. It then goes on where it was. */
+export function MishapGuard({ onSetAside, children }: { onSetAside: () => void; children: ReactNode }): ReactElement {
   const [mishap, dismiss] = useMishap();
-  if (!mishap) return children;
   const damaged = mishap === 'damaged';
   return (
-    <Trouble kind={mishap}>
-      {damaged && <SetAsideButton onSetAside={onSetAside} />}
-      <ActionButton look={damaged ? 'outline' : 'main'} label="このまま続ける" onPress={dismiss} />
-    </Trouble>
+    <>
+      <View style={{ flex: 1, display: mishap ? 'none' : 'flex' }}>{children}</View>
+      {mishap && (
+        <Trouble kind={mishap}>
+          {damaged && <SetAsideButton onSetAside={onSetAside} />}
+          <ActionButton look={damaged ? 'outline' : 'main'} label="このまま続ける" onPress={dismiss} />
+        </Trouble>
+      )}
+    </>
   );
 }
 
