@@ -51,7 +51,11 @@ function nameOf(lot: string | undefined, chosen: string): string | undefined {
   return lot.slice(0, max - suffix.length) + suffix;
 }
 
-function toPlan({ reading, result: { rules } }: Weighed<Interpretation>, lot: string | undefined, lines: readonly TextLine[]): PlanContent {
+function toPlan(
+  { reading, result: { rules } }: Weighed<Interpretation>,
+  lot: string | undefined,
+  lines: readonly TextLine[],
+): PlanContent {
   const name = nameOf(lot, [...reading.chosen].join('・'));
   const notes = new Set(reading.unsupported.map((words) => wordsOn(lines, words.lines)));
   return {

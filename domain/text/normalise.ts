@@ -11,7 +11,7 @@ const MISREAD_WORDS: [RegExp, string][] = [
   [/(?<=[時昼夜])[問聞閒]/g, '間'],
   [/(?<=[平全終当祝休本翌毎曜土])[曰目]|曰/g, '日'],
   [/士(?=[・、,]?[日曜祝休])|(?<=~)士/g, '土'],
-  [/(?<=\d)[峙特待](?=間)/g, '時'],
+  [/(?<=\d)[峙特待持](?=間)/g, '時'],
   [/(?<=最)[太犬]/g, '大'],
   [/(?<=[無有])科|科(?=金)/g, '料'],
   [/人(?=庫)/g, '入'],
@@ -42,10 +42,7 @@ const REWRITES: [RegExp, Replacement][] = [
   [/(?<=\d) ?[:;] ?(?=\d\d)/g, ':'],
   [/(?<=\d) ?[,.、] ?(?=\d{3} ?円)|(?<=¥ ?\d{1,2}) ?[,.] ?(?=\d{3}(?!\d))/g, ','],
   // Spaces inside a figure close up only where the parts could not be figures of their own.
-  [
-    /(?<![\d:,./※*-])(?:\d(?: \d){2,3}|[1-9]\d? 0\d\d?|(?<!分 ?|[a-z])[1-9] \d{3}|[1-9]\d 0|\d,\d{1,2} \d{1,2})(?= ?円)/g,
-    withoutSpaces,
-  ],
+  [/(?<![\d:,./※*-])(?:\d(?: \d){2,3}|[1-9]\d? 0\d\d?|[1-9]\d 0|\d,\d{1,2} \d{1,2})(?= ?円)/g, withoutSpaces],
   [/(?<![\d:,./※*-])[1-9] \d(?= ?(?:分|時|:\d))|(?<=:)\d \d(?!\d)/g, withoutSpaces],
   // A space is kept only where it parts two figures or two words.
   [/(?<![\d時間問聞閒分a-z]) | (?![\d¥a-z])|(?<=[時間分]) (?=[a-z])/g, ''],

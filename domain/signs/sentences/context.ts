@@ -5,9 +5,12 @@ import { CAR_PARK } from './subjects';
 import type { Statement } from './topics';
 
 const isEnglish = ({ text }: Clause): boolean =>
-  !/[ぁ-龠]/.test(text) && /[a-z]{3}/.test(text.replace(/min(?:ute)?s?|hours?|hrs|yen|max/g, ''));
+  !/[ぁ-龠]/.test(text) && /[a-z]{3}/.test(text.replace(/min(?:ute)?s?|hour(?!s)|hrs|yen|max/g, ''));
 
-/** English that only repeats the Japanese is set aside, so that it neither doubles a price nor heads the next row. */
+/**
+ * English that only repeats the Japanese is set aside, so that it neither doubles a price nor heads the next row.
+ * An English price that says anything else is asked about.
+ */
 function setGlossesAside(statements: readonly Statement[]): Statement[] {
   const japanese = statements
     .filter((one) => one.topic !== 'notice' && !isEnglish(one))
@@ -15,17 +18,18 @@ function setGlossesAside(statements: readonly Statement[]): Statement[] {
   const said = new Set(japanese.map(meaningOf));
   const translates = (token: Token): boolean =>
     said.has(meaningOf(token)) || (token.kind === 'days' && token.sense === 'plain' && Boolean(find(japanese, 'days')));
-  const isGloss = ({ tokens, topic }: Statement): boolean =>
-    topic === 'tariff' &&
-    (!find(tokens, 'unknown') || tokens.some(({ kind }) => kind !== 'unknown')) &&
-    all(tokens, 'price', 'noCap', 'days', 'hours', 'length', 'until', 'repeats', 'case').every(translates);
+  const topicOf = ({ tokens }: Statement): Statement['topic'] => {
+    const figures = all(tokens, 'price', 'noCap', 'days', 'hours', 'length', 'until', 'repeats', 'case');
+    if (!find(tokens, 'unknown') && figures.every(translates)) return 'notice';
+    return hasAnchor(tokens) ? 'unclear' : 'tariff';
+  };
   if (!hasAnchor(japanese)) return [...statements];
-  return statements.map((one) => (isEnglish(one) && isGloss(one) ? { ...one, topic: 'notice' } : one));
+  return statements.map((one) => (one.topic === 'tariff' && isEnglish(one) ? { ...one, topic: topicOf(one) } : one));
 }
 
 const LONGEST_LABEL = 8;
 /** What is left of a figure, a range or a day's name. */
-const DAMAGED_LABEL = /^[\d,:]+$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
+const DAMAGED_LABEL = /^[\d,:一二三四五六七八九十百千]+$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
 
 /** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
 function keepPossibleLabels(statements: readonly Statement[]): Statement[] {

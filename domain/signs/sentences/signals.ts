@@ -45,7 +45,7 @@ export function isAboutOtherSums(clause: Clause): boolean {
 export function isLimit(clause: Clause): boolean {
   const { text, tokens } = clause;
   const isOnlyLength = tokens.every((token) => is(token, 'length', 'until', 'over', 'role', 'span', ...INERT));
-  const isSentence = !isUnderstood(clause) || /は|ます|ください|連続|駐車時間/.test(text);
+  const isSentence = !isUnderstood(clause) || /は|ます|ください|連続|駐車(?:可能)?時間|^最大/.test(text);
   return (
     isOnlyLength &&
     isSentence &&

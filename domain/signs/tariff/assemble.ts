@@ -89,16 +89,15 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
     ),
   }));
   const everyRate = ladders.flatMap(({ rates }) => rates);
-  const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading))).map((period) => ({ ...period, row: flatIfParkingMeter(period.row, limitMinutes) }));
+  const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading))).map(
+    (period) => ({ ...period, row: flatIfParkingMeter(period.row, limitMinutes) }),
+  );
   const openings = inSignOrder(
     ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])),
   );
   checkAllUsed(everyRate, read, reading);
   const lastTier = openings.at(-1)?.row.tiers.at(-1);
-  let periods = [
-    ...read,
-    ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart, limitMinutes }, reading),
-  ];
+  let periods = [...read, ...fillGaps({ periods: read, lastTier, openingHours, holidaysApart, limitMinutes }, reading)];
   const caps = inSignOrder(readCaps(terms, everyDay, reading));
 
   const withDays = <Row>(rows: readonly Drafted<Row>[]): (Row & { dayType: DayType })[] =>

@@ -26,7 +26,7 @@ function startOf(cap: CapTerm, terms: readonly Term[]): number {
     .filter(({ days }) => days & cap.days)
     .at(-1);
   const follows =
-    cap.stage === 'after' && before ? (before.type === 'cap' ? lengthOf(before) : (before.until?.minutes ?? 0)) : 0;
+    cap.stage === 'after' && before ? (before.until?.minutes ?? (before.type === 'cap' ? lengthOf(before) : 0)) : 0;
   const from = cap.over?.minutes ?? follows;
   if (from < lengthOf(cap) || (cap.until && cap.until.minutes > from && !cap.length)) return 0;
   return cap.capSpan.kind === 'calendarDay' ? laterCapFrom('calendarDay', Math.floor(from / DAY_MINUTES) + 1) : from;
@@ -101,6 +101,16 @@ function checkRepeats(terms: readonly Term[], reading: Reading): void {
   }
 }
 
+/** A cap with an end needs a later one from there. One for stays of 「5日以上」 may hold from entry, or only from then. */
+function checkStages(caps: readonly CapTerm[], terms: readonly Term[], reading: Reading): void {
+  for (const cap of caps) {
+    const end = cap.length && cap.until && cap.until.minutes > cap.length.minutes ? cap.until.minutes : undefined;
+    const isUnfollowed = end !== undefined && !caps.some((other) => startOf(other, terms) === end);
+    const isByLengthOfStay = startOf(cap, terms) > 0 && cap.over?.text.includes('以上');
+    if (isUnfollowed || isByLengthOfStay) reading.unclear(cap.item.anchor.order, wordsOf(cap.item), COST.odd);
+  }
+}
+
 /** A table has no holes: where two sets of days have a cap for one span, the days left over should too. A sign may well have none for weekdays. */
 function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: number, reading: Reading): void {
   const hole = [...caps, ...nones].reduce((left, { days }) => left & ~days, everyDay);
@@ -118,6 +128,7 @@ function checkHoles(caps: readonly CapTerm[], nones: readonly Term[], everyDay: 
 export function readCaps(terms: readonly Term[], everyDay: number, reading: Reading): Drafted<CapRow>[] {
   const [caps, nones] = [termsOf(terms, 'cap'), termsOf(terms, 'noCap')];
   checkRepeats(terms, reading);
+  checkStages(caps, terms, reading);
   checkNones(
     nones,
     terms.filter(({ isCap, type }) => type === 'cap' || (isCap && type !== 'noCap')),

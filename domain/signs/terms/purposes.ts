@@ -154,7 +154,12 @@ export const PURPOSES = table<Setting, Purpose>([
     example: '1回 600円',
     apply: (setting) => {
       const { span, over, hours } = setting.price;
-      return when(span === 'visit' && !hours && (over ?? !runningRate(setting)), rate('stay'));
+      // After other prices, 一律 alone does not say how long the sum lasts.
+      const isOpenEnded =
+        over &&
+        !labelOf(setting.price.item, 'span')?.text.includes('回') &&
+        ladder(setting).earlier.some(({ yen }) => yen > 0);
+      return when(span === 'visit' && !hours && !isOpenEnded && (over ?? !runningRate(setting)), rate('stay'));
     },
   },
   {

@@ -55,6 +55,12 @@ export const LENGTH_PHRASES: Phrase[] = [
   ),
   phrase('no longer than', '30分を超えない', until('within'), `${LENGTH}を[超越]えない`),
   phrase(
+    'up to the nth day',
+    '3日目まで',
+    (text) => ({ kind: 'until', minutes: firstFigure(text) * DAY_MINUTES, wording: 'upTo' }),
+    '\\d日目まで',
+  ),
+  phrase(
     'the nth hour',
     '2時間目',
     (text) => ({ kind: 'until', minutes: 60, wording: firstFigure(text) === 1 ? 'first' : 'next' }),
@@ -132,14 +138,14 @@ export const LENGTH_PHRASES: Phrase[] = [
     '1回につき',
     { kind: 'span', span: 'visit' },
     `(?:入庫|駐車|利用)?1(?:回|入庫|駐車)(?:の(?:入庫|駐車|ご?利用))?${EACH}?|(?<=[円\\d]/)回`,
-    '時間(?:の?制限(?:なし|無し|はありません)|無制限)',
+    '一律|均一|時間(?:の?制限(?:なし|無し|はありません)|無制限)',
     english('per (?:visit|entry|use)'),
   ),
   phrase(
     'a night',
     '1泊',
     { kind: 'span', span: 'overnight' },
-    `1[泊晩]${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊ま?り|留め?置き?`,
+    `1(?:[泊晩]|夜(?!間))${EACH}?|(?<=[円\\d]/)泊|宿泊(?=料金|駐車|[:\\d(])|泊ま?り|留め?置き?`,
   ),
   phrase(
     'at first',

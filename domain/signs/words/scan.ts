@@ -55,7 +55,8 @@ export const PHRASES: Phrase[] = [
 const SCANNER = new RegExp(PHRASES.map(({ pattern }) => `(${pattern})`).join('|'), 'g');
 const PROSE = /^[※*]|^\(?注|は(?!じめ).|ます|ません|です/;
 
-const meaningOfMatch = (match: RegExpMatchArray): Meaning => PHRASES[match.indexOf(match[0], 1) - 1]?.read(match[0]) ?? UNKNOWN;
+const meaningOfMatch = (match: RegExpMatchArray): Meaning =>
+  PHRASES[match.indexOf(match[0], 1) - 1]?.read(match[0]) ?? UNKNOWN;
 
 /** Longer than any word that a line break could hide. */
 const BRIDGE = 12;
@@ -65,7 +66,9 @@ export function breaksMidPhrase(line: string, next: string): boolean {
   const tail = line.slice(-BRIDGE);
   const last = [...tail.matchAll(SCANNER)].at(-1);
   if (!last || meaningOfMatch(last).kind !== 'unknown' || (/\d$/.test(tail) && /^\d/.test(next))) return false;
-  const across = [...(tail + next.slice(0, BRIDGE)).matchAll(SCANNER)].find(({ 0: text, index }) => index < tail.length && index + text.length > tail.length);
+  const across = [...(tail + next.slice(0, BRIDGE)).matchAll(SCANNER)].find(
+    ({ 0: text, index }) => index < tail.length && index + text.length > tail.length,
+  );
   return across !== undefined && !['unknown', 'case'].includes(meaningOfMatch(across).kind);
 }
 
