@@ -75,7 +75,7 @@ test('a day and night tariff with weekday, holiday and night caps takes 13 taps'
   );
   assert.equal(
     table,
-    '30分 ¥200・最大¥1,500 1/6 全日 8:00〜20:00 30分 ¥200 全日 20:00〜8:00 60分 ¥100 ' +
+    '30分 ¥200・最大¥1,500ほか 1/6 全日 8:00〜20:00 30分 ¥200 全日 20:00〜8:00 60分 ¥100 ' +
       '平日 8:00〜20:00 最大¥1,500 土日祝 8:00〜20:00 最大¥1,000 全日 20:00〜8:00 最大¥400',
   );
   assert.equal(await app.page.evaluate('taps'), 13);

@@ -87,7 +87,7 @@ export function useSignDraft(read: TextLine[]): SignDraftState {
     answer(question, choice) {
       setAnswers([...answers, { question, choice }]);
       point(null);
-      const row = choice === null && blankRow(question);
+      const row = choice === null && blankRow(question, open, editor.reading.terms);
       if (row) editor.add(row, blankKey(question));
     },
     undo: last

@@ -22,7 +22,7 @@ import { DayPicker } from './DayPicker';
 import { type Binder, binder, FigureField, LaterField, LengthField, PAIR, TimeField } from './inputs';
 
 export const FREE_KINDS = [
-  ['deduct', '最初の分を差し引く'],
+  ['deduct', '無料時間を差し引く'],
   ['grace', '時間内の出庫だけ無料'],
 ] as const;
 const CHARGES = [

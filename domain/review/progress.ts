@@ -1,7 +1,10 @@
 /** How far the driver has come with a sign's draft, and what is then on screen. */
+import { lastsAllDay } from '@/domain/fees/periods';
 import { BLANK_PLAN } from '@/domain/fees/rules';
 import { LIMIT_KEY, type PlanForm, planToForm } from '@/domain/plans/form';
+import { gapsOf } from '@/domain/plans/offers';
 import { capRow, type NewRow, rateRow } from '@/domain/plans/rows';
+import type { KeyedTerm } from '@/domain/plans/terms';
 import type { LineRefs, RowSource, SignAnswers, SignDraft, SignQuestion } from '@/domain/signs/draft';
 
 /** A null `choice` settles the question in the table instead. */
@@ -27,11 +30,23 @@ export const keyOf = ({ id }: RowSource): string => `sign.${id}`;
 
 export const blankKey = ({ id }: SignQuestion): string => `question.${id}`;
 
-/** Hours that the sign does not give are the driver's to type, and are not taken for all day. */
-export function blankRow({ blank }: SignQuestion): NewRow | undefined {
+/**
+ * The row to complete for one of the `open` questions. Hours that the sign does not give are the driver's to type, and
+ * are not taken for all day. The last such rate begins with the hours that the table leaves, if those are one stretch.
+ */
+export function blankRow(
+  question: SignQuestion,
+  open: readonly SignQuestion[],
+  terms: readonly KeyedTerm[],
+): NewRow | undefined {
+  const { blank } = question;
   if (!blank) return undefined;
   if ('cap' in blank) return capRow(blank.cap);
-  return { ...rateRow(blank.period), needsHours: blank.period.startMin === undefined };
+  if (blank.period.startMin !== undefined) return rateRow(blank.period);
+  const isLast = !open.some((other) => other.id !== question.id && other.blank && 'period' in other.blank);
+  const [gap, ...more] = gapsOf(terms);
+  const left = isLast && gap && more.length === 0 && !lastsAllDay(gap) ? gap : undefined;
+  return { ...rateRow({ ...blank.period, ...left }), needsHours: true };
 }
 
 export const draftedForm = ({ plan, sources }: SignDraft): PlanForm =>

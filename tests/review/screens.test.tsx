@@ -209,6 +209,17 @@ test('a rate for 昼間 is not saved as all day', async () => {
   expect(phone.glance.stay.rules.periods[0]).toMatchObject({ startMin: 480, endMin: 1200, unitYen: 200 });
 });
 
+test('the rate for 夜間 begins with the hours that 昼間 leaves', async () => {
+  const phone = await scan(toLines(['昼間 30分 200円', '夜間 60分 100円']));
+  await tap('表に入力する');
+  type('開始', '8');
+  type('終了', '20');
+  await tap('表に入力する');
+  expect(screen.getByLabelText('開始').props.value).toBe('20:00');
+  await tap('この料金でここに駐車');
+  expect(phone.glance.stay.rules.periods[1]).toMatchObject({ startMin: 1200, endMin: 480, unitYen: 100 });
+});
+
 test('an empty reading leads to blank fields', async () => {
   await scan([]);
   expect(screen.getByText('料金を読み取れませんでした')).toBeTruthy();
