@@ -59,7 +59,9 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [{ group: ['@/actions/*', '@/storage/*'], message: 'Screens compose: go through a hook.' }],
-          paths: [{ name: '@/context/runtime', importNames: ['useRuntime'], message: 'Screens compose: go through a hook.' }],
+          paths: [
+            { name: '@/context/runtime', importNames: ['useRuntime'], message: 'Screens compose: go through a hook.' },
+          ],
         },
       ],
     },

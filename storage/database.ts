@@ -50,7 +50,7 @@ async function migrate(sql: Sql, events: DatabaseEvents): Promise<boolean> {
   return version > 0;
 }
 
-/** Damage can surface as any error, and a rollback's own error can hide it, so the file itself is examined. */
+/** Damage can show as any error, and a rollback's own error can hide it, so the file itself is examined. */
 const isDamaged = (sql: Sql): Promise<boolean> =>
   sql.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []).then(
     ([verdict]) => verdict?.quick_check !== 'ok',
@@ -78,16 +78,16 @@ export async function prepareDatabase(sql: Sql, events: DatabaseEvents): Promise
       return result;
     },
   };
-  const use: Database['use'] = (work) =>
+  const inTurn: Database['use'] = (work) =>
     queue(() => work(watched)).catch(async (error: unknown) => {
       if (!(await queue(() => isDamaged(sql)))) throw error;
       events.onDamaged();
       throw new DatabaseRefused('damaged');
     });
   return {
-    use,
+    use: inTurn,
     transaction: <Result>(work: (sql: Sql) => Promise<Result>) =>
-      use(async (connection) => {
+      inTurn(async (connection) => {
         let result!: Result;
         await connection.withTransactionAsync(async () => {
           result = await work(connection);

@@ -1,6 +1,7 @@
 import { DAY_MINUTES, jstMinute, MINUTE_MS, modulo } from '@/utils/jst';
 
-import { type CapBlocks, capBlocksOf } from './capBlocks';
+import { capBlocksOf } from './capBlocks';
+import { CapGauges } from './capGauges';
 import { isUndecidable } from './days';
 import type { Cap, Opening, RatePeriod, Tier } from './rules';
 import type { Stay } from './stay';
@@ -36,14 +37,7 @@ export interface Run {
   undecidable: boolean;
 }
 
-interface CapGauge {
-  blocks: CapBlocks;
-  /** The total at which the cap is used up; infinite while no block of it applies. */
-  ceiling: number;
-  /** The JST minute at which the block opens or closes. */
-  until: number;
-  undecidable: boolean;
-}
+const NO_TIER: Tier = { untilMinutes: 0, yen: 0 };
 
 /**
  * Walks a stay one run at a time; every figure that the app shows comes from this walk.
@@ -63,11 +57,7 @@ export class Meter {
   private readonly start: number;
   /** The discount's minutes, by which the tariff's own clock runs behind the stay's. */
   private readonly delay: number;
-  private gauges: CapGauge[];
-  private tightest: CapGauge | null = null;
-  private capsUntil = -Infinity;
-  private capsUndecidable = false;
-  private capChanges = 0;
+  private readonly caps: CapGauges;
   private tiersTaken = 0;
   private stayFeeTaken = false;
 
@@ -80,21 +70,13 @@ export class Meter {
     this.opening = opening ?? NO_OPENING;
     const { freeKind, freeMinutes } = this.opening;
     this.graceMinutes = freeKind === 'grace' ? freeMinutes : -1;
-    this.gauges = capBlocksOf(this.tariff, this.start).map((blocks) => ({
-      blocks,
-      ceiling: Infinity,
-      until: -Infinity,
-      undecidable: false,
-    }));
+    this.caps = new CapGauges(capBlocksOf(this.tariff, this.start));
     this.begin(this.delay + (freeKind === 'deduct' ? freeMinutes : 0), 0);
   }
 
   /** A meter that goes on from here by itself. */
   copy(): Meter {
-    const copy: Meter = Object.assign(Object.create(Meter.prototype), this);
-    copy.gauges = this.gauges.map((gauge) => ({ ...gauge }));
-    copy.tightest = this.tightest && copy.gauges[this.gauges.indexOf(this.tightest)]!;
-    return copy;
+    return Object.assign(Object.create(Meter.prototype), this, { caps: this.caps.copy() });
   }
 
   next(): Run {
@@ -128,8 +110,8 @@ export class Meter {
 
   private begin(offset: number, before: number): Run {
     const minute = this.start + offset;
-    if (minute >= this.capsUntil) this.enterBlocks(minute, before);
-    const { tightest } = this;
+    const { caps } = this;
+    if (minute >= caps.until) caps.moveTo(minute, before);
     const run: Run = {
       source: NO_TIER,
       offset,
@@ -140,10 +122,10 @@ export class Meter {
       dueAtStart: this.tariff.rules.rounding === 'up',
       before,
       yen: 0,
-      tightestCap: tightest && tightest.blocks.cap,
-      room: tightest ? tightest.ceiling - before : Infinity,
-      capChanges: this.capChanges,
-      undecidable: this.capsUndecidable,
+      tightestCap: caps.tightest,
+      room: caps.ceiling - before,
+      capChanges: caps.changes,
+      undecidable: caps.undecidable,
     };
     if (this.tiersTaken < this.opening.tiers.length) this.priceAsTier(run);
     else this.priceByPeriod(run, minute);
@@ -169,7 +151,7 @@ export class Meter {
     run.unitYen = unitMinutes === 'stay' ? this.takeStayFee(period, run.before) : unitYen;
     if (typeof unitMinutes === 'number') {
       run.unitMinutes = unitMinutes;
-      run.units = Math.ceil((Math.min(until, this.capsUntil) - minute) / unitMinutes);
+      run.units = Math.ceil((Math.min(until, this.caps.until) - minute) / unitMinutes);
     } else {
       run.unitMinutes =
         unitMinutes === 'stay' ? FOREVER_MINUTES : modulo(period.endMin - minute, DAY_MINUTES) || DAY_MINUTES;
@@ -209,37 +191,7 @@ export class Meter {
     }
     return end;
   }
-
-  /** The tightest cap can change only where a block opens or closes, so the caps are looked at only there. */
-  private enterBlocks(minute: number, total: number): void {
-    const { gauges } = this;
-    let tightest: CapGauge | null = null;
-    let until = Infinity;
-    let undecidable = false;
-    for (let index = 0; index < gauges.length; index++) {
-      const gauge = gauges[index]!;
-      if (minute >= gauge.until) this.enterBlock(gauge, minute, total);
-      if (gauge.until < until) until = gauge.until;
-      if (gauge.undecidable) undecidable = true;
-      if (gauge.ceiling < (tightest ? tightest.ceiling : Infinity)) tightest = gauge;
-    }
-    this.tightest = tightest;
-    this.capsUntil = until;
-    this.capsUndecidable = undecidable;
-  }
-
-  private enterBlock(gauge: CapGauge, minute: number, total: number): void {
-    const block = gauge.blocks.from(minute);
-    const inside = minute >= block.from;
-    const applies = inside && block.applies;
-    if (applies || gauge.ceiling !== Infinity) this.capChanges++;
-    gauge.ceiling = applies ? total + gauge.blocks.cap.amountYen : Infinity;
-    gauge.until = block.spent ? Infinity : inside ? block.to : block.from;
-    gauge.undecidable = inside && block.undecidable;
-  }
 }
-
-const NO_TIER: Tier = { untilMinutes: 0, yen: 0 };
 
 export const isTier = (source: Run['source']): source is Tier => 'untilMinutes' in source;
 
