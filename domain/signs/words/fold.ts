@@ -3,6 +3,9 @@ import { decide } from '../rules';
 import { PAIRS } from './pairs';
 import { is, isSilent, merge, type Token } from './tokens';
 
+/** Keeps the cost of a long run in step with its length. */
+const LONGEST_PHRASE = 40;
+
 /** A bracket that was opened inside a joined phrase closes inside it too. */
 const awaitsClose = ({ text }: Token): boolean => text.lastIndexOf('(') > text.lastIndexOf(')');
 
@@ -19,7 +22,8 @@ export function fold(tokens: readonly Token[]): Token[] {
       .slice(start + 1, -1)
       .map(({ text }) => text)
       .join('');
-    const meaning = left && decide(PAIRS, { left, between, right, next: spoken[count] });
+    const meaning =
+      left && left.text.length < LONGEST_PHRASE && decide(PAIRS, { left, between, right, next: spoken[count] });
     if (!meaning) return;
     done.push(merge(done.splice(start), meaning));
     joinBack();

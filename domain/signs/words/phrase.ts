@@ -1,6 +1,6 @@
 import type { Meaning } from './tokens';
 
-/** A way to say one thing. The pattern has no capturing group, and no unbounded repeat but that of one character. */
+/** A way to say one thing. The pattern has no unbounded repeat but that of one character. */
 export interface Phrase {
   name: string;
   /** Words that hold this phrase. */

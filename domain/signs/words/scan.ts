@@ -52,40 +52,63 @@ export const PHRASES: Phrase[] = [
   ...LEFTOVERS,
 ];
 
-const SCANNER = new RegExp(PHRASES.map(({ pattern }) => `(${pattern})`).join('|'), 'g');
+const PATTERNS = PHRASES.map(({ pattern }) => new RegExp(pattern, 'g'));
 const PROSE = /^[※*]|^\(?注|は(?!じめ).|ます|ません|です/;
 
-const meaningOfMatch = (match: RegExpMatchArray): Meaning =>
-  PHRASES[match.indexOf(match[0], 1) - 1]?.read(match[0]) ?? UNKNOWN;
+interface Found {
+  meaning: Meaning;
+  index: number;
+  end: number;
+}
+
+/** Each pattern searches ahead by itself, and again only once it has been passed. One pattern of them all is far slower. */
+function findPhrases(text: string): Found[] {
+  /** For each pattern its next match, or null once it has no more. */
+  const ahead: (RegExpExecArray | null | undefined)[] = [];
+  const matchesAt = (at: number, which: number, pattern: RegExp): boolean => {
+    let match = ahead[which];
+    if (match === undefined || (match && match.index < at)) {
+      pattern.lastIndex = at;
+      match = ahead[which] = pattern.exec(text);
+    }
+    return match?.index === at;
+  };
+  const found: Found[] = [];
+  for (let index = 0; index < text.length;) {
+    const which = PATTERNS.findIndex((pattern, nth) => matchesAt(index, nth, pattern));
+    const words = ahead[which]?.[0] || text.charAt(index);
+    found.push({ meaning: PHRASES[which]?.read(words) ?? UNKNOWN, index, end: index + words.length });
+    index += words.length;
+  }
+  return found;
+}
 
 /** Longer than any word that a line break could hide. */
-const BRIDGE = 12;
+const BRIDGE = 10;
 
 /** Whether a line ends in unknown letters that the start of the next makes a phrase of, as 最 and 大 are. */
 export function breaksMidPhrase(line: string, next: string): boolean {
   const tail = line.slice(-BRIDGE);
-  const last = [...tail.matchAll(SCANNER)].at(-1);
-  if (!last || meaningOfMatch(last).kind !== 'unknown' || (/\d$/.test(tail) && /^\d/.test(next))) return false;
-  const across = [...(tail + next.slice(0, BRIDGE)).matchAll(SCANNER)].find(
-    ({ 0: text, index }) => index < tail.length && index + text.length > tail.length,
+  if (findPhrases(tail).at(-1)?.meaning.kind !== 'unknown' || (/\d$/.test(tail) && /^\d/.test(next))) return false;
+  return findPhrases(tail + next.slice(0, BRIDGE)).some(
+    ({ meaning: { kind }, index, end }) =>
+      index < tail.length && end > tail.length && kind !== 'unknown' && kind !== 'case',
   );
-  return across !== undefined && !['unknown', 'case'].includes(meaningOfMatch(across).kind);
 }
 
 /** The phrases of a sentence whose first character has the place `sentence` in reading order. */
 export function scan(passage: Passage, sentence: number): Token[] {
   const prose = PROSE.test(passage.text);
-  return [...passage.text.matchAll(SCANNER)].map((match): Token => {
-    const { 0: text, index } = match;
-    const words = slice(passage, index, index + text.length);
-    const { piece, row, cell, x, spaced } = words.glyphs[0] as Glyph;
+  return findPhrases(passage.text).map(({ meaning, index, end }): Token => {
+    const words = slice(passage, index, end);
+    const { text, glyphs } = words;
+    const { piece, row, cell, x, spaced } = glyphs[0] as Glyph;
     return {
-      ...meaningOfMatch(match),
-      ...{ text, piece, row, cell, spaced, prose, pause: PAUSE.space, bracket: null },
-      written: writtenText(words.glyphs),
-      glyphs: words.glyphs,
+      ...meaning,
+      ...{ text, glyphs, piece, row, cell, spaced, prose, pause: PAUSE.space, bracket: null },
+      written: writtenText(glyphs),
       lines: linesOfPassage(words),
-      x: (x + (words.glyphs.at(-1) as Glyph).x) / 2,
+      x: (x + (glyphs.at(-1) as Glyph).x) / 2,
       order: sentence + index,
     };
   });
