@@ -11,7 +11,7 @@ import { spreadRoles } from './labels/roles';
 import type { Statement, Topic } from './sentences/topics';
 import { assemble, type Assembled } from './tariff/assemble';
 import { readCalendar } from './terms/calendar';
-import { chooseCases } from './terms/cases';
+import { chooseCases, splitDaysFromOccasions } from './terms/cases';
 import { chooseDiscount, toDiscount } from './terms/discounts';
 import { askLeftovers, blankFor } from './terms/leftovers';
 import { applyNotes } from './terms/notes';
@@ -72,7 +72,7 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
 
   const { items, benefit } = chooseDiscount(labelled, about(sign, 'offer'), reading);
   const { backdated, definitions } = applyNotes(notesOf(sign, stranded, items), items, reading);
-  const ranks = chooseCases(items, about(sign, 'exception'), reading);
+  const ranks = chooseCases(splitDaysFromOccasions(items), about(sign, 'exception'), reading);
   const held = askLeftovers([...ranks.keys()], reading);
   const calendar = readCalendar(held, reading);
   const openingHours = sign.statements.flatMap(({ tokens }) => all(tokens, 'openingHours'));

@@ -81,6 +81,15 @@ test('a cap whose price is damaged leaves its row to complete', () => {
   ]);
 });
 
+test('days that are listed with a special day keep their price whatever is answered', () => {
+  const sign = '30分 200円;24時間最大 1,000円;金曜日と祝前日は1,500円';
+  expect(settle(sign, 'どれでもない').plan.caps).toMatchObject([
+    { amountYen: 1000 },
+    { amountYen: 1500, dayType: ['fri'] },
+  ]);
+  expect(settle(sign, '祝前日').plan.caps).toMatchObject([{ amountYen: 1500, dayType: 'all' }]);
+});
+
 test('a case whose price the sign does not give has no amount, in the words of the sign', () => {
   const sign = '30分 200円;※イベント開催日は特別料金となります';
   expect(settle(sign, 'どれでもない').plan.hasUnsupported).toBe(false);

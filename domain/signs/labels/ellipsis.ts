@@ -139,14 +139,24 @@ function borrowSpan(item: Item, last: Item | undefined): void {
 
 /** In 「平日最大600円・休日最大800円（24時間）」 the bracket is for both. */
 function borrowFromNext(item: Item, next: Item | undefined): void {
-  if (!next || next.row !== item.row || !isCalledCap(item) || !isCalledCap(next) || isMeasured(item) || hasTime(item))
+  if (
+    !next ||
+    next.row.column !== item.row.column ||
+    !isCalledCap(item) ||
+    !isCalledCap(next) ||
+    isMeasured(item) ||
+    hasTime(item)
+  )
     return;
   if (!hasOwn(item, 'days') || !hasOwn(next, 'days')) return;
   inherit(
     item,
     next.labels.filter(
       ({ token, source }) =>
-        source === 'trailing' && token.bracket && (is(token, 'length', 'until', 'span', 'repeats') || isTime(token)),
+        source === 'trailing' &&
+        token.bracket &&
+        (is(token, 'length', 'until', 'span', 'repeats') || isTime(token)) &&
+        (next.row === item.row || token.row !== next.anchor.row),
     ),
   );
 }

@@ -56,14 +56,17 @@ function setBadgesAside(statements: readonly Statement[]): Statement[] {
   );
 }
 
-/** A lone lot at the head of the sign is only the car park's name. */
+/** A lone lot at the head of the sign, or a title such as 来館者駐車場, is only the car park's name. */
 function lotAsName(statements: readonly Statement[]): Statement[] {
-  const isLot = ({ tokens }: Statement): boolean => all(tokens, 'case').some(({ facet }) => facet === 'place');
+  const isLot = ({ text, tokens }: Statement): boolean =>
+    all(tokens, 'case').some(
+      ({ facet }) => facet === 'place' || (facet === 'visitor' && /[者様客]用?駐車場$/.test(text)),
+    );
   const [lot, another] = statements.filter((one) => isLot(one) && one.topic !== 'notice');
   const isTitle =
     lot &&
     !another &&
-    lot.tokens.length === 1 &&
+    lot.tokens.every(({ kind }) => kind === 'case') &&
     !statements.some(({ order, tokens }) => order < lot.order && hasAnchor(tokens));
   return statements.map((one) => (isTitle && one === lot && CAR_PARK.test(one.text) ? { ...one, topic: 'name' } : one));
 }

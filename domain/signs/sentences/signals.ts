@@ -67,7 +67,9 @@ export function isUnreadCondition(clause: Clause): boolean {
 
 export function givesOpeningHours(clause: Clause): boolean {
   const { text, tokens } = clause;
-  const isConditional = find(tokens, 'repeats') ?? (changesFee(clause) || /場合|限[りる定]|料金/.test(text));
+  const isConditional =
+    find(tokens, 'repeats', 'span', 'until') ??
+    (changesFee(clause) || (is(tokens[0], 'case') && /^\W?入/.test(text)) || /場合|限[りる定]|料金/.test(text));
   return words.OPENING_HOURS.test(text) && /\d(?::\d|時)|のみ営業/.test(text) && !isConditional;
 }
 

@@ -35,13 +35,13 @@ function placeSaturday(labels: readonly Days[], masks: Map<Days, number>, readin
   for (const token of joined) masks.set(token, (masks.get(token) ?? 0) | SATURDAY);
 }
 
-/** Whether holidays are set apart. Where a sign names Sundays and not holidays, the driver is asked. */
+/** Whether holidays are set apart. Where a sign says 土日, or 平日 and Sundays, with no word of them, the driver is asked. */
 function placeHolidays(labels: readonly Days[], masks: Map<Days, number>, reading: Reading): boolean {
   if (labels.some(({ days, text }) => days & HOLIDAY || /祝.*除/.test(text))) return true;
   const named = [...masks.values()].reduce((sum, mask) => sum | mask, 0);
   const saysWeekdays = labels.some(({ text }) => /平日|weekday/.test(text));
   if (named === WEEK && !saysWeekdays) return false;
-  const sundays = labels.filter(({ days }) => days & SUNDAY);
+  const sundays = labels.filter(({ days }) => days & SUNDAY && (saysWeekdays || days === (SATURDAY | SUNDAY)));
   if (sundays.length === 0) return saysWeekdays || named === MON_TO_FRI || named === MON_TO_SAT;
   const withSundays = reading.ask(
     { id: 'holidays', about: sundays, text: (quoted) => `祝日は、${quoted}に入りますか？` },

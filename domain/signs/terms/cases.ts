@@ -2,7 +2,7 @@
 import { isCalledCap, isFree, isMeasured, type Item, labelOf, tokensOf } from '../labels/items';
 import type { Statement } from '../sentences/topics';
 import type { Option, Reading, Sourced } from '../weighing/reading';
-import { all, type Facet, type Token } from '../words/tokens';
+import { all, type Facet, type Token, writtenAs } from '../words/tokens';
 
 /** One answer for one facet. */
 interface Case {
@@ -77,6 +77,17 @@ const isScoped = (item: Item): boolean =>
 const isWholeRate = (item: Item): boolean =>
   !isCalledCap(item) && !isScoped(item) && !labelOf(item, 'until') && !(isFree(item) && isMeasured(item));
 const isWholeCap = (item: Item): boolean => isCalledCap(item) && !isScoped(item);
+
+/** 「土日祝・特定日」 is a price for either, and so two prices. */
+export function splitDaysFromOccasions(items: readonly Item[]): Item[] {
+  return items.flatMap((item) => {
+    const [days, occasion] = [labelOf(item, 'days'), casesOf(item).find(({ facet }) => facet === 'occasion')];
+    if (!days || !occasion || days.sense === 'except') return [item];
+    const between = writtenAs([days, occasion]).replace(days.written, '').replace(occasion.written, '');
+    if (!/^ ?(?:[・、,と]|および|及び) ?$/.test(between)) return [item];
+    return [occasion, days].map((left) => ({ ...item, labels: item.labels.filter(({ token }) => token !== left) }));
+  });
+}
 
 /** The prices that hold for the driver, each with how many of its cases were chosen. */
 export function chooseCases(

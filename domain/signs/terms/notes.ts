@@ -2,7 +2,18 @@
 import { isDaily, type Item, labelOf } from '../labels/items';
 import { decide, table, when } from '../rules';
 import { COST, type Reading } from '../weighing/reading';
-import { all, find, holdsEverywhere, is, type Kind, meaningOf, saysCap, slotOf, type Token } from '../words/tokens';
+import {
+  all,
+  find,
+  holdsEverywhere,
+  is,
+  type Kind,
+  meaningOf,
+  PAUSE,
+  saysCap,
+  slotOf,
+  type Token,
+} from '../words/tokens';
 import { EVERY_DAY } from '../words/week';
 import { printedHours } from './dayparts';
 import { blankFor } from './leftovers';
@@ -49,6 +60,8 @@ export const NOTES = table<Note, Effect>([
       )
         return undefined;
       const days = find(note.tokens, 'days');
+      // 「繰り返しは平日のみ」 narrows the repeating, and not the cap.
+      if (days && days.order > (repeats[0]?.order ?? 0) && days.pause < PAUSE.comma) return undefined;
       if (days?.sense === 'plain')
         return giveTo(
           repeats,

@@ -1,8 +1,8 @@
 /** Times of day. */
-import { DAY_MINUTES } from '@/utils/jst';
+import { DAY_MINUTES, modulo } from '@/utils/jst';
 
 import { anyOf, english, type Phrase, phrase } from './phrase';
-import type { Daypart, Hours } from './tokens';
+import type { Daypart, Hours, Meaning } from './tokens';
 
 const AHEAD = '(?:翌日?の?|当日)?(?:午前|午後|早朝|深夜|夕方|朝|昼|夜|[ap]\\.?m\\.? ?)?';
 const BEHIND = '(?: ?[ap]\\.?m\\.?(?![a-z]| ?\\d\\d?:\\d\\d[~-]))';
@@ -42,7 +42,7 @@ function readHours(text: string): Hours | null {
 }
 
 const OPENING = anyOf(
-  '(?:営業|ご?利用|開場|開放|供用|開門|開館|開園|入出庫|入出場|入庫|入場|出庫|出場|受付|駐車)(?:可能|できる)?時間帯?',
+  '(?:営業|ご?利用|開場|開放|供用|開門|開館|開園|入出庫|入出場|入庫|入場|出庫|出場|受付|駐車(?=可能))(?:可能|できる)?時間帯?',
   '(?:入出庫|入出場|入庫|入場|出庫|出場)(?:可能|のみ)?',
   '営業|(?<![ぁ-龠])利用',
   english('open|hours'),
@@ -51,15 +51,27 @@ const ONLY_HOURS = new RegExp(HOURS);
 const MIDNIGHT = '(?:深夜|夜|午前)?(?:24(?:時(?!間)|:00)|23(?:時59分|:59)|(?<!\\d)0?0(?:時|:00))';
 const CUT_OFF = '(?:切り?替わ?[えりる]?|リセット|締め?|区切り|更新|加算)';
 
+const ENTRY: Meaning = { kind: 'case', facet: 'occasion', usual: false };
+/** Hours of entry that are no longer than this are an early bird's condition, and not the gate's. */
+const SHORTEST_OPENING = 6 * 60;
+
 const daypart = (part: Daypart, example: string, ...patterns: string[]): Phrase =>
   phrase(`the part of the day called ${part}`, example, { kind: 'daypart', part }, ...patterns);
 
 export const CLOCK_PHRASES: Phrase[] = [
   phrase(
+    'hours of entry that a price turns on',
+    '6:00~9:00に入庫',
+    ENTRY,
+    `(?:${HOURS}|${CLOCK}(?:まで|以降|以前))[にの]ご?入[庫場](?!は|不可|でき)(?:した|された|の)?(?:場合|車両?)?`,
+  ),
+  phrase(
     'opening hours',
     '営業時間 8:00~21:00',
     (text) => {
       const hours = readHours(ONLY_HOURS.exec(text)?.[0] ?? '');
+      if (hours && /^入[庫場]/.test(text) && modulo(hours.endMin - hours.startMin - 1, DAY_MINUTES) < SHORTEST_OPENING)
+        return ENTRY;
       return hours && { kind: 'openingHours', ...hours };
     },
     `${OPENING}(?:は、?|:| )?${HOURS}(?![にの]入[庫場]|[にの]出[庫場])`,

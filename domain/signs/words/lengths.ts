@@ -18,7 +18,7 @@ export function readLength(text: string): number {
 
 const FIRST = '(?:最初|はじめ|初め|始め|初回|当初)の?';
 const EXCEEDS =
-  '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し?ます|し|後|分)?|超)';
+  '(?:を?(?:超え|越え|こえ|過ぎ|すぎ|超過|経過)(?:し?た(?:部?分|時間|後|ら)?|する(?:部?分)?|る(?:部?分|時間)?|し?て|し?ます|し|後|分)?|超)';
 const LEAVING = '(?:の|に|で|での)?ご?(?:出庫|出場|退場|出車|精算)';
 
 const until =
@@ -124,7 +124,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     '毎時',
     (text) => ({ kind: 'length', minutes: 60, each: text.startsWith('毎') }),
     '毎時間?|(?<=[円\\d]/)(?:時間|時|h(?:our|r)?(?![a-z]))',
-    english('per hour|hourly(?= ?[¥\\d])'),
+    english('(?:per|an) hour|hourly(?= ?[¥\\d])'),
   ),
   phrase(
     'a day, which may be a date or 24 hours',
@@ -158,7 +158,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'afterwards',
     'それ以降',
     { kind: 'stage', stage: 'after' },
-    '(?:それ|これ)?(?:以降|以後)|その後|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分?)|超過(?:後|分|時間?|料金)?|(?:その)?[超越]え[るた](?:時間|部?分)|その[超越]える|追加料金|延長(?:料金)?',
+    '(?:それ|これ)?(?:以降|以後)|その後|そこから先|そのあと|それ以上|(?:それ|これ)を[超越]え(?:ると|た分|る分?)|超過(?:後|分|時間?|料金)?|(?:その)?[超越]え[るた](?:時間|部?分)|その[超越]える|追加料金|延長(?:料金)?',
     english('thereafter|(?:each )?additional|after that|then'),
   ),
 ];
