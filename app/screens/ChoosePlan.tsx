@@ -68,10 +68,8 @@ export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
   const plans = usePlanList();
   const attach = useAttachPlan(sessionId);
   const exit = usePlanningExit();
-  // Nothing typed is at stake, so the screen leaves at once; a failed write still gets its dialog.
-  const choose = (planId: string | null): void => {
-    void attach(planId);
-    exit.leave();
+  const choose = async (planId: string | null): Promise<void> => {
+    if (!exit.hasLeft() && (await attach(planId))) exit.leave();
   };
   return (
     <PageFrame title="料金を設定">
