@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,19 +9,22 @@ import { AdBanner } from '@/components/shell/AdBanner';
 import { Tile } from '@/components/ui/Tile';
 import { Txt } from '@/components/ui/Txt';
 import { APP_NAME } from '@/constants/wording';
-import { useFixInHand } from '@/hooks/useFixInHand';
+import { useHomeRecord, useScanFromHome } from '@/hooks/useHome';
 import { useRoutes } from '@/hooks/useRoutes';
-import { useActiveRecord } from '@/hooks/useSessionRecord';
+
+/** A running stay takes its room. */
+function Headline(): ReactElement | null {
+  return useHomeRecord() ? null : (
+    <Txt size="headline" heavy>
+      {'とめた場所も、\nいまの料金も。'}
+    </Txt>
+  );
+}
 
 export function ParkHere(): ReactElement {
-  useFixInHand();
   const routes = useRoutes();
+  const scan = useScanFromHome();
   const { top } = useSafeAreaInsets();
-  const latest = useActiveRecord();
-  // Active session covers Home at Park, so Home's card is redrawn behind it. End uncovers Home, so that cannot wait.
-  const deferred = useDeferredValue(latest);
-  const active = latest && deferred;
-  const attach = latest?.plan === null;
   return (
     <View className="flex-1 bg-page">
       <View style={{ height: top }} className="bg-header" />
@@ -31,21 +34,13 @@ export function ParkHere(): ReactElement {
           <Txt role="heading" heavy tone="on-header">
             {APP_NAME}
           </Txt>
-          {!active && (
-            <Txt size="headline" heavy>
-              {'とめた場所も、\nいまの料金も。'}
-            </Txt>
-          )}
+          <Headline />
         </View>
         <View className="-mt-14 gap-4 px-4 pb-2">
-          <ParkCard active={active} />
+          <ParkCard />
           <JustEnded />
           <View className="flex-row">
-            <Tile
-              icon="scan"
-              label="看板を読み取る"
-              onPress={() => routes.navigate('Capture', { purpose: 'sign', attach })}
-            />
+            <Tile icon="scan" label="看板を読み取る" onPress={scan} />
             <Tile
               icon="pricetags"
               label="プランを見る"

@@ -12,6 +12,8 @@ import { PARK_HERE } from '@/constants/wording';
 import { describeNoAmount } from '@/domain/fees/describe';
 import type { SessionRecord } from '@/domain/sessions';
 import { describeSpot } from '@/domain/spot';
+import { useFixInHand } from '@/hooks/useFixInHand';
+import { useHomeRecord } from '@/hooks/useHome';
 import { usePark } from '@/hooks/usePark';
 import { useRoutes } from '@/hooks/useRoutes';
 import { useRunningFee } from '@/hooks/useRunningFee';
@@ -52,7 +54,9 @@ function Parked({ record }: { record: SessionRecord }): ReactElement {
 }
 
 /** Home's card: the one big button, or the stay under way in short. */
-export function ParkCard({ active }: { active: SessionRecord | null }): ReactElement {
+export function ParkCard(): ReactElement {
+  useFixInHand();
+  const active = useHomeRecord();
   const routes = useRoutes();
   const park = usePark();
   const parkHere = async (): Promise<void> => {
