@@ -7,7 +7,7 @@ import { drawGrid, expandCase, toLines } from './cases';
 import { scoreDraft } from './score';
 
 test.each([
-  ...['signs', 'signs-hard', 'blind-signs'].flatMap((set) => readCases(`${set}.jsonl`)),
+  ...['signs', 'signs-hard', 'blind-signs', 'unseen-signs'].flatMap((set) => readCases(`${set}.jsonl`)),
   ...['signs-tuning', 'signs-held-out'].flatMap((set) => readCases(`${set}.jsonl`)).map((one) => expandCase(one)),
 ])('$id', (sign) => {
   expect(scoreDraft(sign.expect, readSign(sign.lines))).toBe('right');

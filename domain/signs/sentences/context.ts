@@ -29,7 +29,8 @@ function setGlossesAside(statements: readonly Statement[]): Statement[] {
 
 const LONGEST_LABEL = 8;
 /** What is left of a figure, a range or a day's name. */
-const DAMAGED_LABEL = /^[\d,:一二三四五六七八九十百千]+$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
+const DAMAGED_LABEL =
+  /^[\d,:一二三四五六七八九十百千]+$|(?<![第o.\d-])\d$|~|^(?=.{1,4}$)(?!.*[町駅店区市橋通前]$).*[月金土日祝平昼夜]/;
 
 /** Unknown words may be a label where they stand in a row of the tariff, or alone between its prices. */
 function keepPossibleLabels(statements: readonly Statement[]): Statement[] {

@@ -68,7 +68,10 @@ export class Dayparts {
   /** Undefined for a price that holds whenever no other does, and null where the sign does not say. */
   hoursOf(item: Item): Hours | undefined | null {
     const [part, printed] = [labelOf(item, 'daypart')?.part, printedHours(item)];
-    if (part && printed && !fits(part, printed)) {
+    const figures = all(tokensOf(item), 'hours')
+      .filter(({ spelt }) => !spelt)
+      .at(-1);
+    if (part && figures && !(fits(part, figures) && (printed || part !== 'day'))) {
       const text = (quoted: string): string => `${quoted}の時間帯は、看板と合っていますか？`;
       this.reading.confirm({ id: `hours-${item.anchor.order}`, about: wordsOf(item), text }, COST.impossible);
     }

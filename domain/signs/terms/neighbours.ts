@@ -37,7 +37,7 @@ export function opensLadder(price: Price, later: readonly Price[]): boolean {
   if (!next || price.length?.each || follows(price) || !sharesHours(price, next)) return false;
   if (follows(next)) return next.yen > 0 && (!next.over || next.over.minutes === minutesOf(price));
   const growth = minutesOf(next) / minutesOf(price);
-  const isTable = growth > 1 && growth <= TIER_GROWTH && next.yen > price.yen;
+  const isTable = next.until?.wording !== 'first' && growth > 1 && growth <= TIER_GROWTH && next.yen > price.yen;
   return isTable && (next.until !== undefined || opensLadder(next, later.slice(1)));
 }
 

@@ -61,6 +61,12 @@ export const REPEAT_PHRASES: Phrase[] = [
 ];
 
 export const MONEY_PHRASES: Phrase[] = [
+  phrase(
+    'a sum that is never exceeded',
+    '900円を超えるときは900円',
+    { kind: 'role', role: 'cap' },
+    `(${AMOUNT})円を[超越]え[るた](?:とき|場合)は、?(?=\\1円)`,
+  ),
   phrase('a sum off', '600円引き', price('off'), `${YEN}分?を?(?:割引き?|値?引き?|サービス|off|オフ)`),
   phrase('a price', '1,200円', price('plain'), YEN),
   phrase(
