@@ -10,6 +10,7 @@ import { spreadScopes } from './labels/reaches';
 import { spreadRoles } from './labels/roles';
 import type { Statement, Topic } from './sentences/topics';
 import { assemble, type Assembled } from './tariff/assemble';
+import { checkExample } from './tariff/examples';
 import { readCalendar } from './terms/calendar';
 import { chooseCases, splitDaysFromOccasions } from './terms/cases';
 import { chooseDiscount, toDiscount } from './terms/discounts';
@@ -29,6 +30,9 @@ export interface Sign {
 export interface Interpretation extends Assembled {
   discount: Discount;
 }
+
+/** Each takes a walk through the fee engine. */
+const MOST_EXAMPLES = 3;
 
 export const about = ({ statements }: Pick<Sign, 'statements'>, topic: Topic): Statement[] =>
   statements.filter((one) => one.topic === topic);
@@ -84,6 +88,7 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
     reading.remark('営業時間の外も、同じ料金がかかるものとして計算します。', openingHours);
   }
   askHoles(sign, reading);
+  for (const example of about(sign, 'example').slice(0, MOST_EXAMPLES)) checkExample(example, assembled.rules, reading);
   for (const statement of about(sign, 'unclear'))
     reading.unclear(statement.order, [statement], 0, blankFor(statement.tokens));
   for (const statement of about(sign, 'unsupported')) reading.refuse([statement]);

@@ -28,6 +28,9 @@ interface Reach {
 /** `likely` and `unlikely` yield to the tariff's own sense, and `open` is a tie. */
 type Verdict = 'yes' | 'likely' | 'open' | 'unlikely' | 'no';
 
+/** A cap this short could well be for one band of hours alone. */
+const SHORT_CAP = 6 * 60;
+
 const isHeading = ({ labels }: Scope): boolean => labels.some(({ source }) => source === 'heading');
 const bracketOf = (scope: Scope): string | undefined => tokensIn(scope)[0]?.bracket?.shape;
 const holdsAlone = (scope: Scope): boolean => all(tokensIn(scope), 'days').some(({ sense }) => sense !== 'plain');
@@ -59,15 +62,16 @@ export const REACHES = table<Reach, Verdict>([
     apply: ({ scope }) => when(tokensIn(scope).slice(-1).some(holdsEverywhere) || scope.family === 'purchase', 'no'),
   },
   {
-    name: 'hours do not reach a price that has a long span of its own, unless it stands between two bands',
+    name: 'hours do not reach a price that has a long span of its own, unless that is short and stands among them',
     example: '8:00~20:00 30分 200円;20:00~8:00 60分 100円;24時間最大 900円',
     apply: (reach) => {
       const { scope, item } = reach;
       if (scope.family !== 'time' || isPlainlyRate(item) || !isMeasured(item) || labelOf(item, 'stage', 'over'))
         return undefined;
-      const isBetween =
-        (sharesSentence(reach) || isHeading(scope)) && laterInRound(scope).some(({ head }) => isPlainlyRate(head));
-      return isBetween && lengthOf(item) < DAY_MINUTES ? 'open' : 'no';
+      const isBetween = laterInRound(scope).some(({ head }) => isPlainlyRate(head));
+      const isClose = item.anchor.bracket ? lengthOf(item) <= SHORT_CAP : item.pause < PAUSE.comma;
+      const isBeside = sharesSentence(reach) && isClose && isPlainlyRate(scope.head);
+      return (isBetween || isBeside) && lengthOf(item) < DAY_MINUTES ? 'open' : 'no';
     },
   },
   {

@@ -70,14 +70,15 @@ function centredGroups(labels: readonly Split[], bodies: readonly Split[], start
   return groups;
 }
 
-const pricedPieces = ({ body }: Split): number => new Set(body.filter(isAnchor).map(({ piece }) => piece)).size;
-/** One piece of writing under a row of several priced cells. */
-const runsAcross = (split: Split, head: Split): boolean =>
-  pricedPieces(head) > 1 && new Set(split.body.map(({ piece }) => piece)).size === 1;
+const piecesIn = (tokens: readonly Token[]): number => new Set(tokens.map(({ piece }) => piece)).size;
+/** One piece of writing under a row of several prices or, at the foot of the table, of several cells. */
+const runsAcross = (split: Split, head: Split, isPastLastLabel: boolean): boolean =>
+  piecesIn(split.body) === 1 && piecesIn(isPastLastLabel ? head.body : head.body.filter(isAnchor)) > 1;
 
 /** For each label the rows from its own down to the next label, as far as they line up with its own. */
 function topGroups(run: readonly Split[]): Split[][] {
   const groups: Split[][] = [];
+  const lastLabelled = run.filter(({ label }) => label.length > 0).at(-1);
   for (const split of run) {
     const group = groups.at(-1);
     const x = split.body[0]?.piece.place?.x ?? 0;
@@ -85,7 +86,7 @@ function topGroups(run: readonly Split[]): Split[][] {
     else if (
       group?.[0] &&
       split.body.some(isAnchor) &&
-      !runsAcross(split, group[0]) &&
+      !runsAcross(split, group[0], group[0] === lastLabelled) &&
       x > leftEdge(group[0].body) &&
       x < rightEdge(group[0].body)
     )

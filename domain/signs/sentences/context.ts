@@ -48,6 +48,17 @@ function keepPossibleLabels(statements: readonly Statement[]): Statement[] {
   return statements.map((one) => (one.topic === 'other' && isLabel(one) ? { ...one, topic: 'tariff' } : one));
 }
 
+/** 「曜日により異なります」 says nothing new on a sign that gives the prices by day. */
+function setPointersAside(statements: readonly Statement[]): Statement[] {
+  const tariff = statements.flatMap(({ topic, tokens }) => (topic === 'tariff' ? tokens : []));
+  const varies = (kind: 'days' | 'hours'): boolean => new Set(all(tariff, kind).map(meaningOf)).size > 1;
+  const isPointer = ({ text, tokens }: Statement): boolean =>
+    /料金は、?(?:曜日|時間帯|曜日・時間帯)(?:により|によって)異なります/.test(text) &&
+    !find(tokens, 'case', 'days') &&
+    varies(text.includes('曜日') ? 'days' : 'hours');
+  return statements.map((one) => (one.topic === 'unclear' && isPointer(one) ? { ...one, topic: 'notice' } : one));
+}
+
 /** A 「24h」 beside the name says that the car park never shuts. */
 function setBadgesAside(statements: readonly Statement[]): Statement[] {
   const nameRows = new Set(statements.filter(({ topic }) => topic === 'name').map(({ row }) => row));
@@ -95,7 +106,7 @@ function namesAsLots(statements: readonly Statement[]): Statement[] {
 }
 
 export const inContext = (statements: Statement[]): Statement[] =>
-  [setGlossesAside, lotAsName, setBadgesAside, namesAsLots, keepPossibleLabels].reduce(
+  [setGlossesAside, lotAsName, setBadgesAside, setPointersAside, namesAsLots, keepPossibleLabels].reduce(
     (done, pass) => pass(done),
     statements,
   );

@@ -24,7 +24,6 @@ const narrowsCap = (token: Token): boolean =>
   token.kind === 'noCap' || (is(token, 'repeats') ? !token.repeats : isProviso([token]));
 
 export function isSmallPrint({ text, tokens }: Clause): boolean {
-  if (words.WORKED_EXAMPLE.test(text)) return true;
   if (find(tokens, 'price')) return false;
   return (
     words.WHERE_NO_CAP.test(text) ||
@@ -91,7 +90,11 @@ export function isNote({ text, tokens, besidePrice }: Subject): boolean {
   if (find(tokens, 'backdated')) return true;
   const isSentence = /は|ます|です|[昼夜間]=/.test(text);
   if (besidePrice) return isProviso(tokens) && Boolean(find(tokens, 'every') ?? (saysCap(tokens) && isSentence));
-  if (isSentence || (isProviso(tokens) && /^[※*]|^\(?注/.test(text))) return true;
+  const defines =
+    all(tokens, 'daypart').length > 1 &&
+    find(tokens, 'hours') &&
+    tokens.every(({ bracket }) => bracket === tokens[0]?.bracket && bracket);
+  if (isSentence || defines || (isProviso(tokens) && /^[※*]|^\(?注/.test(text))) return true;
   return find(tokens, 'repeats') !== undefined && !saysCap(tokens) && tokens.every(({ bracket }) => !bracket);
 }
 

@@ -3,7 +3,7 @@ import { type Rule, table, when } from '../rules';
 import { find, hasAnchor } from '../words/tokens';
 import type { Clause } from './clauses';
 import * as signals from './signals';
-import { DISCOUNTS, POLITE, SURCHARGES } from './subjects';
+import { DISCOUNTS, POLITE, SURCHARGES, WORKED_EXAMPLE } from './subjects';
 
 export type Topic =
   /** Prices and their labels. */
@@ -12,6 +12,8 @@ export type Topic =
   | 'note'
   /** The longest stay allowed. */
   | 'limit'
+  /** The fee for some stay, worked out. */
+  | 'example'
   /** A discount with no size. */
   | 'offer'
   /** A case whose price is not given. */
@@ -40,7 +42,12 @@ const sortsAs =
 
 export const TOPICS = table<signals.Subject, Topic>([
   {
-    name: 'a worked example, or other standard small print',
+    name: 'a worked example',
+    example: '30分 200円;(例)2時間で800円',
+    apply: sortsAs('example', ({ text }) => WORKED_EXAMPLE.test(text)),
+  },
+  {
+    name: 'standard small print',
     example: '30分 200円;料金は予告なく変更する場合があります',
     apply: sortsAs('notice', signals.isSmallPrint),
   },

@@ -95,8 +95,14 @@ class Climb {
 
   private addRate(rate: Term<'rate'>): void {
     const from = rate.over?.minutes ?? (rate.stage === 'after' ? this.rateEnd : 0);
+    const before = this.rates.at(-1);
+    // A later fee for each date either says the first again, or turns on dates, which no length from entry can stand for.
+    if (from > 0 && rate.unit === 'window' && !rate.hours) {
+      if (before?.unit !== rate.unit || before.yen !== rate.yen) this.reading.refuse(wordsOf(rate.item));
+      return;
+    }
     if (!this.joinsOn(rate, from)) this.object(rate);
-    this.rates.push({ ...rate, fromMinutes: from > this.reached && this.rates.length > 0 ? from : 0 });
+    this.rates.push({ ...rate, fromMinutes: from > this.reached && before ? from : 0 });
     this.rateEnd = rate.until && rate.length ? rate.until.minutes : 0;
   }
 

@@ -45,8 +45,11 @@ export function opensLadder(price: Price, later: readonly Price[]): boolean {
 export function endsRate(setting: Setting): boolean {
   const { over, yen } = setting.price;
   const { earlier, later } = ladder(setting);
-  const [running, ...others] = earlier.filter((other) => other.yen > 0);
-  if (!over || !running?.length || others.length > 0 || later.some(follows)) return false;
-  const free = Math.max(0, ...earlier.filter((other) => other.yen === 0).map(minutesOf));
-  return costAt(running, over.minutes - free + 1) >= yen && costAt(running, over.minutes - free) <= yen + running.yen;
+  const paid = earlier.filter((other) => other.yen > 0);
+  const [running, first, ...others] = [...paid].reverse();
+  if (!over || !running?.length || (first && !follows(running)) || others.length > 0 || later.some(follows))
+    return false;
+  const start = Math.max(0, ...earlier.filter((other) => other !== running).map(minutesOf));
+  const owedAt = (minutes: number): number => (first?.yen ?? 0) + costAt(running, minutes - start);
+  return owedAt(over.minutes + 1) >= yen && owedAt(over.minutes) <= yen + running.yen;
 }

@@ -45,7 +45,7 @@ export const LENGTH_PHRASES: Phrase[] = [
       const minutes = (firstFigure(text.replace('翌', '2')) - 1) * (text.includes('日') ? DAY_MINUTES : 60);
       return { kind: 'over', minutes, excess: true };
     },
-    `(?:\\d\\d?(?:日|時間)目|翌日)(?:\\(${LENGTH}(?:超|以降|経過後)?\\))?(?:以降|以後|から|より)`,
+    `(?:\\d\\d?(?:日|時間)目|翌日)(?:\\(${LENGTH}(?:超|以降|経過後)?\\))?(?:以降|以後|から|より|(?<!1日目)[~-](?!\\d日))`,
   ),
   phrase(
     'the first hour, in English',
@@ -151,7 +151,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'at first',
     '初回',
     { kind: 'stage', stage: 'first' },
-    `${FIRST}|初乗り|初日|1日目(?:(?:[~-]|から)\\d日目(?:まで)?)?`,
+    `${FIRST}|初乗り|初日|(?:1(?:日目)?(?:[~-]|から)\\d日目(?:まで)?|1日目)`,
   ),
   phrase('next', '次の', { kind: 'stage', stage: 'next' }, '次の', english('next')),
   phrase(
