@@ -38,6 +38,7 @@ const REWRITES: [RegExp, Replacement][] = [
     (found) => (/\d/.test(found) ? asDigits(found) : found),
   ],
   [/(?<![A-Za-z])[lI][Oo]*(?= ?[円分時])|(?<=\d ?: ?)[Oo]{2}|(?<=\d)\|(?=\d)|\|(?=\d0円)/g, asDigits],
+  [/JPY ?(?=\d[\d,]*(?![\d,]* ?(?:円|JPY)))(?<!\d ?JPY ?)/g, '¥'],
   [/[A-Z]+/g, (found) => found.toLowerCase()],
   [/(?<=\d) ?[:;] ?(?=\d\d)/g, ':'],
   [/(?<=\d) ?[,.、] ?(?=\d{3} ?円)|(?<=¥ ?\d{1,2}) ?[,.] ?(?=\d{3}(?!\d))/g, ','],

@@ -86,8 +86,16 @@ export function attachLabels(
   const loose = chunks.filter((chunk) => !(chunk.tie && give(chunk, chunk.tie)));
   const styles = new Map<string, LabelChunk[]>();
   for (const chunk of loose) styles.set(styleKey(chunk), [...(styles.get(styleKey(chunk)) ?? []), chunk]);
+  const endsInHeading = loose.some(
+    ({ alone, after, tokens }) =>
+      alone &&
+      after < 0 &&
+      tokens[0]?.bracket?.shape === 'square' &&
+      find(tokens, 'days', 'hours') &&
+      !isProviso(tokens),
+  );
   const sides = new Map(
-    [...styles].map(([key, members]) => [key, chooseSide(key, { chunks: members, items }, reading)]),
+    [...styles].map(([key, members]) => [key, chooseSide(key, { chunks: members, items, endsInHeading }, reading)]),
   );
 
   const stranded: Token[][] = [];

@@ -46,6 +46,9 @@ const sharesSentence = ({ scope, item }: Reach): boolean =>
   (isCell(item) ||
     scope.followers.slice(0, scope.followers.indexOf(item) + 1).every(({ pause }) => pause < PAUSE.stop));
 
+const hasOwnRow = ({ scope, item }: Reach): boolean =>
+  scope.round.every((other) => other === scope || other.head.row !== item.row);
+
 const isRung = (item: Item): boolean =>
   isPlainlyRate(item) || (!isCalledCap(item) && labelOf(item, 'length', 'until', 'over', 'stage') !== undefined);
 
@@ -69,7 +72,8 @@ export const REACHES = table<Reach, Verdict>([
       if (scope.family !== 'time' || isPlainlyRate(item) || !isMeasured(item) || labelOf(item, 'stage', 'over'))
         return undefined;
       const isBetween = laterInRound(scope).some(({ head }) => isPlainlyRate(head));
-      const isClose = item.anchor.bracket ? lengthOf(item) <= SHORT_CAP : item.pause < PAUSE.comma;
+      const isClose =
+        item.pause < PAUSE.comma || (lengthOf(item) <= SHORT_CAP && (item.anchor.bracket || hasOwnRow(reach)));
       const isBeside = sharesSentence(reach) && isClose && isPlainlyRate(scope.head);
       return (isBetween || isBeside) && lengthOf(item) < DAY_MINUTES ? 'open' : 'no';
     },
@@ -197,8 +201,7 @@ export const REACHES = table<Reach, Verdict>([
       const { scope, item } = reach;
       if (!sharesSentence(reach)) return undefined;
       const isRunOn = item.pause < PAUSE.comma;
-      const hasOwnRow = scope.round.every((other) => other === scope || other.head.row !== item.row);
-      if (hasOwnRow)
+      if (hasOwnRow(reach))
         return scope.family === 'days' && isCalledCap(item) && isRunOn && !wordsOf(item)[0]?.spaced ? 'open' : 'likely';
       return item.anchor.bracket || isRunOn ? 'open' : 'unlikely';
     },

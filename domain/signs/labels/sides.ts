@@ -13,6 +13,8 @@ export type Side = 'before' | 'after';
 interface Style {
   chunks: LabelChunk[];
   items: readonly Item[];
+  /** Whether the last of the sign's prices has a label in square brackets under it. */
+  endsInHeading: boolean;
 }
 
 const kindOf = (item: Item | undefined): string => (item ? `${isCalledCap(item)} ${isMeasured(item)}` : '');
@@ -45,6 +47,11 @@ const first = ({ chunks }: Style): Token | undefined => chunks[0]?.tokens[0];
 
 /** How far the wording leans to the price before (above 0) or after (below 0). */
 export const LEANINGS = table<Style, number>([
+  {
+    name: 'square brackets under the last price are under the others too',
+    example: '30分 200円;【平日】;30分 300円;【土日祝】',
+    apply: (style) => when(first(style)?.bracket?.shape === 'square' && style.endsInHeading, 4),
+  },
   {
     name: 'a heading in square brackets leads its prices',
     example: '30分 200円;【土日祝】;30分 300円',

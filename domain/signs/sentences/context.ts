@@ -1,6 +1,7 @@
 /** Topics that turn on what else the sign says. */
 import { all, find, hasAnchor, meaningOf, type Token } from '../words/tokens';
 import type { Clause } from './clauses';
+import { readNextDay } from './nextDay';
 import { CAR_PARK } from './subjects';
 import type { Statement } from './topics';
 
@@ -106,7 +107,7 @@ function namesAsLots(statements: readonly Statement[]): Statement[] {
 }
 
 export const inContext = (statements: Statement[]): Statement[] =>
-  [setGlossesAside, lotAsName, setBadgesAside, setPointersAside, namesAsLots, keepPossibleLabels].reduce(
+  [setGlossesAside, readNextDay, lotAsName, setBadgesAside, setPointersAside, namesAsLots, keepPossibleLabels].reduce(
     (done, pass) => pass(done),
     statements,
   );

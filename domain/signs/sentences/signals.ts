@@ -24,7 +24,7 @@ const narrowsCap = (token: Token): boolean =>
   token.kind === 'noCap' || (is(token, 'repeats') ? !token.repeats : isProviso([token]));
 
 export function isSmallPrint({ text, tokens }: Clause): boolean {
-  if (find(tokens, 'price')) return false;
+  if (find(tokens, 'price') || (find(tokens, 'repeats') && !find(tokens, 'unknown'))) return false;
   return (
     words.WHERE_NO_CAP.test(text) ||
     (!tokens.some(narrowsCap) && words.SMALL_PRINT.some((pattern) => pattern.test(text)))

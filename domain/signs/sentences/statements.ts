@@ -75,7 +75,13 @@ function sortSentence({ passage, order }: Sentence): Statement[] {
     const parts = sortClauses(clauses, false);
     if (parts.every(([, part]) => part !== 'unclear' && part !== 'other')) sorted = parts;
   }
-  return sorted.map(([clause, about]) => ({ ...clause, topic: about, row, written: writtenText(clause.glyphs) }));
+  return sorted.map(([clause, about]) => ({
+    ...clause,
+    topic: about,
+    row,
+    sentence: order,
+    written: writtenText(clause.glyphs),
+  }));
 }
 
 export const toStatements = (rows: readonly Piece[][]): Statement[] =>

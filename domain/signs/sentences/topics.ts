@@ -31,6 +31,8 @@ export type Topic =
 export interface Statement extends Clause {
   topic: Topic;
   row: number;
+  /** The `order` of the sentence that it is part of. */
+  sentence: number;
   /** As the sign spells it. */
   written: string;
 }

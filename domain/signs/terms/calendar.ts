@@ -62,7 +62,8 @@ export function readCalendar(items: readonly Item[], reading: Reading): Calendar
   const masks = new Map(labels.map((token) => [token, token.loose && listsSaturday ? DAYS_OFF : token.days]));
   const named = [...masks.values()].reduce((sum, mask) => sum | mask, 0);
   const tilesTheWeek = ({ days }: Days): boolean =>
-    named === EVERY_DAY && labels.every((other) => other.days === days || !(other.days & days));
+    (named === EVERY_DAY || (named === WEEK && days !== SUNDAY)) &&
+    labels.every((other) => other.days === days || !(other.days & days));
   for (const token of labels.filter((label) => DAMAGED.test(label.text) && !tilesTheWeek(label))) {
     reading.confirm({
       id: `days-${token.order}`,

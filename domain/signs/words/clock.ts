@@ -43,7 +43,7 @@ function readHours(text: string): Hours | null {
 
 const OPENING = anyOf(
   '(?:営業|ご?利用|開場|開放|供用|開門|開館|開園|入出庫|入出場|入庫|入場|出庫|出場|受付|駐車(?=可能))(?:可能|できる)?時間帯?',
-  '(?:入出庫|入出場|入庫|入場|出庫|出場)(?:可能|のみ)?',
+  '(?:入出庫|入出場|入[庫場車]|出[庫場車]|[入出]口(?:ゲート)?|ゲート)(?:可能|のみ)?',
   '営業|(?<![ぁ-龠])利用',
   english('open|hours'),
 );
@@ -70,7 +70,11 @@ export const CLOCK_PHRASES: Phrase[] = [
     '営業時間 8:00~21:00',
     (text) => {
       const hours = readHours(ONLY_HOURS.exec(text)?.[0] ?? '');
-      if (hours && /^入[庫場]/.test(text) && modulo(hours.endMin - hours.startMin - 1, DAY_MINUTES) < SHORTEST_OPENING)
+      if (
+        hours &&
+        /^入[庫場車]/.test(text) &&
+        modulo(hours.endMin - hours.startMin - 1, DAY_MINUTES) < SHORTEST_OPENING
+      )
         return ENTRY;
       return hours && { kind: 'openingHours', ...hours };
     },
