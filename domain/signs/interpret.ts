@@ -83,7 +83,11 @@ export function interpret(sign: Sign, reading: Reading): Interpretation {
   const terms = readTerms({ items: held, ranks, calendar, definitions, openingHours }, reading);
 
   const { holidaysApart } = calendar;
-  const assembled = assemble({ terms, holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign) }, reading);
+  const isMeter = sign.statements.some(({ text }) => /パーキング・?(?:メータ|チケット)/.test(text));
+  const assembled = assemble(
+    { terms, holidaysApart, backdated, openingHours, limitMinutes: readLimit(sign), isMeter },
+    reading,
+  );
   if (terms.every(({ hours, isCap }) => isCap || !hours)) {
     reading.remark('営業時間の外も、同じ料金がかかるものとして計算します。', openingHours);
   }

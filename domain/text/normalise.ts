@@ -47,8 +47,9 @@ const REWRITES: [RegExp, Replacement][] = [
   [/(?<![\d:,./※*-])[1-9] \d(?= ?(?:分|時|:\d))|(?<=:)\d \d(?!\d)/g, withoutSpaces],
   // A space is kept only where it parts two figures or two words.
   [/(?<![\d時間問聞閒分a-z]) | (?![\d¥a-z])|(?<=[時間分]) (?=[a-z])/g, ''],
-  [/(?<=[\d時分半mh月火水木金土日曜])(?:ー|一(?!日))(?=[\d¥翌午朝ap月火水木金土日])/g, '-'],
+  [/(?<=[\d時分半mh月火水木金土日曜])(?:ー|一(?![日泊晩回]))(?=[\d¥翌午朝ap月火水木金土日])/g, '-'],
   ...MISREAD_WORDS,
+  [/(?<=\d)一(?=[日回泊晩])/g, ' 1'],
   [KANJI_FIGURE, readKanjiFigure],
 ];
 

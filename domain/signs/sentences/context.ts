@@ -1,5 +1,5 @@
 /** Topics that turn on what else the sign says. */
-import { all, find, hasAnchor, meaningOf, type Token } from '../words/tokens';
+import { all, find, hasAnchor, meaningOf, saysCap, type Token } from '../words/tokens';
 import type { Clause } from './clauses';
 import { readNextDay } from './nextDay';
 import { CAR_PARK } from './subjects';
@@ -25,7 +25,11 @@ function setGlossesAside(statements: readonly Statement[]): Statement[] {
     return hasAnchor(tokens) ? 'unclear' : 'tariff';
   };
   if (!hasAnchor(japanese)) return [...statements];
-  return statements.map((one) => (one.topic === 'tariff' && isEnglish(one) ? { ...one, topic: topicOf(one) } : one));
+  const capRows = new Set(statements.filter(({ text }) => /最大|上限/.test(text)).map(({ row }) => row));
+  const followsJapanese = ({ text, row }: Statement): boolean => /^max[^ぁ-龠]*$/.test(text) && capRows.has(row);
+  return statements.map((one) =>
+    one.topic === 'tariff' && (isEnglish(one) || followsJapanese(one)) ? { ...one, topic: topicOf(one) } : one,
+  );
 }
 
 const LONGEST_LABEL = 8;
@@ -60,6 +64,15 @@ function setPointersAside(statements: readonly Statement[]): Statement[] {
   return statements.map((one) => (one.topic === 'unclear' && isPointer(one) ? { ...one, topic: 'notice' } : one));
 }
 
+/** Small print on caps, or on their differing by day, shows a lost line where the sign has no such thing. */
+function doubtIdlePrint(statements: readonly Statement[]): Statement[] {
+  const tariff = statements.flatMap(({ topic, tokens }) => (topic === 'tariff' ? tokens : []));
+  const isIdle = ({ text }: Statement): boolean =>
+    (/^\W?最大料金/.test(text) && !saysCap(tariff) && !find(tariff, 'noCap') && all(tariff, 'price').length < 2) ||
+    (/曜日(?:により|によって)異な/.test(text) && !find(tariff, 'days'));
+  return statements.map((one) => (one.topic === 'notice' && isIdle(one) ? { ...one, topic: 'unclear' } : one));
+}
+
 /** A 「24h」 beside the name says that the car park never shuts. */
 function setBadgesAside(statements: readonly Statement[]): Statement[] {
   const nameRows = new Set(statements.filter(({ topic }) => topic === 'name').map(({ row }) => row));
@@ -69,19 +82,24 @@ function setBadgesAside(statements: readonly Statement[]): Statement[] {
   );
 }
 
+const FACILITY_TITLE =
+  /[者様客]用?駐車場$|(?:会館|病院|ホール|体育館|センター|ターミナル|プール).{0,4}(?:駐車場|パーキング|料金(?:表|のご案内)?)$/;
+
 /** A lone lot at the head of the sign, or a title such as 来館者駐車場, is only the car park's name. */
 function lotAsName(statements: readonly Statement[]): Statement[] {
   const isLot = ({ text, tokens }: Statement): boolean =>
-    all(tokens, 'case').some(
-      ({ facet }) => facet === 'place' || (facet === 'visitor' && /[者様客]用?駐車場$/.test(text)),
-    );
+    all(tokens, 'case').some(({ facet }) => facet === 'place' || FACILITY_TITLE.test(text));
   const [lot, another] = statements.filter((one) => isLot(one) && one.topic !== 'notice');
   const isTitle =
     lot &&
     !another &&
-    lot.tokens.every(({ kind }) => kind === 'case') &&
+    lot.tokens.every(({ kind }) => kind === 'case' || kind === 'unknown') &&
     !statements.some(({ order, tokens }) => order < lot.order && hasAnchor(tokens));
-  return statements.map((one) => (isTitle && one === lot && CAR_PARK.test(one.text) ? { ...one, topic: 'name' } : one));
+  return statements.map((one) =>
+    isTitle && one === lot && (CAR_PARK.test(one.text) || FACILITY_TITLE.test(one.text))
+      ? { ...one, topic: 'name' }
+      : one,
+  );
 }
 
 /** A name that heads some of the prices, and not all, is a lot to choose. */
@@ -107,7 +125,13 @@ function namesAsLots(statements: readonly Statement[]): Statement[] {
 }
 
 export const inContext = (statements: Statement[]): Statement[] =>
-  [setGlossesAside, readNextDay, lotAsName, setBadgesAside, setPointersAside, namesAsLots, keepPossibleLabels].reduce(
-    (done, pass) => pass(done),
-    statements,
-  );
+  [
+    setGlossesAside,
+    readNextDay,
+    lotAsName,
+    setBadgesAside,
+    setPointersAside,
+    doubtIdlePrint,
+    namesAsLots,
+    keepPossibleLabels,
+  ].reduce((done, pass) => pass(done), statements);

@@ -5,7 +5,7 @@ import { all, find, is, type Meaning, saysCap, type Token, withMeaning } from '.
 import type { Statement } from './topics';
 
 const MIDNIGHT = /(?<!\d)(?:0|24)(?:時(?!間)|:00)|日付|日を(?:また|跨)|翌日/;
-const CHARGES = /加算|追加|かかり|発生|日分|切り?替|さらに/;
+const CHARGES = /加算|追加|かかり|発生|日分|切り?替|さらに|申し受け/;
 /** Anything that could make the next day's fee another than the first's. */
 const MORE = /最大|上限|無料|割|通常|半|倍|別料金|異な|ません|ない|なし|のみ|限|除|\d分|[3-9]日分|以[内下]/;
 
@@ -18,7 +18,10 @@ const isFlatFee = ({ topic, tokens }: Statement): boolean =>
 
 /** What the words say that 1日 is, if they say nothing else. */
 function meaningOfDay(parts: readonly Statement[], fees: ReadonlySet<number>): Meaning[] | undefined {
-  const text = parts.map((part) => part.text).join('');
+  const text = parts
+    .map((part) => part.text)
+    .join('')
+    .replace('夜12時', '24時');
   const tokens = parts.flatMap((part) => part.tokens);
   const isSameFee = all(tokens, 'price').every(({ yen }) => fees.size === 1 && fees.has(yen));
   if (!isSameFee || !CHARGES.test(text) || MORE.test(text) || find(tokens, 'days', 'case', 'hours')) return undefined;

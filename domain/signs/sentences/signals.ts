@@ -23,6 +23,13 @@ const holdsRate = (clause: Clause): boolean =>
 const narrowsCap = (token: Token): boolean =>
   token.kind === 'noCap' || (is(token, 'repeats') ? !token.repeats : isProviso([token]));
 
+/** 「特定日は現地の表示をご確認ください」: some days or hours have prices that are not on this sign. */
+export const pointsElsewhere = ({ text, tokens }: Clause): boolean =>
+  /料金|表示|看板/.test(text) &&
+  /確認|お確かめ|ご覧|優先/.test(text) &&
+  !find(tokens, 'price') &&
+  tokens.some((token) => ['days', 'daypart', 'occasion'].includes(slotOf(token)));
+
 export function isSmallPrint({ text, tokens }: Clause): boolean {
   if (find(tokens, 'price') || (find(tokens, 'repeats') && !find(tokens, 'unknown'))) return false;
   return (
@@ -68,7 +75,7 @@ export function givesOpeningHours(clause: Clause): boolean {
   const { text, tokens } = clause;
   const isConditional =
     find(tokens, 'repeats', 'span', 'until') ??
-    (changesFee(clause) || (is(tokens[0], 'case') && /^\W?入/.test(text)) || /場合|限[りる定]|料金/.test(text));
+    (changesFee(clause) || (is(tokens[0], 'case') && /^\W?[入出]/.test(text)) || /場合|限[りる定]|料金/.test(text));
   return words.OPENING_HOURS.test(text) && /\d(?::\d|時)|のみ営業/.test(text) && !isConditional;
 }
 

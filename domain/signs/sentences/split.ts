@@ -83,6 +83,11 @@ export const WRAPS = table<{ text: string; next: string }, boolean>([
       ),
   },
   {
+    name: 'a sum ends a sentence on a cap',
+    example: '30分 200円;水曜日は当日最大;500円',
+    apply: ({ text, next }) => when(/は.*最大(?:料金)?$/.test(text) && /^¥?[\d,]+円?$/.test(next), true),
+  },
+  {
     name: 'a particle leaves it open',
     example: '30分 200円;土日祝は;30分 300円',
     apply: ({ text }) => when(UNFINISHED.test(text) && !/(?:ごと|毎)に$|ごと$|まで$/.test(text), true),

@@ -49,6 +49,11 @@ export const TOPICS = table<signals.Subject, Topic>([
     apply: sortsAs('example', ({ text }) => WORKED_EXAMPLE.test(text)),
   },
   {
+    name: 'prices that are posted elsewhere',
+    example: '30分 200円;※特定日は現地の表示をご確認ください',
+    apply: sortsAs('unclear', signals.pointsElsewhere),
+  },
+  {
     name: 'standard small print',
     example: '30分 200円;料金は予告なく変更する場合があります',
     apply: sortsAs('notice', signals.isSmallPrint),

@@ -27,6 +27,7 @@ interface Sign {
   backdated: boolean;
   openingHours: readonly Hours[];
   limitMinutes: number | null;
+  isMeter: boolean;
 }
 
 const firstOrder = ({ prices }: Drafted<unknown>): number => prices[0]?.item.anchor.order ?? Infinity;
@@ -89,8 +90,11 @@ export function assemble(sign: Sign, reading: Reading): Assembled {
     ),
   }));
   const everyRate = ladders.flatMap(({ rates }) => rates);
+  // A street meter allows one unit, whether or not it says so.
+  const meterLimit = ({ unitMinutes }: PeriodRow): number | null =>
+    sign.isMeter && terms.length === 1 && typeof unitMinutes === 'number' ? unitMinutes : null;
   const read = inSignOrder(ladders.flatMap(({ rates, days }) => readPeriods(rates, everyRate, days, reading))).map(
-    (period) => ({ ...period, row: flatIfParkingMeter(period.row, limitMinutes) }),
+    (period) => ({ ...period, row: flatIfParkingMeter(period.row, limitMinutes ?? meterLimit(period.row)) }),
   );
   const openings = inSignOrder(
     ladders.flatMap(({ opening, days, prices }) => (prices.length > 0 ? [{ row: opening, days, prices }] : [])),

@@ -157,6 +157,9 @@ function unsaidFreeTime(terms: readonly Term[], reading: Reading): number {
 function climbBand(terms: readonly Term[], backdated: boolean, reading: Reading): Ladder {
   const { free, freeKind } = readFreeTime(terms, backdated, reading);
   const freeMinutes = free?.minutes ?? unsaidFreeTime(terms, reading);
+  // Charging from entry, after time that was already paid for, prices the whole stay anew.
+  const repriced = terms.find(({ over, isCap }) => backdated && !isCap && over && over.minutes > freeMinutes);
+  if (repriced) reading.refuse(wordsOf(repriced.item));
   const climb = new Climb(terms, freeMinutes, reading);
   climb.checkEnd(termsOf(terms, 'cap'));
   const { tiers, rates } = climb;

@@ -105,6 +105,17 @@ export const PURPOSES = table<Setting, Purpose>([
     },
   },
   {
+    name: 'a day or a night that is 24 hours long is a unit',
+    example: '1泊(24時間まで) 1,600円',
+    apply: ({ price, peers }) =>
+      when(
+        peers.length === 1 &&
+          price.until?.minutes === DAY_MINUTES &&
+          (price.span === 'day' || price.span === 'overnight'),
+        rate(DAY_MINUTES),
+      ),
+  },
+  {
     name: 'a tier, unless a rate runs beside it',
     example: '3時間まで 500円;以降 60分 100円',
     apply: (setting) => {

@@ -43,7 +43,8 @@ export const LENGTH_PHRASES: Phrase[] = [
     '4日目(72時間)以降',
     (text) => {
       const minutes = (firstFigure(text.replace('翌', '2')) - 1) * (text.includes('日') ? DAY_MINUTES : 60);
-      return { kind: 'over', minutes, excess: true };
+      const inBracket = /\((.*)\)/.exec(text)?.[1];
+      return inBracket && readLength(inBracket) !== minutes ? null : { kind: 'over', minutes, excess: true };
     },
     `(?:\\d\\d?(?:日|時間)目|翌日)(?:\\(${LENGTH}(?:超|以降|経過後)?\\))?(?:以降|以後|から|より|(?<!1日目)[~-](?!\\d日))`,
   ),
@@ -130,7 +131,7 @@ export const LENGTH_PHRASES: Phrase[] = [
     'a day, which may be a date or 24 hours',
     '1日1回',
     { kind: 'span', span: 'day' },
-    `(?:1日(?:1台)?[・/]?1回|1回[・/]1?日|1日(?![目分]))${EACH}?|日額|(?<=[円\\d]/)日(?![曜祝・])`,
+    `(?:1日\\(1回\\)|1日(?:1台)?[・/]?1回|1回[・/]1?日|1日(?![目分]))${EACH}?|日額|(?<=[円\\d]/)日(?![曜祝・])`,
     english('per day|daily|1 ?day'),
   ),
   phrase(
