@@ -143,8 +143,8 @@ for (const [condition, { rootFontSize, ...options }] of Object.entries(CONDITION
     await check('edit-time', '変更後');
     await app.tap('戻る');
     await app.tap('戻る');
-    await app.tab('ホーム');
     await page.context().clearPermissions();
+    await app.tab('ホーム');
     await app.park();
     await check('session-no-location', '位置情報を取得できません');
 
