@@ -43,7 +43,7 @@ function Summary({ record }: { record: SessionRecord }): ReactElement {
     <>
       <View className="flex-1">
         {spot !== '' && (
-          <Txt size="title" heavy tone="gold" numberOfLines={1}>
+          <Txt size="barTitle" heavy tone="gold" numberOfLines={1}>
             {spot}
           </Txt>
         )}
@@ -58,7 +58,7 @@ function Summary({ record }: { record: SessionRecord }): ReactElement {
           <PhotoImage photo={photo} />
         </View>
       )}
-      <Txt size="small" heavy tone="mist">
+      <Txt size="barLabel" heavy tone="mist">
         編集
       </Txt>
     </>

@@ -20,7 +20,7 @@ export function Tile({ icon, label, onPress }: Props): ReactElement {
       <View className="h-14 w-14 items-center justify-center rounded-full bg-tint">
         <Icon name={icon} size={24} tone="on-tint" />
       </View>
-      <Txt size="caption" heavy className="text-center">
+      <Txt size="caption" heavy className="self-stretch text-center">
         {label}
       </Txt>
     </Tappable>
