@@ -90,6 +90,21 @@ test('days that are listed with a special day keep their price whatever is answe
   expect(settle(sign, '祝前日').plan.caps).toMatchObject([{ amountYen: 1500, dayType: 'all' }]);
 });
 
+test.each([
+  ['8:00〜19:59', '20:00〜7:59'],
+  ['8:01〜20:00', '20:01〜8:00'],
+  ['8時〜19時59分', '20時〜7時59分'],
+  ['8時1分〜20時', '20時1分〜8時'],
+])('%s and %s meet on the hour', (day, night) => {
+  expect(readSign(toLines(`${day} 30分 200円;${night} 60分 100円;${night} 最大 400円`))).toMatchObject({
+    questions: [],
+    plan: {
+      periods: [period(30, 200, 480, 1200), period(60, 100, 1200, 480)],
+      caps: [{ windowStartMin: 1200, windowEndMin: 480 }],
+    },
+  });
+});
+
 test('a case whose price the sign does not give has no amount, in the words of the sign', () => {
   const sign = '30分 200円;※イベント開催日は特別料金となります';
   expect(settle(sign, 'どれでもない').plan.hasUnsupported).toBe(false);
