@@ -21,6 +21,10 @@ import { weigh, type Weighed } from './weighing/weigh';
 
 /** More than any tariff has. */
 const PHRASE_LIMIT = 600;
+/** Each full stop, comma, bullet or bracket starts a clause, which costs more to sort than its letters do to read. */
+const MARK_LIMIT = 600;
+const countMarks = (lines: readonly TextLine[]): number =>
+  lines.reduce((sum, { text }) => sum + (text.match(/[。、，!！※*■●◆★(（/／]|ます|です/g)?.length ?? 0), 0);
 /** The readings that are tried, times the phrases in each. */
 const WORK_LIMIT = 3000;
 
@@ -69,7 +73,7 @@ function toPlan(
 
 /** Reading the same lines again with a question's id and one of its choices settles that question. */
 export function readSign(lines: readonly TextLine[], answers: SignAnswers = {}): SignDraft {
-  if (exceedsLimits(lines)) return noPlan(lines, 'too-long', TOO_LONG);
+  if (exceedsLimits(lines) || countMarks(lines) > MARK_LIMIT) return noPlan(lines, 'too-long', TOO_LONG);
   const statements = toStatements(layOut(lines));
   const rows = toRows(statements);
   const phrases = [...rows, ...about({ statements }, 'note')].reduce((sum, { tokens }) => sum + tokens.length, 0);
