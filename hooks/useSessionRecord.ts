@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
-import { loadRecord } from '@/actions/queries';
+import { knownRecord, loadRecord, readRecordAhead } from '@/actions/queries';
+import { inBackground } from '@/actions/runtime';
 import { useRuntime, useSnapshot } from '@/context/runtime';
 import type { SessionRecord } from '@/domain/sessions';
 
@@ -20,6 +21,13 @@ export function useSessionRecord(id: string): SessionRecord | null {
   const active = useSnapshot((state) => (state.active?.session.id === id ? state.active : null));
   const version = useSnapshot(({ historyVersion }) => historyVersion);
   const load = useCallback(() => loadRecord(runtime, id), [runtime, id]);
+  const [known] = useState(() => knownRecord(runtime, id));
   const stored = useLoaded(active ? null : load, version);
-  return active ?? stored ?? null;
+  return active ?? (stored === undefined ? known : stored);
+}
+
+/** For the moment that a finger lands on an ended session, so that its details open whole. */
+export function useRecordReadAhead(id: string): () => void {
+  const runtime = useRuntime();
+  return () => inBackground(readRecordAhead(runtime, id));
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { PlanCard } from '@/components/plans/PlanCard';
@@ -64,7 +64,8 @@ const isInUse = (plan: FeePlan, record: SessionRecord | null): boolean =>
 
 export function ChoosePlan({ route }: ScreenProps<'ChoosePlan'>): ReactElement {
   const { sessionId } = route.params;
-  const record = useSessionRecord(sessionId);
+  // Choosing a plan closes the screen, so the list is not redrawn for it first.
+  const record = useDeferredValue(useSessionRecord(sessionId));
   const plans = usePlanList();
   const attach = useAttachPlan(sessionId);
   const exit = usePlanningExit();

@@ -7,6 +7,7 @@ import { LeavingFee } from '@/components/fees/LeavingFee';
 import { RepeatsQuestion } from '@/components/fees/RepeatsQuestion';
 import { TariffTable } from '@/components/plans/TariffTable';
 import { SignPhoto } from '@/components/scan/SignPhoto';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { feeBreakdown } from '@/domain/fees/breakdown';
@@ -35,13 +36,15 @@ function Details({ record }: { record: SessionRecord }): ReactElement {
       <LeavingFee leaving={leaving} note={plan?.unsupportedNote ?? ''} />
       {doubt && <RepeatsQuestion sessionId={session.id} {...doubt} />}
       <Ladder leaving={leaving} />
-      {priced && <SoFar stay={stay} now={now} unsettled={outlook.onceYen !== null} />}
-      {plan && (
-        <Card title={plan.name}>
-          <TariffTable rules={plan} />
-        </Card>
-      )}
-      <SignPhoto record={record} />
+      <BelowFold>
+        {priced && <SoFar stay={stay} now={now} unsettled={outlook.onceYen !== null} />}
+        {plan && (
+          <Card title={plan.name}>
+            <TariffTable rules={plan} />
+          </Card>
+        )}
+        <SignPhoto record={record} />
+      </BelowFold>
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import { SessionMap } from '@/components/session/SessionMap';
 import { SpotCard } from '@/components/session/SpotCard';
 import { StayTiles } from '@/components/session/StayTiles';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
@@ -19,6 +20,8 @@ import { type ScreenProps, useRoutes } from '@/hooks/useRoutes';
 import { useSessionEnding } from '@/hooks/useSessionEnding';
 import { useSessionRecord } from '@/hooks/useSessionRecord';
 import { formatDate } from '@/utils/format';
+
+const MAP_HEIGHT = 192;
 
 function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }): ReactElement {
   const routes = useRoutes();
@@ -52,8 +55,10 @@ function Details({ record, endedAt }: { record: SessionRecord; endedAt: number }
       <Card title="とめた場所">
         {pinOf(session) ? (
           <>
-            <View className="overflow-hidden rounded-[18px]">
-              <SessionMap record={record} height={192} />
+            <View style={{ height: MAP_HEIGHT }} className="overflow-hidden rounded-[18px] bg-ground">
+              <BelowFold>
+                <SessionMap record={record} height={MAP_HEIGHT} />
+              </BelowFold>
             </View>
             <PinCaption place={session} />
           </>

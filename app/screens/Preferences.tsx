@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { AdRemovalCard } from '@/components/settings/AdRemovalCard';
 import { PermissionCards } from '@/components/settings/PermissionCards';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chips';
 import { Page } from '@/components/ui/Page';
@@ -18,7 +19,18 @@ import { useReminderLead } from '@/hooks/useReminderLead';
 
 const LEADS = [[null, 'オフ'] as const, ...[5, 10, 30, 60].map((minutes) => [minutes, `${minutes}分前`] as const)];
 const SYSTEM_NOTICE = Platform.select({ web: BROWSER_NOTICE, ios: IPHONE_NOTICE, default: LOCK_SCREEN_NOTICE });
-const NOTICES = [ESTIMATE_NOTICE, PRIVACY_NOTICE, SYSTEM_NOTICE];
+
+function NoticeCard({ title, paragraphs }: typeof ESTIMATE_NOTICE): ReactElement {
+  return (
+    <Card title={title}>
+      {paragraphs.map((paragraph) => (
+        <Txt key={paragraph} size="small" tone="muted">
+          {paragraph}
+        </Txt>
+      ))}
+    </Card>
+  );
+}
 
 export function Preferences(): ReactElement {
   const [lead, setLead] = useReminderLead();
@@ -29,15 +41,11 @@ export function Preferences(): ReactElement {
       </Card>
       <PermissionCards />
       <AdRemovalCard />
-      {NOTICES.map(({ title, paragraphs }) => (
-        <Card key={title} title={title}>
-          {paragraphs.map((paragraph) => (
-            <Txt key={paragraph} size="small" tone="muted">
-              {paragraph}
-            </Txt>
-          ))}
-        </Card>
-      ))}
+      <NoticeCard {...ESTIMATE_NOTICE} />
+      <BelowFold>
+        <NoticeCard {...PRIVACY_NOTICE} />
+        <NoticeCard {...SYSTEM_NOTICE} />
+      </BelowFold>
     </Page>
   );
 }

@@ -10,17 +10,20 @@ import { describeFinalAmount, isUntimed, PLAN_DAMAGED } from '@/domain/ending';
 import { type HistoryEntry, spotOf } from '@/domain/sessions';
 import { describeLength } from '@/domain/stayTimes';
 import { useRoutes } from '@/hooks/useRoutes';
+import { useRecordReadAhead } from '@/hooks/useSessionRecord';
 import { formatClock, formatDate } from '@/utils/format';
 
 /** An ended session in short, which opens its details. */
 export function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
   const routes = useRoutes();
+  const readAhead = useRecordReadAhead(entry.id);
   const amount = describeFinalAmount(entry);
   const memo = `${spotOf(entry)} ${entry.noteLine}`.trim();
   const planName = entry.planDamaged && amount ? PLAN_DAMAGED : entry.planName;
   return (
     <Tappable
       testID="history-entry"
+      onPressIn={readAhead}
       onPress={() => routes.navigate('PastSession', { sessionId: entry.id })}
       style={SHADOWS.soft}
       className="mb-3 gap-1 rounded-[24px] bg-card p-4"
