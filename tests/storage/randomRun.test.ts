@@ -69,12 +69,13 @@ test('10,000 random actions keep one active session, frozen estimates, and no or
   for (const [index, [action, n]] of steps.entries()) {
     await actions[action](n);
     await pass();
-    const { active: record } = runtime.state.get();
+    const { active: record, appState } = runtime.state.get();
     expect(phone.query('SELECT id FROM sessions WHERE endedAt IS NULL').flat()).toEqual(
       record ? [record.session.id] : [],
     );
     expect(phone.glance?.sessionId).toBe(record?.session.id);
-    if (!record?.plan) expect(phone.reminders).toEqual([]);
+    const hasDeadline = record?.plan?.caps.length || record?.plan?.limitMinutes;
+    if (!hasDeadline || appState.reminderLeadMin === null) expect(phone.reminders).toEqual([]);
     if (index % 25 !== 0) continue;
 
     expect([...phone.files.keys()].sort()).toEqual(phone.query('SELECT filePath FROM photos').flat().sort());
