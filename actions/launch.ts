@@ -1,3 +1,4 @@
+import { FIRST_APP_STATE } from '@/domain/appState';
 import { missingPlace } from '@/domain/fixes';
 import { loadAppState } from '@/storage/appState';
 import { getActiveRecord, getLastEnded } from '@/storage/sessions';
@@ -25,7 +26,7 @@ export async function launch(device: Device): Promise<Runtime> {
   const state = createStore<Snapshot>({
     active: null,
     lastEnded: null,
-    appState: await loadAppState(device.keyValues),
+    appState: FIRST_APP_STATE,
     mishap: null,
     search: null,
     placeToRestore: null,
@@ -33,10 +34,13 @@ export async function launch(device: Device): Promise<Runtime> {
     historyVersion: 0,
     plansVersion: 0,
   });
-  const db = await openRecords(device, (mishap) => state.update({ mishap }));
+  const [db, appState] = await Promise.all([
+    openRecords(device, (mishap) => state.update({ mishap })),
+    loadAppState(device.keyValues),
+  ]);
   const active = await db.use(getActiveRecord);
   // Damage to an ended stay must not hide a running one.
-  state.update({ active, lastEnded: await db.use(getLastEnded).catch(() => null) });
+  state.update({ active, appState, lastEnded: await db.use(getLastEnded).catch(() => null) });
   const runtime: Runtime = {
     device,
     db,
